@@ -1,0 +1,21 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  '@formatjs',
+  '@shopify',
+  'immer',
+  'react-redux',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  modulePathIgnorePatterns: ['<rootDir>/server'],
+  testMatch: ['**/*.test.ts', '**/*.test.tsx'],
+  testTimeout: 60_000,
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+  ],
+};
