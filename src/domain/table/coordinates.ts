@@ -49,3 +49,35 @@ export function convertFromStoredLayout(layout: StoredLayout): BallLayout {
 export function getDistance(from: Point, to: Point): number {
   return Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
 }
+
+/** Returns the angle from the x axis, counter-clockwise seen from above. */
+export function getDirection(from: Point, to: Point): number {
+  return Math.atan2(to.y - from.y, to.x - from.x);
+}
+
+/** Returns the point at `fraction` of the way from `from` to `to`. */
+export function interpolatePoint(
+  from: Point,
+  to: Point,
+  fraction: number,
+): Point {
+  return {
+    x: from.x + (to.x - from.x) * fraction,
+    y: from.y + (to.y - from.y) * fraction,
+  };
+}
+
+export function translatePoint(
+  point: Point,
+  directionRad: number,
+  distance: number,
+): Point {
+  return {
+    x: point.x + distance * Math.cos(directionRad),
+    y: point.y + distance * Math.sin(directionRad),
+  };
+}
+
+export function swapObjectBalls(balls: BallLayout): BallLayout {
+  return [balls[0], balls[2], balls[1]];
+}
