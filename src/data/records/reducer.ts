@@ -1,0 +1,36 @@
+import {createAction, type UnknownAction} from '@reduxjs/toolkit';
+import {upsertRecords} from './collection';
+import type {RecordsState, StoredRecord, TypedRecord} from './types';
+
+export const recordsWritten = createAction<TypedRecord[]>('records/written');
+
+function writeRecords(
+  state: RecordsState,
+  typedRecords: TypedRecord[],
+): RecordsState {
+  const recordsByType = new Map<string, StoredRecord[]>();
+  typedRecords.forEach(({type, record}) => {
+    const records = recordsByType.get(type) ?? [];
+    records.push(record);
+    recordsByType.set(type, records);
+  });
+  let nextState = state;
+  recordsByType.forEach((records, type) => {
+    nextState = {
+      ...nextState,
+      [type]: upsertRecords(type, state[type] ?? [], records),
+    };
+  });
+  return nextState;
+}
+
+/** A plain reducer, because Immer would traverse and freeze every record. */
+export function recordsReducer(
+  state: RecordsState = {},
+  action: UnknownAction,
+): RecordsState {
+  if (recordsWritten.match(action)) {
+    return writeRecords(state, action.payload);
+  }
+  return state;
+}
