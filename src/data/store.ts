@@ -15,9 +15,9 @@ import {
   type PersistConfig,
 } from 'redux-persist';
 import type {AppServices, Clock} from 'services/types';
-import {applyDefaults} from './persistence/applyDefaults';
 import {MIGRATIONS, type Migration} from './persistence/migrations';
 import {PersistStorage} from './persistence/PersistStorage';
+import {restoreSlices} from './persistence/restoreSlices';
 import {retryStorageRead} from './persistence/slice';
 import {SnapshotStorage} from './persistence/SnapshotStorage';
 import {recordsWritten} from './records/reducer';
@@ -66,7 +66,7 @@ export function createAppStore(
     // After a timeout, redux-persist would store the initial state.
     timeout: 0,
     stateReconciler: (stored, _original, reduced) =>
-      applyDefaults(stored, reduced),
+      restoreSlices(stored, reduced),
     storage: new PersistStorage({
       snapshotStorage: new SnapshotStorage(storage, migrations),
       crashReporter,
