@@ -60,7 +60,7 @@ describe('loading', () => {
     failures[name](storage, migrations);
     const expectedValues = new Map(storage.values);
     const store = await startStore(storage, migrations);
-    store.dispatch(updateSettings({isLargeText: true}));
+    store.dispatch(updateSettings({textScale: 1.3}));
     await store.flush();
     await jest.advanceTimersByTimeAsync(ONE_MINUTE_MS);
     expect(selectStorageStatus(store.getState())).toBe('readFailed');
@@ -113,7 +113,7 @@ describe('loading', () => {
     const storage = await createStorageWithGame();
     storage.values.set('slice/settings', '{"reminder":{"weekdays":[3]}}');
     expect(selectSettings(await restartStore(storage))).toMatchObject({
-      isLargeText: false,
+      textScale: 1,
       reminder: {weekdays: [3], hour: 19},
     });
   });

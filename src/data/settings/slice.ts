@@ -14,7 +14,8 @@ export interface Settings {
   language: 'en' | 'tr' | 'ko' | 'vi' | null;
   /** Null follows the language's convention. */
   notation: 'diamonds' | 'tens' | null;
-  isLargeText: boolean;
+  /** Multiplies every font size, in addition to the system setting. */
+  textScale: number;
   isHighContrast: boolean;
   isPathSpoken: boolean;
   reminder: ReminderSettings;
@@ -23,7 +24,7 @@ export interface Settings {
 const initialState: Settings = {
   language: null,
   notation: null,
-  isLargeText: false,
+  textScale: 1,
   isHighContrast: false,
   isPathSpoken: false,
   reminder: {
