@@ -1,0 +1,1 @@
+"""The Railsight API and its background tasks."""

@@ -1,0 +1,1 @@
+"""Sign-in by mailed code, and bearer tokens."""

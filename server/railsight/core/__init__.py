@@ -1,0 +1,1 @@
+"""Settings, database access and HTTP conventions that every feature uses."""

@@ -1,0 +1,1 @@
+"""The WebSocket that tells connected devices to pull."""

@@ -1,0 +1,1 @@
+"""Push and pull of records, merged by last write wins."""
