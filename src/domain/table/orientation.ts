@@ -1,5 +1,7 @@
+import type {Rail} from 'domain/physics/types';
 import type {Point} from './coordinates';
 import {TABLE_LENGTH, TABLE_WIDTH} from './dimensions';
+import {isLongRail, OPPOSITE_RAILS} from './rails';
 
 /**
  * One of the table's four symmetries. Each is its own inverse, so the same
@@ -47,4 +49,11 @@ export function getDirectionOrientation(directionRad: number): Orientation {
     isXFlipped: Math.cos(directionRad) > 0,
     isYFlipped: Math.sin(directionRad) < 0,
   };
+}
+
+export function orientRail(rail: Rail, orientation: Orientation): Rail {
+  const isFlipped = isLongRail(rail)
+    ? orientation.isYFlipped
+    : orientation.isXFlipped;
+  return isFlipped ? OPPOSITE_RAILS[rail] : rail;
 }

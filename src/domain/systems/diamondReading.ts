@@ -1,0 +1,160 @@
+import {STANDARD_CONSTANTS} from 'domain/physics/constants';
+import type {CushionEvent} from 'domain/physics/types';
+import {
+  getDirection,
+  getDistance,
+  interpolatePoint,
+  type BallLayout,
+  type Point,
+} from 'domain/table/coordinates';
+import {divideRange, roundToStep} from 'domain/table/numbers';
+import {
+  orientPoint,
+  orientRail,
+  type Orientation,
+} from 'domain/table/orientation';
+import {FORMULA_STEP} from './aim';
+import {readScale} from './scale';
+import {isTrackInRange, readArrival, simulateStandardStroke} from './track';
+import type {DiamondReading, DiamondSystemDef} from './types';
+
+/** The balls may lie on the leg after the third rail or after the fourth. */
+const LEG_RAIL_COUNTS = [3, 4];
+const SIMULATED_RAIL_COUNT = 5;
+const SCAN_DIRECTION_COUNT = 7;
+const MAX_ITERATION_COUNT = 6;
+/** A path this close to the target, in metres, passes through it. */
+const TARGET_TOLERANCE = 0.002;
+
+interface Path {
+  readonly directionRad: number;
+  readonly contacts: readonly CushionEvent[];
+}
+
+/** Returns the signed distance from `target` to the line of a leg, or NaN without that leg. */
+function getLegOffset(path: Path, railCount: number, target: Point): number {
+  const end = path.contacts[railCount];
+  if (!end) {
+    return NaN;
+  }
+  const start = path.contacts[railCount - 1];
+  const cross =
+    (end.x - start.x) * (target.y - start.y) -
+    (end.y - start.y) * (target.x - start.x);
+  return cross / getDistance(start, end);
+}
+
+/** Finds the path between two others whose leg crosses `target`, by false position. */
+function findCrossingPath(
+  bracket: readonly [Path, Path],
+  getOffset: (path: Path) => number,
+  simulatePath: (directionRad: number) => Path,
+): Path | null {
+  let [low, high] = bracket;
+  for (let count = 0; count < MAX_ITERATION_COUNT; count++) {
+    const lowOffset = getOffset(low);
+    const highOffset = getOffset(high);
+    if (!(lowOffset * highOffset <= 0)) {
+      return null;
+    }
+    const fraction = lowOffset / (lowOffset - highOffset);
+    const path = simulatePath(
+      low.directionRad + fraction * (high.directionRad - low.directionRad),
+    );
+    const offset = getOffset(path);
+    if (Math.abs(offset) < TARGET_TOLERANCE) {
+      return path;
+    }
+    if (offset * lowOffset > 0) {
+      low = path;
+    } else {
+      high = path;
+    }
+  }
+  return null;
+}
+
+/** Returns directions toward W and N that span the system's aim numbers. */
+function listScanDirections(system: DiamondSystemDef, cue: Point): number[] {
+  const scale = system.aimScales[0];
+  const ends = [scale[0], scale[scale.length - 1]].map(({point}) =>
+    getDirection(cue, {
+      x: Math.min(point.x, cue.x),
+      y: Math.max(point.y, cue.y),
+    }),
+  );
+  const range = {min: Math.min(...ends), max: Math.max(...ends)};
+  return divideRange(range, SCAN_DIRECTION_COUNT);
+}
+
+function createReading(
+  system: DiamondSystemDef,
+  orientation: Orientation,
+  cue: Point,
+  path: Path,
+): DiamondReading | null {
+  const exactStart = readScale(
+    system.startScale,
+    cue,
+    path.directionRad + Math.PI,
+  );
+  const exactArrival = readArrival(system, path.contacts);
+  if (exactStart === null || exactArrival === null) {
+    return null;
+  }
+  const start = roundToStep(exactStart, FORMULA_STEP);
+  const arrival = roundToStep(exactArrival, FORMULA_STEP);
+  return {
+    kind: 'diamond',
+    start,
+    arrival,
+    isInRange: isTrackInRange(system, {start, arrival}),
+    aim: {
+      systemId: system.id,
+      orientation,
+      rail: orientRail(system.rails[0], orientation),
+      value: roundToStep(system.computeAim(start, arrival), FORMULA_STEP),
+    },
+  };
+}
+
+/**
+ * Reads start and arrival from each standard-stroke path on the empty standard
+ * table that passes through the midpoint of the object balls.
+ */
+export function readDiamondSystem(
+  balls: BallLayout,
+  system: DiamondSystemDef,
+  orientation: Orientation,
+): DiamondReading[] {
+  const cue = orientPoint(balls[0], orientation);
+  const target = orientPoint(
+    interpolatePoint(balls[1], balls[2], 0.5),
+    orientation,
+  );
+  const simulatePath = (directionRad: number): Path => ({
+    directionRad,
+    contacts: simulateStandardStroke(
+      system,
+      cue,
+      directionRad,
+      STANDARD_CONSTANTS,
+      SIMULATED_RAIL_COUNT,
+    ),
+  });
+  const paths = listScanDirections(system, cue).map(simulatePath);
+  const readings: DiamondReading[] = [];
+  for (const railCount of LEG_RAIL_COUNTS) {
+    const getOffset = (path: Path): number =>
+      getLegOffset(path, railCount, target);
+    for (let index = 1; index < paths.length; index++) {
+      const bracket = [paths[index - 1], paths[index]] as const;
+      const path = findCrossingPath(bracket, getOffset, simulatePath);
+      const reading = path && createReading(system, orientation, cue, path);
+      if (reading) {
+        readings.push(reading);
+      }
+    }
+  }
+  return readings;
+}
