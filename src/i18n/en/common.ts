@@ -1,0 +1,67 @@
+export const common = {
+  tabs: {
+    Home: 'Home',
+    Solve: 'Solve',
+    Practice: 'Practice',
+    Progress: 'Progress',
+    History: 'History',
+  },
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  save: 'Save',
+  done: 'Done',
+  edit: 'Edit',
+  delete: 'Delete',
+  undo: 'Undo',
+  retry: 'Try again',
+  loading: 'Loading',
+  openSettings: 'Open settings',
+  increase: 'Increase: {{label}}',
+  decrease: 'Decrease: {{label}}',
+  made: 'Made',
+  missed: 'Missed',
+  systems: {
+    ballFirst: 'Ball-first',
+    corner5: 'Corner-5',
+    plus: 'Plus',
+    reverse: 'Reverse',
+    crossTable: 'Cross-Table',
+    endRail: 'End-Rail',
+    ticky: 'Ticky',
+    umbrella: 'Umbrella',
+  },
+  missTypes: {
+    short: 'Short',
+    long: 'Long',
+    thin: 'Thin',
+    thick: 'Thick',
+    kiss: 'Kiss',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  validation: {
+    required: 'Fill in this field.',
+    wholeNumberRange: 'Enter a whole number from {{min}} to {{max}}.',
+    numberRange: 'Enter a number from {{min}} to {{max}}.',
+    tooLong: 'Use at most {{max}} characters. This has {{length}}.',
+  },
+  storage: {
+    readFailedTitle: 'Your records could not be opened',
+    newerFormat:
+      'They were saved by a newer version of Railsight. Update the app to open them. Nothing has been changed or deleted.',
+    readFailed:
+      'Nothing has been changed or deleted. Try again. If it keeps failing, restart the phone and update Railsight.',
+    writeFailed:
+      'Your latest changes are not saved yet. Free some space on this phone; Railsight keeps trying.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your records are safe. Go back to Home and carry on.',
+    action: 'Back to Home',
+  },
+};

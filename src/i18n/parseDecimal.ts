@@ -1,0 +1,14 @@
+const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
+
+/**
+ * Parses a typed number with a decimal comma or point, surrounding spaces or
+ * full-width digits. Returns null if `text` is not a number.
+ */
+export function parseDecimal(text: string): number | null {
+  const normalizedText = text
+    .normalize('NFKC')
+    .trim()
+    .replace(',', '.')
+    .replace(/^[−–]/, '-');
+  return DECIMAL_PATTERN.test(normalizedText) ? Number(normalizedText) : null;
+}

@@ -1,0 +1,52 @@
+import './pluralRules';
+import * as en from './en';
+import * as ko from './ko';
+import * as tr from './tr';
+import * as vi from './vi';
+import {findSupportedLanguage} from './languages';
+
+function flattenStrings(node, prefix = ''): [string, string][] {
+  return Object.entries(node).flatMap(([key, value]) =>
+    typeof value === 'string'
+      ? [[prefix + key, value]]
+      : flattenStrings(value, `${prefix}${key}.`),
+  );
+}
+
+function getPlaceholdersByKey(resources) {
+  return Object.fromEntries(
+    flattenStrings(resources).map(([key, text]) => [
+      key,
+      [...new Set(text.match(/{{\w+/g))].sort(),
+    ]),
+  );
+}
+
+describe.each(Object.entries({ko, tr, vi}))('%s', (_language, resources) => {
+  test('has every English key with the same placeholders', () => {
+    expect(getPlaceholdersByKey(resources)).toEqual(getPlaceholdersByKey(en));
+  });
+
+  test('has no empty string', () => {
+    expect(
+      flattenStrings(resources).filter(([, text]) => text.trim() === ''),
+    ).toEqual([]);
+  });
+});
+
+test('every English plural has both forms', () => {
+  const keys = flattenStrings(en).map(([key]) => key);
+  const getStems = suffix =>
+    keys
+      .filter(key => key.endsWith(suffix))
+      .map(key => key.slice(0, -suffix.length));
+  expect(getStems('_one')).toEqual(getStems('_other'));
+});
+
+test('the first supported device language is the default', () => {
+  expect(findSupportedLanguage(['de', 'tr', 'en'])).toBe('tr');
+});
+
+test('English is the default when no device language is supported', () => {
+  expect(findSupportedLanguage(['de'])).toBe('en');
+});

@@ -1,0 +1,42 @@
+import {createContext, useContext} from 'react';
+import {useWindowDimensions, type TextStyle} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {
+  getFontFamily,
+  MAX_TEXT_SCALE,
+  textVariants,
+  type FontWeight,
+  type TextVariant,
+} from './typography';
+
+/** The app's text size setting, which multiplies the system font scale. */
+export const TextScaleContext = createContext(1);
+
+/** Returns the combined text scale, for layouts that stack when text is large. */
+export function useTextScale(): number {
+  const {fontScale} = useWindowDimensions();
+  return Math.min(MAX_TEXT_SCALE, fontScale * useContext(TextScaleContext));
+}
+
+interface FontProps {
+  style: Required<Pick<TextStyle, 'fontFamily' | 'fontSize' | 'lineHeight'>>;
+  maxFontSizeMultiplier: number;
+}
+
+/** Returns the font props of a text variant in the current language and size. */
+export function useFontProps(
+  variant: TextVariant,
+  weight: FontWeight = textVariants[variant].weight,
+  maxScale: number = textVariants[variant].maxScale,
+): FontProps {
+  const {i18n} = useTranslation();
+  const scale = Math.min(maxScale, useContext(TextScaleContext));
+  return {
+    style: {
+      fontFamily: getFontFamily(weight, i18n.language),
+      fontSize: textVariants[variant].fontSize * scale,
+      lineHeight: textVariants[variant].lineHeight * scale,
+    },
+    maxFontSizeMultiplier: maxScale / scale,
+  };
+}
