@@ -1,0 +1,63 @@
+import type {ReactElement} from 'react';
+import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {type ToastConfig} from 'react-native-toast-message';
+import {Icon, type IconName} from 'components/Icon';
+import {Row} from 'components/Stack';
+import {Text} from 'components/Text';
+import {colors, radii, sizes, spacing} from 'theme/tokens';
+
+type ToastType = 'success' | 'info' | 'error';
+
+/** Shows `message` briefly, and announces it to screen readers. */
+export function showToast(type: ToastType, message: string): void {
+  Toast.show({
+    type,
+    text1: message,
+    visibilityTime: type === 'error' ? 5000 : 2500,
+  });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function createRenderer(icon: IconName, color: string): ToastConfig[string] {
+  return ({text1, isVisible}) =>
+    isVisible ? (
+      <Row gap="sm" style={styles.toast}>
+        <Icon name={icon} color={color} />
+        <Text weight="bold" style={styles.message}>
+          {text1}
+        </Text>
+      </Row>
+    ) : null;
+}
+
+const TOAST_CONFIG: Record<ToastType, ToastConfig[string]> = {
+  success: createRenderer('check-circle', colors.success),
+  info: createRenderer('information', colors.info),
+  error: createRenderer('alert-circle', colors.warning),
+};
+
+/** Positions toasts below the header, so that its buttons stay reachable. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + sizes.button + spacing.md}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    maxWidth: '90%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.track,
+    boxShadow: `0 6px 20px ${colors.backdrop}`,
+  },
+  message: {flexShrink: 1},
+});

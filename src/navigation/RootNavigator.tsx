@@ -1,0 +1,43 @@
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useServices} from 'services/ServicesContext';
+import {navigationTheme} from 'theme/libraryThemes';
+import type {StackParams} from './routes';
+import {TabNavigator} from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export function RootNavigator(): ReactElement {
+  const {crashReporter} = useServices();
+  const navigationRef = useNavigationContainerRef<StackParams>();
+  const isMotionReduced = useReducedMotion();
+
+  function recordCurrentRoute(): void {
+    const route = navigationRef.getCurrentRoute();
+    if (route) {
+      crashReporter.recordNavigation(route.name);
+    }
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      documentTitle={{enabled: false}}
+      onReady={recordCurrentRoute}
+      onStateChange={recordCurrentRoute}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'none' : 'default',
+        }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,48 @@
+import {
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {I18nextProvider} from 'react-i18next';
+import {useAppSelector} from 'data/hooks';
+import {selectSettings} from 'data/settings/slice';
+import {createI18n} from 'i18n/createI18n';
+import {createFormatter, getDefaultNotation} from 'i18n/formatter';
+import {findSupportedLanguage} from 'i18n/languages';
+import {FormatterContext} from 'i18n/useFormatter';
+import {useServices} from 'services/ServicesContext';
+import {TextScaleContext} from 'theme/textScale';
+
+/** Applies the language, diamond notation and text size settings. */
+export function PreferencesProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const {device} = useServices();
+  const settings = useAppSelector(selectSettings);
+  const language =
+    settings.language ?? findSupportedLanguage(device.getLanguageCodes());
+  const notation = settings.notation ?? getDefaultNotation(language);
+  const formatter = useMemo(
+    () => createFormatter(language, notation),
+    [language, notation],
+  );
+  const [i18n] = useState(() => createI18n(language));
+
+  useLayoutEffect(() => {
+    i18n.changeLanguage(language);
+  }, [i18n, language]);
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <FormatterContext value={formatter}>
+        <TextScaleContext value={settings.textScale}>
+          {children}
+        </TextScaleContext>
+      </FormatterContext>
+    </I18nextProvider>
+  );
+}
