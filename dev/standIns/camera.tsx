@@ -1,0 +1,7 @@
+import type {CameraService} from 'services/types';
+import {createPermission} from './permission';
+
+export const camera: CameraService = {
+  ...createPermission('cameraPermission'),
+  View: () => null,
+};

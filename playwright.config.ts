@@ -1,0 +1,45 @@
+import {defineConfig} from '@playwright/test';
+import which from 'which';
+import type {AppOptions} from './e2e/support/fixtures';
+
+const previewPort = (process.env.PREVIEW_PORT ??= '5273');
+const previewUrl = `http://127.0.0.1:${previewPort}`;
+
+export const VIEWPORTS = {
+  small: {width: 320, height: 568},
+  phone: {width: 390, height: 844},
+  tablet: {width: 820, height: 1180},
+};
+
+export default defineConfig<AppOptions>({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: {timeout: 20_000},
+  use: {
+    baseURL: previewUrl,
+    viewport: VIEWPORTS.phone,
+    timezoneId: 'UTC',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      args: [
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-sync',
+      ],
+    },
+  },
+  webServer: [
+    {
+      // A development build keeps React's warnings, which fail the tests.
+      command: 'vite build dev --mode development && vite preview dev',
+      env: {NODE_ENV: 'development'},
+      url: previewUrl,
+      timeout: 180_000,
+    },
+  ],
+});
