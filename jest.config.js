@@ -4,6 +4,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@reduxjs',
   '@formatjs',
+  '@sentry',
   '@shopify',
   'immer',
   'react-redux',

@@ -1,3 +1,6 @@
-const {getDefaultConfig} = require('@react-native/metro-config');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines these variables, and Metro's cache key does not include them.
+  cacheVersion: JSON.stringify([process.env.API_URL, process.env.SENTRY_DSN]),
+});
