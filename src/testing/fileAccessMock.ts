@@ -29,5 +29,7 @@ export const FileSystem = {
 export const Dirs = {CacheDir: '/cache'};
 
 export function listFilePaths() {
-  return [...storedFiles.keys()].filter(path => storedFiles.get(path) !== DIRECTORY_MARKER);
+  return [...storedFiles.keys()].filter(
+    path => storedFiles.get(path) !== DIRECTORY_MARKER,
+  );
 }

@@ -25,8 +25,13 @@ export function IosDateTimePicker({
   return (
     <Modal transparent animationType="fade" onRequestClose={onDismiss}>
       <View style={styles.backdrop} onAccessibilityEscape={onDismiss}>
-        <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={onDismiss} />
-        <View style={[styles.sheet, {paddingBottom: insets.bottom + spacing.md}]}>
+        <Pressable
+          accessible={false}
+          style={StyleSheet.absoluteFill}
+          onPress={onDismiss}
+        />
+        <View
+          style={[styles.sheet, {paddingBottom: insets.bottom + spacing.md}]}>
           <NativeDateTimePicker
             accessibilityLabel={accessibilityLabel}
             display="spinner"

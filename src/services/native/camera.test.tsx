@@ -5,7 +5,9 @@ import {listFilePaths, storedFiles} from 'testing/fileAccessMock';
 import {camera} from './camera';
 import {deleteTemporaryFiles} from './temporaryFiles';
 
-jest.mock('react-native-file-access', () => jest.requireActual('testing/fileAccessMock'));
+jest.mock('react-native-file-access', () =>
+  jest.requireActual('testing/fileAccessMock'),
+);
 jest.mock('react-native-vision-camera', () => ({
   Camera: 'Camera',
   CommonResolutions: {},
@@ -25,7 +27,8 @@ function createImage(width, height) {
   return createNativeObject({
     width,
     height,
-    resizeAsync: async (newWidth, newHeight) => createImage(newWidth, newHeight),
+    resizeAsync: async (newWidth, newHeight) =>
+      createImage(newWidth, newHeight),
     saveToFileAsync: async path => storedFiles.set(path, `${width}x${height}`),
   });
 }
@@ -66,7 +69,10 @@ it('reports the size of the saved file in display orientation', async () => {
 });
 
 it('does not enlarge a small photo', async () => {
-  expect(await capturePortraitPhoto(640, 480)).toMatchObject({width: 480, height: 640});
+  expect(await capturePortraitPhoto(640, 480)).toMatchObject({
+    width: 480,
+    height: 640,
+  });
 });
 
 it('disposes of every native buffer', async () => {

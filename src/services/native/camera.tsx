@@ -5,7 +5,11 @@ import {
   usePhotoOutput,
   VisionCamera,
 } from 'react-native-vision-camera';
-import type {CameraService, CameraViewProps, PermissionStatus} from 'services/types';
+import type {
+  CameraService,
+  CameraViewProps,
+  PermissionStatus,
+} from 'services/types';
 import {capturePhoto} from './capturePhoto';
 
 const PERMISSION_STATUSES: Record<
@@ -18,11 +22,20 @@ const PERMISSION_STATUSES: Record<
   'not-determined': 'undetermined',
 };
 
-function CameraView({ref, isActive, onUnavailable, style}: CameraViewProps): ReactElement {
+function CameraView({
+  ref,
+  isActive,
+  onUnavailable,
+  style,
+}: CameraViewProps): ReactElement {
   const photoOutput = usePhotoOutput({
     targetResolution: CommonResolutions.QHD_4_3,
   });
-  useImperativeHandle(ref, () => ({capturePhoto: () => capturePhoto(photoOutput)}), [photoOutput]);
+  useImperativeHandle(
+    ref,
+    () => ({capturePhoto: () => capturePhoto(photoOutput)}),
+    [photoOutput],
+  );
 
   return (
     <Camera

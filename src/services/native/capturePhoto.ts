@@ -1,6 +1,10 @@
 import type {CameraPhotoOutput} from 'react-native-vision-camera';
 import type {Photo} from 'services/types';
-import {convertPathToUri, createTemporaryPath, deleteIfPresent} from './temporaryFiles';
+import {
+  convertPathToUri,
+  createTemporaryPath,
+  deleteIfPresent,
+} from './temporaryFiles';
 
 const MAX_SIDE_PIXELS = 2048;
 const JPEG_QUALITY = 90;

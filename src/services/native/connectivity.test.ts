@@ -13,7 +13,10 @@ jest.mock('@react-native-community/netinfo', () => {
 });
 
 function emitState(type, isConnected) {
-  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', {type, isConnected});
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', {
+    type,
+    isConnected,
+  });
 }
 
 async function subscribeListener() {

@@ -71,7 +71,13 @@ it('sends the error type, the stack, the release and the visited screens', async
         {
           type: 'TypeError',
           stacktrace: {
-            frames: [{filename: 'app:///index.android.bundle', function: 'solvePosition', colno: 4821}],
+            frames: [
+              {
+                filename: 'app:///index.android.bundle',
+                function: 'solvePosition',
+                colno: 4821,
+              },
+            ],
           },
         },
       ],
@@ -83,10 +89,18 @@ it.each([
   ['the message', () => createError(PRIVATE_TEXT)],
   [
     'message lines that resemble frames',
-    () => createError(Object.values(PRIVATE_VALUES).map(value => `\n    at ${value} (${value}:1:2)`).join('')),
+    () =>
+      createError(
+        Object.values(PRIVATE_VALUES)
+          .map(value => `\n    at ${value} (${value}:1:2)`)
+          .join(''),
+      ),
   ],
   ['the error name', () => createError('failed', {name: PRIVATE_TEXT})],
-  ['the cause', () => createError('failed', {cause: createError(PRIVATE_TEXT)})],
+  [
+    'the cause',
+    () => createError('failed', {cause: createError(PRIVATE_TEXT)}),
+  ],
   ['error properties', () => createError('failed', {config: PRIVATE_VALUES})],
   ['a thrown string', () => PRIVATE_TEXT],
   ['a thrown object', () => ({...PRIVATE_VALUES, [PRIVATE_VALUES.email]: 1})],
@@ -120,7 +134,9 @@ it('sends nothing without an error', async () => {
 });
 
 it('sends nothing without a DSN', async () => {
-  createCrashReporter({dsn: undefined, appVersion: '1.2.3'}).captureError(createError('failed'));
+  createCrashReporter({dsn: undefined, appVersion: '1.2.3'}).captureError(
+    createError('failed'),
+  );
 
   expect(await getRequestBodies()).toEqual([]);
 });

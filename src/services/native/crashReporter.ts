@@ -8,7 +8,10 @@ interface CrashReporterOptions {
   appVersion: string;
 }
 
-export function createCrashReporter({dsn, appVersion}: CrashReporterOptions): CrashReporter {
+export function createCrashReporter({
+  dsn,
+  appVersion,
+}: CrashReporterOptions): CrashReporter {
   if (!dsn) {
     return {captureError() {}, recordNavigation() {}};
   }

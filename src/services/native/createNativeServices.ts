@@ -21,7 +21,11 @@ interface BuildSettings {
   sentryDsn: string | undefined;
 }
 
-export function createNativeServices({apiUrl, appVersion, sentryDsn}: BuildSettings): AppServices {
+export function createNativeServices({
+  apiUrl,
+  appVersion,
+  sentryDsn,
+}: BuildSettings): AppServices {
   const crashReporter = createCrashReporter({dsn: sentryDsn, appVersion});
   deleteTemporaryFiles().catch(crashReporter.captureError);
 
@@ -31,7 +35,8 @@ export function createNativeServices({apiUrl, appVersion, sentryDsn}: BuildSetti
     clock: {getNow: () => new Date()},
     connectivity: createConnectivity(),
     crashReporter,
-    DateTimePicker: Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
+    DateTimePicker:
+      Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
     device,
     files,
     haptics,

@@ -1,9 +1,14 @@
-import NativeDateTimePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {AndroidDateTimePicker} from './AndroidDateTimePicker';
 import {IosDateTimePicker} from './IosDateTimePicker';
 
-jest.mock('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
 
 const PICKED_DATE = new Date(2027, 2, 9);
 
@@ -23,7 +28,9 @@ function createProps() {
 
 describe('AndroidDateTimePicker', () => {
   const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
-  const dismiss = jest.spyOn(DateTimePickerAndroid, 'dismiss').mockResolvedValue(true);
+  const dismiss = jest
+    .spyOn(DateTimePickerAndroid, 'dismiss')
+    .mockResolvedValue(true);
   beforeEach(() => jest.clearAllMocks());
 
   it('opens the dialog with the value, the limit and the labels', () => {

@@ -1,4 +1,7 @@
-import {activateKeepAwake, deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import {Linking} from 'react-native';
 import {trigger} from 'react-native-haptic-feedback';
 import {getLocales} from 'react-native-localize';

@@ -2,7 +2,9 @@ import {pick, saveDocuments} from '@react-native-documents/picker';
 import {listFilePaths, storedFiles} from 'testing/fileAccessMock';
 import {files} from './files';
 
-jest.mock('react-native-file-access', () => jest.requireActual('testing/fileAccessMock'));
+jest.mock('react-native-file-access', () =>
+  jest.requireActual('testing/fileAccessMock'),
+);
 jest.mock('@react-native-documents/picker', () => {
   const {TurboModuleRegistry} = jest.requireActual('react-native');
   jest.spyOn(TurboModuleRegistry, 'getEnforcing').mockReturnValueOnce({});
@@ -19,11 +21,19 @@ beforeEach(() => storedFiles.clear());
 
 describe('pickJsonFile', () => {
   it('returns the size and a form part without the original name', async () => {
-    jest.mocked(pick).mockResolvedValue([{uri: 'content://documents/7', name: 'a"\r\n.json', size: 120}]);
+    jest
+      .mocked(pick)
+      .mockResolvedValue([
+        {uri: 'content://documents/7', name: 'a"\r\n.json', size: 120},
+      ]);
 
     expect(await files.pickJsonFile()).toEqual({
       byteCount: 120,
-      formPart: {uri: 'content://documents/7', name: 'import.json', type: 'application/json'},
+      formPart: {
+        uri: 'content://documents/7',
+        name: 'import.json',
+        type: 'application/json',
+      },
     });
   });
 
@@ -44,7 +54,9 @@ describe('saveJsonFile', () => {
   it('passes a percent-encoded URI of a file with the content', async () => {
     let savedContent;
     jest.mocked(saveDocuments).mockImplementation(async ({sourceUris}) => {
-      savedContent = storedFiles.get(decodeURIComponent(new URL(sourceUris[0]).pathname));
+      savedContent = storedFiles.get(
+        decodeURIComponent(new URL(sourceUris[0]).pathname),
+      );
       return [{uri: 'content://documents/8', name: 'a.json', error: null}];
     });
 
@@ -60,8 +72,12 @@ describe('saveJsonFile', () => {
   });
 
   it('rejects when the result carries a write error', async () => {
-    jest.mocked(saveDocuments).mockResolvedValue([{uri: '', name: null, error: 'disk full'}]);
+    jest
+      .mocked(saveDocuments)
+      .mockResolvedValue([{uri: '', name: null, error: 'disk full'}]);
 
-    await expect(files.saveJsonFile('a.json', '{}')).rejects.toThrow('disk full');
+    await expect(files.saveJsonFile('a.json', '{}')).rejects.toThrow(
+      'disk full',
+    );
   });
 });

@@ -8,7 +8,11 @@ import {
 import {Platform} from 'react-native';
 import {FileSystem} from 'react-native-file-access';
 import type {FileService, PickedFile} from 'services/types';
-import {convertPathToUri, createTemporaryPath, deleteIfPresent} from './temporaryFiles';
+import {
+  convertPathToUri,
+  createTemporaryPath,
+  deleteIfPresent,
+} from './temporaryFiles';
 
 const JSON_MIME_TYPE = 'application/json';
 
@@ -38,7 +42,10 @@ async function pickJsonFile(): Promise<PickedFile | null> {
   }
 }
 
-async function saveJsonFile(fileName: string, content: string): Promise<boolean> {
+async function saveJsonFile(
+  fileName: string,
+  content: string,
+): Promise<boolean> {
   // iOS takes the suggested name from the source file, Android from `fileName`.
   const sourcePath = await createTemporaryPath(fileName);
   try {

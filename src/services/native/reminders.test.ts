@@ -1,4 +1,8 @@
-import {AlarmType, AuthorizationStatus, RepeatFrequency} from '@notifee/react-native';
+import {
+  AlarmType,
+  AuthorizationStatus,
+  RepeatFrequency,
+} from '@notifee/react-native';
 import {NativeModules} from 'react-native';
 import {createReminders} from './reminders';
 
@@ -6,7 +10,10 @@ import {createReminders} from './reminders';
 jest.mock('@notifee/react-native', () => {
   const reactNative = jest.requireActual('react-native');
   reactNative.Platform.OS = 'android';
-  reactNative.NativeModules.NotifeeApiModule = {addListener() {}, removeListeners() {}};
+  reactNative.NativeModules.NotifeeApiModule = {
+    addListener() {},
+    removeListeners() {},
+  };
   return jest.requireActual('@notifee/react-native');
 });
 
@@ -31,7 +38,8 @@ beforeEach(() => {
   Object.assign(NativeModules.NotifeeApiModule, {
     createChannel: jest.fn(async () => {}),
     cancelTriggerNotifications: async () => triggers.clear(),
-    createTriggerNotification: async ({id}, trigger) => triggers.set(id, trigger),
+    createTriggerNotification: async ({id}, trigger) =>
+      triggers.set(id, trigger),
   });
 });
 afterEach(() => jest.useRealTimers());
@@ -63,15 +71,22 @@ it('repeats weekly with an inexact alarm', async () => {
 
 it('leaves no trigger when a cancellation overlaps an update', async () => {
   const reminders = createReminders();
-  await Promise.all([reminders.replaceSchedule(SCHEDULE), reminders.replaceSchedule(null)]);
+  await Promise.all([
+    reminders.replaceSchedule(SCHEDULE),
+    reminders.replaceSchedule(null),
+  ]);
 
   expect(triggers.size).toBe(0);
 });
 
 it('accepts an update after a failed one', async () => {
   const reminders = createReminders();
-  NativeModules.NotifeeApiModule.createChannel.mockRejectedValueOnce(new Error('channel failed'));
-  await expect(reminders.replaceSchedule(SCHEDULE)).rejects.toThrow('channel failed');
+  NativeModules.NotifeeApiModule.createChannel.mockRejectedValueOnce(
+    new Error('channel failed'),
+  );
+  await expect(reminders.replaceSchedule(SCHEDULE)).rejects.toThrow(
+    'channel failed',
+  );
   await reminders.replaceSchedule(SCHEDULE);
 
   expect(triggers.size).toBe(1);
@@ -80,8 +95,14 @@ it('accepts an update after a failed one', async () => {
 it.each([
   [AuthorizationStatus.AUTHORIZED, true],
   [AuthorizationStatus.DENIED, false],
-])('maps the request result %d to %s', async (authorizationStatus, expected) => {
-  NativeModules.NotifeeApiModule.requestPermission = async () => ({authorizationStatus, android: {}});
+])(
+  'maps the request result %d to %s',
+  async (authorizationStatus, expected) => {
+    NativeModules.NotifeeApiModule.requestPermission = async () => ({
+      authorizationStatus,
+      android: {},
+    });
 
-  expect(await createReminders().requestPermission()).toBe(expected);
-});
+    expect(await createReminders().requestPermission()).toBe(expected);
+  },
+);

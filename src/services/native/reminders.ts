@@ -5,7 +5,11 @@ import notifee, {
   TriggerType,
 } from '@notifee/react-native';
 import {addSeconds, addWeeks, set, setDay} from 'date-fns';
-import type {PermissionStatus, ReminderSchedule, ReminderService} from 'services/types';
+import type {
+  PermissionStatus,
+  ReminderSchedule,
+  ReminderService,
+} from 'services/types';
 
 const CHANNEL_ID = 'practice-reminders';
 /** Notifee rejects a timestamp that has passed by the time it is validated. */
@@ -18,7 +22,10 @@ const PERMISSION_STATUSES: Record<AuthorizationStatus, PermissionStatus> = {
   [AuthorizationStatus.PROVISIONAL]: 'granted',
 };
 
-function getNextOccurrence(weekday: number, {hour, minute}: ReminderSchedule): Date {
+function getNextOccurrence(
+  weekday: number,
+  {hour, minute}: ReminderSchedule,
+): Date {
   const earliestDate = addSeconds(new Date(), MIN_LEAD_SECONDS);
   const time = {hours: hour, minutes: minute, seconds: 0, milliseconds: 0};
   const day = setDay(earliestDate, weekday);

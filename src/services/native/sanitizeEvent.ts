@@ -1,6 +1,7 @@
 import type {ErrorEvent, Exception, StackFrame} from '@sentry/react-native';
 
-const BUNDLE_FILE_PATTERN = /^app:\/\/\/(index\.android\.bundle|main\.jsbundle)$/;
+const BUNDLE_FILE_PATTERN =
+  /^app:\/\/\/(index\.android\.bundle|main\.jsbundle)$/;
 const ERROR_TYPE_PATTERN = /^[A-Za-z]*(Error|Exception)$/;
 
 /** The stack parser can mistake lines of a multiline message for frames. */
@@ -8,7 +9,11 @@ function isBundleFrame(frame: StackFrame): boolean {
   return BUNDLE_FILE_PATTERN.test(frame.filename ?? '');
 }
 
-function sanitizeException({type = '', mechanism, stacktrace}: Exception): Exception {
+function sanitizeException({
+  type = '',
+  mechanism,
+  stacktrace,
+}: Exception): Exception {
   return {
     type: ERROR_TYPE_PATTERN.test(type) ? type : 'Error',
     mechanism: mechanism && {type: mechanism.type, handled: mechanism.handled},
@@ -32,7 +37,9 @@ export function sanitizeEvent(event: ErrorEvent): ErrorEvent {
     dist: event.dist,
     sdk: event.sdk,
     contexts: {os: event.contexts?.os},
-    breadcrumbs: event.breadcrumbs?.filter(({category}) => category === 'navigation'),
+    breadcrumbs: event.breadcrumbs?.filter(
+      ({category}) => category === 'navigation',
+    ),
     exception: {values: event.exception?.values?.map(sanitizeException)},
   };
 }

@@ -6,15 +6,19 @@ const mockNativeModule = {
     mockEntries.set(options.service, {username, password});
     return {service: options.service};
   }),
-  getGenericPasswordForOptions: async ({service}) => mockEntries.get(service) ?? false,
-  resetGenericPasswordForOptions: async ({service}) => mockEntries.delete(service),
+  getGenericPasswordForOptions: async ({service}) =>
+    mockEntries.get(service) ?? false,
+  resetGenericPasswordForOptions: async ({service}) =>
+    mockEntries.delete(service),
 };
 
 jest.mock('react-native-keychain', () => {
   const {TurboModuleRegistry} = jest.requireActual('react-native');
   jest
     .spyOn(TurboModuleRegistry, 'getEnforcing')
-    .mockReturnValueOnce(new Proxy({}, {get: (_target, name) => mockNativeModule[name]}));
+    .mockReturnValueOnce(
+      new Proxy({}, {get: (_target, name) => mockNativeModule[name]}),
+    );
   return jest.requireActual('react-native-keychain');
 });
 
@@ -34,7 +38,9 @@ it('reads null after clearToken', async () => {
 it('stores the token for this device only, without biometrics', async () => {
   await tokenStorage.writeToken('abc.def');
 
-  expect(mockNativeModule.setGenericPasswordForOptions.mock.lastCall[0]).toMatchObject({
+  expect(
+    mockNativeModule.setGenericPasswordForOptions.mock.lastCall[0],
+  ).toMatchObject({
     accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly',
     storage: 'KeystoreAESGCM_NoAuth',
   });
@@ -43,5 +49,7 @@ it('stores the token for this device only, without biometrics', async () => {
 it('rejects when the keychain refuses the write', async () => {
   mockNativeModule.setGenericPasswordForOptions.mockResolvedValueOnce(false);
 
-  await expect(tokenStorage.writeToken('abc.def')).rejects.toThrow('setGenericPassword failed');
+  await expect(tokenStorage.writeToken('abc.def')).rejects.toThrow(
+    'setGenericPassword failed',
+  );
 });
