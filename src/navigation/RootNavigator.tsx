@@ -5,6 +5,9 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
+import {CameraAlignScene} from 'scenes/cameraAlign';
+import {SystemDetailScene} from 'scenes/systemDetail';
+import {TableProfilesScene} from 'scenes/tableProfiles';
 import {useServices} from 'services/ServicesContext';
 import {navigationTheme} from 'theme/libraryThemes';
 import type {StackParams} from './routes';
@@ -37,6 +40,9 @@ export function RootNavigator(): ReactElement {
           animation: isMotionReduced ? 'none' : 'default',
         }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="CameraAlign" component={CameraAlignScene} />
+        <Stack.Screen name="TableProfiles" component={TableProfilesScene} />
+        <Stack.Screen name="SystemDetail" component={SystemDetailScene} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -6,6 +6,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type {SystemId} from 'domain/systems/systemIds';
 
 export type TabParams = {
   Home: undefined;
@@ -17,6 +18,9 @@ export type TabParams = {
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  CameraAlign: undefined;
+  TableProfiles: undefined;
+  SystemDetail: {systemId: SystemId};
 };
 
 export type StackSceneProps<Name extends keyof StackParams> =

@@ -1,1 +1,3 @@
+export {camera} from './camera';
 export {common} from './common';
+export {tables} from './tables';

@@ -1,0 +1,4 @@
+import type {tables as source} from '../en/tables';
+import type {Translation} from '../types';
+
+export const tables: Translation<typeof source> = {title: 'Masalarınız'};

@@ -1,0 +1,12 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Screen} from 'components/Screen';
+
+export function TableProfilesScene(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Screen title={t('tables.title')} leading="back">
+      {null}
+    </Screen>
+  );
+}
