@@ -1,16 +1,20 @@
 import {combineReducers} from '@reduxjs/toolkit';
+import {accountSlice} from './account/slice';
 import {storageSlice} from './persistence/slice';
 import {recordsReducer} from './records/reducer';
 import {settingsSlice} from './settings/slice';
+import {syncSlice} from './sync/slice';
 
 /** Each key is part of the stored format: renaming one needs a migration. */
 export const persistedReducers = {
+  account: accountSlice.reducer,
   records: recordsReducer,
   settings: settingsSlice.reducer,
 };
 
 const transientReducers = {
   storage: storageSlice.reducer,
+  sync: syncSlice.reducer,
 };
 
 export const rootReducer = combineReducers({

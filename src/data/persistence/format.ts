@@ -19,7 +19,7 @@ export function getChunkKey(type: string, chunkIndex: number): string {
   return `${CHUNK_KEY_PREFIX}${type}/${chunkIndex}`;
 }
 
-function isStoredRecord(value: unknown): boolean {
+export function isStoredRecord(value: unknown): boolean {
   return (
     isJsonObject(value) &&
     typeof value.id === 'string' &&

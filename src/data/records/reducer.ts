@@ -1,8 +1,11 @@
 import {createAction, type UnknownAction} from '@reduxjs/toolkit';
 import {upsertRecords} from './collection';
+import {setSyncStatus} from './syncStatus';
 import type {RecordsState, StoredRecord, TypedRecord} from './types';
 
 export const recordsWritten = createAction<TypedRecord[]>('records/written');
+export const allRecordsQueued = createAction('records/allQueued');
+export const recordsCleared = createAction('records/cleared');
 
 function writeRecords(
   state: RecordsState,
@@ -24,6 +27,17 @@ function writeRecords(
   return nextState;
 }
 
+function queueAllRecords(state: RecordsState): RecordsState {
+  return Object.fromEntries(
+    Object.entries(state).map(([type, collection]) => [
+      type,
+      collection?.map(chunk =>
+        chunk.map(record => setSyncStatus(record, 'pending')),
+      ),
+    ]),
+  );
+}
+
 /** A plain reducer, because Immer would traverse and freeze every record. */
 export function recordsReducer(
   state: RecordsState = {},
@@ -32,5 +46,8 @@ export function recordsReducer(
   if (recordsWritten.match(action)) {
     return writeRecords(state, action.payload);
   }
-  return state;
+  if (allRecordsQueued.match(action)) {
+    return queueAllRecords(state);
+  }
+  return recordsCleared.match(action) ? {} : state;
 }

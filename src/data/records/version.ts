@@ -13,3 +13,17 @@ export function createVersion(
     revision: nanoid(REVISION_LENGTH),
   };
 }
+
+/** Returns a positive number if `first` wins, and 0 for the same version. The server uses the same order. */
+export function compareVersions(
+  first: RecordVersion,
+  second: RecordVersion,
+): number {
+  if (first.updatedAt !== second.updatedAt) {
+    return first.updatedAt - second.updatedAt;
+  }
+  if (first.revision === second.revision) {
+    return 0;
+  }
+  return first.revision > second.revision ? 1 : -1;
+}
