@@ -11,7 +11,7 @@ jest.mock('react-native-file-access', () =>
 );
 jest.mock('./camera', () => ({}));
 jest.mock('./connectivity', () => ({createConnectivity: jest.fn()}));
-jest.mock('./device', () => ({createKeepAwake: jest.fn()}));
+jest.mock('./device', () => ({}));
 jest.mock('./files', () => ({}));
 jest.mock('./IosDateTimePicker', () => ({}));
 jest.mock('./reminders', () => ({createReminders: jest.fn()}));

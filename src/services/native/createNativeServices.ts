@@ -5,7 +5,7 @@ import {AndroidDateTimePicker} from './AndroidDateTimePicker';
 import {camera} from './camera';
 import {createConnectivity} from './connectivity';
 import {createCrashReporter} from './crashReporter';
-import {createKeepAwake, device, haptics} from './device';
+import {device, haptics, keepAwake} from './device';
 import {files} from './files';
 import {IosDateTimePicker} from './IosDateTimePicker';
 import {createReminders} from './reminders';
@@ -40,7 +40,7 @@ export function createNativeServices({
     device,
     files,
     haptics,
-    keepAwake: createKeepAwake(),
+    keepAwake,
     reminders: createReminders(),
     storage: createAsyncStorage(DATABASE_NAME),
     tokenStorage,

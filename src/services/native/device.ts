@@ -22,19 +22,7 @@ export const haptics: Haptics = {
   trigger: feedback => trigger(HAPTIC_TYPES[feedback]),
 };
 
-/** Counts activations: a screen can gain focus before the previous one loses it. */
-export function createKeepAwake(): KeepAwake {
-  let activationCount = 0;
-  return {
-    activate() {
-      activationCount += 1;
-      activateKeepAwake();
-    },
-    deactivate() {
-      activationCount = Math.max(0, activationCount - 1);
-      if (activationCount === 0) {
-        deactivateKeepAwake();
-      }
-    },
-  };
-}
+export const keepAwake: KeepAwake = {
+  activate: activateKeepAwake,
+  deactivate: deactivateKeepAwake,
+};
