@@ -1,0 +1,136 @@
+import {endOfDay} from 'date-fns/endOfDay';
+import {parseISO} from 'date-fns/parseISO';
+import {getCalendarDate} from 'domain/records/calendarDate';
+import type {Attempt, DrillResult, Game, Goal} from 'domain/records/schemas';
+import {roundToStep} from 'domain/table/numbers';
+import {addToTally, getAccuracy} from './accuracy';
+import {
+  createAttemptIndex,
+  queryAttempts,
+  type AttemptIndex,
+} from './attemptIndex';
+import {getRollingAverage} from './average';
+import {compareStrings, findPartitionIndex} from './ordering';
+
+export type GoalStatus = 'active' | 'met' | 'expired';
+
+interface Measurement {
+  /** The value when the goal was met, at its deadline, or now. Null without data. */
+  value: number | null;
+  /** The local date on which the target was first reached. */
+  metDate: string | null;
+}
+
+export interface GoalProgress extends Measurement {
+  goal: Goal;
+  status: GoalStatus;
+  /** `value / target`, at most 1. */
+  ratio: number;
+}
+
+interface GoalRecords {
+  sortedGames: readonly Game[];
+  attempts: readonly Attempt[];
+  drillResults: readonly DrillResult[];
+}
+
+/** Compares at the displayed precision: an accuracy shown as 60% meets a 60% goal. */
+export function isTargetReached(
+  {metric, target}: Pick<Goal, 'metric' | 'target'>,
+  value: number | null,
+): boolean {
+  const step = metric === 'average' ? 0.001 : 0.01;
+  return value !== null && roundToStep(value, step) >= target;
+}
+
+function measureAverage(goal: Goal, sortedGames: readonly Game[]): Measurement {
+  const startDate = getCalendarDate(goal.createdAt);
+  let gameCount = findPartitionIndex(
+    sortedGames,
+    game =>
+      game.date < startDate ||
+      (game.date === startDate && game.createdAt <= goal.createdAt),
+  );
+  const finalGameCount = findPartitionIndex(
+    sortedGames,
+    game => game.date <= goal.deadline,
+  );
+  let date = startDate;
+  let value = getRollingAverage(sortedGames, gameCount);
+  while (!isTargetReached(goal, value) && gameCount < finalGameCount) {
+    date = sortedGames[gameCount].date;
+    gameCount += 1;
+    value = getRollingAverage(sortedGames, gameCount);
+  }
+  return {value, metDate: isTargetReached(goal, value) ? date : null};
+}
+
+function measureAccuracy(goal: Goal, index: AttemptIndex): Measurement {
+  if (goal.systemId === null) {
+    return {value: null, metDate: null};
+  }
+  const {startTally: tally, records} = queryAttempts(
+    index,
+    goal.systemId,
+    goal.createdAt,
+    endOfDay(parseISO(goal.deadline)).toISOString(),
+  );
+  let instant = goal.createdAt;
+  for (const record of records) {
+    if (isTargetReached(goal, getAccuracy(tally))) {
+      break;
+    }
+    addToTally(tally, record);
+    instant = record.date;
+  }
+  const value = getAccuracy(tally);
+  const isMet = isTargetReached(goal, value);
+  return {value, metDate: isMet ? getCalendarDate(instant) : null};
+}
+
+function getStatus(goal: Goal, isMet: boolean, today: string): GoalStatus {
+  if (isMet) {
+    return 'met';
+  }
+  return goal.deadline < today ? 'expired' : 'active';
+}
+
+/** Active goals come first, nearest deadline first; then the most recently ended. */
+function compareGoals(first: GoalProgress, second: GoalProgress): number {
+  const isFirstActive = first.status === 'active';
+  if (isFirstActive !== (second.status === 'active')) {
+    return isFirstActive ? -1 : 1;
+  }
+  const dateOrder = compareStrings(
+    first.metDate ?? first.goal.deadline,
+    second.metDate ?? second.goal.deadline,
+  );
+  return (
+    (isFirstActive ? dateOrder : -dateOrder) ||
+    compareStrings(first.goal.id, second.goal.id)
+  );
+}
+
+/**
+ * A goal is met once its metric reaches the target between its creation and the
+ * end of its deadline, and stays met if the metric then drops.
+ */
+export function evaluateGoals(
+  goals: readonly Goal[],
+  {sortedGames, attempts, drillResults}: GoalRecords,
+  today: string,
+): GoalProgress[] {
+  const systemIds = goals.flatMap(goal => goal.systemId ?? []);
+  const index = createAttemptIndex(attempts, drillResults, systemIds);
+  return goals
+    .map(goal => {
+      const {value, metDate} =
+        goal.metric === 'average'
+          ? measureAverage(goal, sortedGames)
+          : measureAccuracy(goal, index);
+      const status = getStatus(goal, metDate !== null, today);
+      const ratio = status === 'met' ? 1 : (value ?? 0) / goal.target;
+      return {goal, value, metDate, status, ratio};
+    })
+    .sort(compareGoals);
+}
