@@ -1,5 +1,6 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import {accountSlice} from './account/slice';
+import {liveGameSlice} from './liveGame/slice';
 import {storageSlice} from './persistence/slice';
 import {recordsReducer} from './records/reducer';
 import {settingsSlice} from './settings/slice';
@@ -8,6 +9,7 @@ import {syncSlice} from './sync/slice';
 /** Each key is part of the stored format: renaming one needs a migration. */
 export const persistedReducers = {
   account: accountSlice.reducer,
+  liveGame: liveGameSlice.reducer,
   records: recordsReducer,
   settings: settingsSlice.reducer,
 };
