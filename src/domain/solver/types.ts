@@ -117,7 +117,7 @@ export interface SolveResult {
 }
 
 /**
- * A solve in progress. Each step is short, and yields the first scoring route
- * found so far. To cancel, stop calling `next`.
+ * A solve in progress. Each step is short, and one of them yields a provisional
+ * scoring route. To cancel, stop calling `next`.
  */
 export type SolveSteps = Generator<Solution | null, SolveResult, void>;

@@ -1,0 +1,86 @@
+import {
+  STANDARD_TABLE,
+  type ResolvedTable,
+} from 'domain/calibration/resolveTable';
+import {readSystem} from 'domain/systems/readSystem';
+import type {RailAim, SystemReading} from 'domain/systems/types';
+import type {BallLayout} from 'domain/table/coordinates';
+import {CandidatePool, getRoute} from './candidates';
+import {createSolution} from './createSolution';
+import {playShot} from './playShot';
+import {refinePool, selectRoutes} from './refine';
+import {
+  createBallLines,
+  createRailLine,
+  listNeighbourSettings,
+  type SearchLine,
+} from './searchLines';
+import {runToCompletion} from './simulator';
+import {createSearch} from './solve';
+import type {ShotPlan, Solution, SolveRequest} from './types';
+
+const SCAN_STEP = 0.03;
+const REFINEMENT_SIMULATION_COUNT = 400;
+/** The first ball and three rails. */
+const ROUTE_PREFIX_LENGTH = 4;
+
+/** Returns the reading nearest to `aim` in its orientation, preferring one in range. */
+function findReading(balls: BallLayout, aim: RailAim): SystemReading | null {
+  const getDistance = (reading: SystemReading): number =>
+    Math.abs(reading.aim.value - aim.value) + (reading.isInRange ? 0 : 1);
+  const readings = readSystem(balls, aim.systemId).filter(
+    ({aim: {rail, orientation}}) =>
+      rail === aim.rail &&
+      orientation.isXFlipped === aim.orientation.isXFlipped &&
+      orientation.isYFlipped === aim.orientation.isYFlipped,
+  );
+  readings.sort((left, right) => getDistance(left) - getDistance(right));
+  return readings[0] ?? null;
+}
+
+function findLine(request: SolveRequest, {aim}: ShotPlan): SearchLine | null {
+  if (aim.systemId === 'ballFirst') {
+    const lines = createBallLines(request, aim.ballIndex, 1);
+    return lines[aim.side === 'left' ? 0 : 1] ?? null;
+  }
+  const reading = findReading(request.balls, aim);
+  return reading && createRailLine(request, reading);
+}
+
+/**
+ * Adapts `plan`, which scores on the standard table, to `table` along the same
+ * route. If no nearby stroke scores there, the result is `plan` with its true status.
+ */
+export function refitPlan(
+  balls: BallLayout,
+  table: ResolvedTable,
+  plan: ShotPlan,
+): Solution {
+  const {request, simulator} = createSearch({balls, table});
+  const line = findLine(request, plan);
+  const reading = line?.reading ?? null;
+  const isStandardTable =
+    JSON.stringify(table.constants) ===
+    JSON.stringify(STANDARD_TABLE.constants);
+  if (!line || isStandardTable) {
+    return createSolution(request, simulator, plan, reading);
+  }
+
+  const {recording} = playShot(request.balls, STANDARD_TABLE, plan);
+  const pool = new CandidatePool(simulator, [
+    {
+      ...line,
+      scanStep: SCAN_STEP,
+      settings: [plan.setting, ...listNeighbourSettings(plan.setting)].filter(
+        line.isSettingAllowed,
+      ),
+      routePrefix: reading
+        ? line.routePrefix
+        : getRoute(recording).slice(0, ROUTE_PREFIX_LENGTH),
+    },
+  ]);
+  runToCompletion(pool.scanLines());
+  runToCompletion(refinePool(pool, 'real', REFINEMENT_SIMULATION_COUNT));
+  const [best] = selectRoutes(pool.candidates.real, 1);
+  return createSolution(request, simulator, best?.plan ?? plan, reading);
+}
