@@ -1,4 +1,7 @@
-"""Route classes that limit the request body's size and parse JSON strictly."""
+"""Route classes that limit the request body's size and parse JSON strictly.
+
+FastAPI's `max_body_size` responds in plain text, which lacks the error code that the app reads.
+"""
 
 import json
 from collections.abc import AsyncGenerator, Callable, Coroutine

@@ -1,0 +1,1 @@
+"""Helpers for development, tests and benchmarks. A deployment does not need them."""
