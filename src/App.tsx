@@ -11,6 +11,7 @@ import {RootNavigator} from 'navigation/RootNavigator';
 import {CrashBoundary} from 'providers/CrashBoundary';
 import {PreferencesProvider} from 'providers/PreferencesProvider';
 import {StorageGate} from 'providers/StorageGate';
+import {SyncProvider} from 'providers/SyncProvider';
 import {ServicesContext} from 'services/ServicesContext';
 import type {AppServices} from 'services/types';
 import {paperTheme} from 'theme/libraryThemes';
@@ -27,9 +28,11 @@ export function App({services}: {services: AppServices}): ReactElement {
               <PaperProvider theme={paperTheme}>
                 <StatusBar barStyle="light-content" />
                 <StorageGate>
-                  <CrashBoundary>
-                    <RootNavigator />
-                  </CrashBoundary>
+                  <SyncProvider store={store}>
+                    <CrashBoundary>
+                      <RootNavigator />
+                    </CrashBoundary>
+                  </SyncProvider>
                 </StorageGate>
                 <ToastHost />
               </PaperProvider>

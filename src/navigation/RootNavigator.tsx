@@ -6,6 +6,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 import {CameraAlignScene} from 'scenes/cameraAlign';
+import {SignInScene} from 'scenes/signIn';
 import {SystemDetailScene} from 'scenes/systemDetail';
 import {TableProfilesScene} from 'scenes/tableProfiles';
 import {useServices} from 'services/ServicesContext';
@@ -41,6 +42,7 @@ export function RootNavigator(): ReactElement {
         }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="CameraAlign" component={CameraAlignScene} />
+        <Stack.Screen name="SignIn" component={SignInScene} />
         <Stack.Screen name="TableProfiles" component={TableProfilesScene} />
         <Stack.Screen name="SystemDetail" component={SystemDetailScene} />
       </Stack.Navigator>

@@ -19,6 +19,7 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   CameraAlign: undefined;
+  SignIn: undefined;
   TableProfiles: undefined;
   SystemDetail: {systemId: SystemId};
 };

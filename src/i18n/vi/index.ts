@@ -1,3 +1,4 @@
+export {account} from './account';
 export {camera} from './camera';
 export {common} from './common';
 export {tables} from './tables';

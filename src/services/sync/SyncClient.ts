@@ -20,6 +20,7 @@ export const MAX_IMPORT_MEGABYTES = 50;
 
 /** An event that the player must be told about. */
 export type SyncNotice = 'recordRejected' | 'sessionExpired';
+type NoticeListener = (notice: SyncNotice) => void;
 
 interface SyncClientOptions extends Pick<
   AppServices,
@@ -27,7 +28,6 @@ interface SyncClientOptions extends Pick<
 > {
   api: ApiClient;
   store: AppStore;
-  onNotice(notice: SyncNotice): void;
 }
 
 /** The account operations. It runs a `SyncSession` while the player is signed in. */
@@ -36,6 +36,7 @@ export class SyncClient {
   /** Returns a grant for `signIn` or `revokeGrant`. It does not sign in. */
   readonly verifyCode: ApiClient['verifyCode'];
   private session: SyncSession | null = null;
+  private onNotice?: NoticeListener;
 
   constructor(private readonly options: SyncClientOptions) {
     this.requestCode = options.api.requestCode;
@@ -43,7 +44,8 @@ export class SyncClient {
   }
 
   /** Resumes the stored session. The store must be loaded. */
-  start(): void {
+  start(onNotice: NoticeListener): void {
+    this.onNotice = onNotice;
     const {user, session} = selectAccount(this.options.store.getState());
     if (user !== null && session === 'signedIn') {
       this.startSession(user);
@@ -151,16 +153,16 @@ export class SyncClient {
   }
 
   private startSession(user: User): void {
-    const {store, tokenStorage, onNotice} = this.options;
+    const {store, tokenStorage} = this.options;
     this.session = new SyncSession({
       ...this.options,
       readToken: () => readToken(tokenStorage, user.id),
-      onRejection: () => onNotice('recordRejected'),
+      onRejection: () => this.onNotice?.('recordRejected'),
       onUnauthorized: () => {
         this.stop();
         store.dispatch(sessionExpired());
         this.clearToken();
-        onNotice('sessionExpired');
+        this.onNotice?.('sessionExpired');
       },
     });
     this.session.start();
