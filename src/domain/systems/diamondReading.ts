@@ -1,8 +1,9 @@
 import {STANDARD_CONSTANTS} from 'domain/physics/constants';
-import type {CushionEvent} from 'domain/physics/types';
+import {getHeadingOffset} from 'domain/physics/missDistance';
+import {recordShot} from 'domain/physics/simulateShot';
+import type {CushionEvent, MotionSegment} from 'domain/physics/types';
 import {
   getDirection,
-  getDistance,
   interpolatePoint,
   type BallLayout,
   type Point,
@@ -15,12 +16,13 @@ import {
 } from 'domain/table/orientation';
 import {FORMULA_STEP} from './aim';
 import {readScale} from './scale';
-import {isTrackInRange, readArrival, simulateStandardStroke} from './track';
+import {createStroke} from './strokeSetting';
+import {getCushionEvents, isTrackInRange, readArrival} from './track';
 import type {DiamondReading, DiamondSystemDef} from './types';
 
 /** The balls may lie on the leg after the third rail or after the fourth. */
 const LEG_RAIL_COUNTS = [3, 4];
-const SIMULATED_RAIL_COUNT = 5;
+const SHOT_OPTIONS = {maxRailCount: 5};
 const SCAN_DIRECTION_COUNT = 7;
 const MAX_ITERATION_COUNT = 6;
 /** A path this close to the target, in metres, passes through it. */
@@ -29,19 +31,22 @@ const TARGET_TOLERANCE = 0.002;
 interface Path {
   readonly directionRad: number;
   readonly contacts: readonly CushionEvent[];
+  readonly segments: readonly MotionSegment[];
 }
 
-/** Returns the signed distance from `target` to the line of a leg, or NaN without that leg. */
+/**
+ * Returns the signed distance from `target` to the line on which the cue ball
+ * settles after rail `railCount`, or NaN if it does not reach that rail.
+ */
 function getLegOffset(path: Path, railCount: number, target: Point): number {
-  const end = path.contacts[railCount];
-  if (!end) {
+  if (path.contacts.length < railCount) {
     return NaN;
   }
-  const start = path.contacts[railCount - 1];
-  const cross =
-    (end.x - start.x) * (target.y - start.y) -
-    (end.y - start.y) * (target.x - start.x);
-  return cross / getDistance(start, end);
+  const endTime = path.contacts[railCount]?.time ?? Infinity;
+  const movingSegments = path.segments.filter(
+    ({time, vx, vy}) => time < endTime && (vx !== 0 || vy !== 0),
+  );
+  return getHeadingOffset(movingSegments[movingSegments.length - 1], target);
 }
 
 /** Finds the path between two others whose leg crosses `target`, by false position. */
@@ -132,16 +137,15 @@ export function readDiamondSystem(
     interpolatePoint(balls[1], balls[2], 0.5),
     orientation,
   );
-  const simulatePath = (directionRad: number): Path => ({
-    directionRad,
-    contacts: simulateStandardStroke(
-      system,
-      cue,
+  const simulatePath = (directionRad: number): Path => {
+    const stroke = createStroke(directionRad, system.standardSetting);
+    const shot = recordShot([cue], stroke, STANDARD_CONSTANTS, SHOT_OPTIONS);
+    return {
       directionRad,
-      STANDARD_CONSTANTS,
-      SIMULATED_RAIL_COUNT,
-    ),
-  });
+      contacts: getCushionEvents(shot.events),
+      segments: shot.segments[0],
+    };
+  };
   const paths = listScanDirections(system, cue).map(simulatePath);
   const readings: DiamondReading[] = [];
   for (const railCount of LEG_RAIL_COUNTS) {

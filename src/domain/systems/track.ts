@@ -35,20 +35,6 @@ export function getCushionEvents(events: readonly ShotEvent[]): CushionEvent[] {
   return events.filter(event => event.type === 'cushion');
 }
 
-/** Returns the cushion contacts of the standard stroke on an empty table. */
-export function simulateStandardStroke(
-  system: DiamondSystemDef,
-  cue: Point,
-  directionRad: number,
-  constants: PhysicsConstants,
-  maxRailCount: number,
-): CushionEvent[] {
-  const stroke = createStroke(directionRad, system.standardSetting);
-  return getCushionEvents(
-    simulateShot([cue], stroke, constants, {maxRailCount}).events,
-  );
-}
-
 /**
  * Returns the arrival number of contacts in the base orientation, or null if
  * they do not follow the system's rails.
@@ -128,11 +114,11 @@ export function simulateArrival(
   constants: PhysicsConstants,
 ): number | null {
   const {cue, directionRad} = getTrackLine(system, start, aim);
-  const railCount = system.rails.length;
-  return readArrival(
-    system,
-    simulateStandardStroke(system, cue, directionRad, constants, railCount),
-  );
+  const stroke = createStroke(directionRad, system.standardSetting);
+  const {events} = simulateShot([cue], stroke, constants, {
+    maxRailCount: system.rails.length,
+  });
+  return readArrival(system, getCushionEvents(events));
 }
 
 /** Returns the distance in diamonds along the rail between two arrival numbers. */
