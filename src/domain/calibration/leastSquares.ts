@@ -1,0 +1,91 @@
+export interface LeastSquaresProblem {
+  /** Must return the same number of residuals for all parameters. */
+  readonly getResiduals: (parameters: readonly number[]) => number[];
+  readonly initialParameters: readonly number[];
+  /** The finite-difference step of each parameter. */
+  readonly steps: readonly number[];
+  readonly bounds?: readonly (readonly [min: number, max: number])[];
+  readonly maxIterationCount: number;
+}
+
+export interface LeastSquaresFit {
+  readonly parameters: readonly number[];
+  readonly residuals: readonly number[];
+  /** The sum of the squared residuals. */
+  readonly cost: number;
+}
+
+const MIN_RELATIVE_IMPROVEMENT = 1e-5;
+const MAX_DAMPING = 1e4;
+
+function getDotProduct(
+  left: readonly number[],
+  right: readonly number[],
+): number {
+  return left.reduce((sum, value, index) => sum + value * right[index], 0);
+}
+
+/** Solves a positive definite system, given as augmented rows, by Gauss-Jordan elimination in place. */
+function solveLinearSystem(rows: number[][]): number[] {
+  rows.forEach((pivotRow, pivot) => {
+    for (const row of rows.filter(candidate => candidate !== pivotRow)) {
+      const factor = row[pivot] / pivotRow[pivot];
+      pivotRow.forEach((value, column) => (row[column] -= factor * value));
+    }
+  });
+  return rows.map((row, index) => row[rows.length] / row[index]);
+}
+
+/** Finds a local minimum by the Levenberg-Marquardt method, within `bounds`. Deterministic. */
+export function fitLeastSquares(problem: LeastSquaresProblem): LeastSquaresFit {
+  const {getResiduals, steps, bounds, maxIterationCount} = problem;
+  const evaluate = (parameters: readonly number[]): LeastSquaresFit => {
+    const residuals = getResiduals(parameters);
+    return {parameters, residuals, cost: getDotProduct(residuals, residuals)};
+  };
+  const clamp = (value: number, index: number): number =>
+    bounds
+      ? Math.min(Math.max(value, bounds[index][0]), bounds[index][1])
+      : value;
+
+  let fit = evaluate(problem.initialParameters);
+  let damping = 1e-3;
+  for (let iteration = 0; iteration < maxIterationCount; iteration++) {
+    const {parameters, residuals, cost} = fit;
+    const columns = steps.map((step, index) => {
+      const moved = [...parameters];
+      moved[index] += step;
+      const column = getResiduals(moved).map(
+        (value, row) => (value - residuals[row]) / step,
+      );
+      // A parameter that its bound stops from descending is left out of this iteration.
+      const descent = -Math.sign(getDotProduct(column, residuals)) * step;
+      const isBlocked =
+        clamp(parameters[index] + descent, index) === parameters[index];
+      return isBlocked ? column.fill(0) : column;
+    });
+    const normalRows = columns.map(column =>
+      [...columns, residuals].map(other => getDotProduct(column, other)),
+    );
+
+    while (fit.cost >= cost && damping <= MAX_DAMPING) {
+      const changes = solveLinearSystem(
+        normalRows.map((row, index) =>
+          row.map((value, column) =>
+            column === index ? value * (1 + damping) + 1e-12 : value,
+          ),
+        ),
+      );
+      const candidate = evaluate(
+        parameters.map((value, index) => clamp(value - changes[index], index)),
+      );
+      const isBetter = candidate.cost < cost;
+      fit = isBetter ? candidate : fit;
+      damping *= isBetter ? 0.2 : 10;
+    }
+    if (!(cost - fit.cost > MIN_RELATIVE_IMPROVEMENT * cost)) {
+      break;
+    }
+  }
+  return fit;
+}
