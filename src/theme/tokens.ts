@@ -24,7 +24,7 @@ export const colors = {
   successTint: '#12291E',
   warning: '#FFBE2F',
   warningTint: '#2A220D',
-  info: '#8CC4FF',
+  info: '#A9D6FF',
   infoTint: '#162434',
 
   cardBorder: 'rgba(255,255,255,0.08)',
@@ -33,11 +33,9 @@ export const colors = {
   headerBorder: 'rgba(255,52,52,0.28)',
   headerGlow: 'rgba(255,30,30,0.18)',
   pressedOverlay: 'rgba(255,255,255,0.14)',
-
-  clothCentre: '#1F74C9',
-  clothEdge: '#134E92',
-  cushion: '#0D3B72',
-  frame: '#1C1D22',
+  redBallPath: '#FF9C99',
+  ballShadow: 'rgba(0,0,0,0.35)',
+  ballHighlight: 'rgba(255,255,255,0.6)',
 } as const;
 
 export const ballColors = {
@@ -59,3 +57,38 @@ export const sizes = {
 } as const;
 
 export const DISABLED_OPACITY = 0.4;
+
+export interface DiagramPalette {
+  clothCentre: string;
+  clothEdge: string;
+  cushion: string;
+  frame: string;
+  grid: string;
+  diamond: string;
+  /** Multiplies the width of every path. */
+  lineWeight: number;
+}
+
+export const diagramPalettes: Record<
+  'standard' | 'highContrast',
+  DiagramPalette
+> = {
+  standard: {
+    clothCentre: '#1F74C9',
+    clothEdge: '#134E92',
+    cushion: '#0D3B72',
+    frame: '#1C1D22',
+    grid: 'rgba(255,255,255,0.11)',
+    diamond: '#DADDE3',
+    lineWeight: 1,
+  },
+  highContrast: {
+    clothCentre: '#000000',
+    clothEdge: '#000000',
+    cushion: '#7C8089',
+    frame: '#1C1D22',
+    grid: 'rgba(255,255,255,0.32)',
+    diamond: '#FFFFFF',
+    lineWeight: 1.5,
+  },
+};

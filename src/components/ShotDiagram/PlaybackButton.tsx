@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {StyleProp, ViewStyle} from 'react-native';
+import {IconButton} from 'components/IconButton';
+import type {Playback} from './usePlayback';
+
+interface Props {
+  playback: Playback;
+  variant?: 'plain' | 'outlined';
+  style?: StyleProp<ViewStyle>;
+}
+
+export function PlaybackButton({
+  playback,
+  variant = 'outlined',
+  style,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <IconButton
+      variant={variant}
+      icon={playback.isPlaying ? 'stop' : 'play'}
+      accessibilityLabel={t(playback.isPlaying ? 'shot.stop' : 'shot.play')}
+      onPress={playback.togglePlayback}
+      style={style}
+    />
+  );
+}

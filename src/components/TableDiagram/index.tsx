@@ -1,0 +1,83 @@
+import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Svg from 'react-native-svg';
+import {useAppSelector} from 'data/hooks';
+import {selectSettings} from 'data/settings/slice';
+import {HORIZONTAL_VIEW, type TableView} from 'domain/table/tableView';
+import {createProjection, getAspectRatio} from './projection';
+import {ProjectionContext} from './ProjectionContext';
+import {TableSurface} from './TableSurface';
+
+export interface TableDiagramProps {
+  /** Null for a picture that the enclosing control already describes. */
+  accessibilityLabel: string | null;
+  view?: TableView;
+  /** Defaults to the width of the parent. */
+  width?: number;
+  /** SVG layers, such as Balls, TablePath and SystemNumbers. */
+  children?: ReactNode;
+  /** Views above the drawing, such as TableGestures. */
+  overlay?: ReactNode;
+}
+
+export function TableDiagram({
+  accessibilityLabel,
+  view: {isVertical, isTurned} = HORIZONTAL_VIEW,
+  width: fixedWidth,
+  children,
+  overlay,
+}: TableDiagramProps): ReactElement {
+  const isHighContrast = useAppSelector(
+    state => selectSettings(state).isHighContrast,
+  );
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const width = fixedWidth ?? measuredWidth;
+  const projection = useMemo(
+    () => createProjection({isVertical, isTurned}, width, isHighContrast),
+    [isVertical, isTurned, width, isHighContrast],
+  );
+  const size = {width, height: projection.height};
+  return (
+    <View
+      style={[
+        styles.container,
+        {
+          width: fixedWidth ?? '100%',
+          aspectRatio: getAspectRatio(projection.view),
+        },
+      ]}
+      onLayout={
+        fixedWidth === undefined
+          ? ({nativeEvent}) =>
+              setMeasuredWidth(
+                previousWidth => nativeEvent.layout.width || previousWidth,
+              )
+          : undefined
+      }>
+      {width > 0 && (
+        <ProjectionContext value={projection}>
+          <View
+            {...(accessibilityLabel === null
+              ? {'aria-hidden': true}
+              : {
+                  accessible: true,
+                  role: 'img',
+                  'aria-label': accessibilityLabel,
+                })}
+            style={StyleSheet.absoluteFill}>
+            {/* A separate surface is not redrawn when the layers change. */}
+            <Svg {...size}>
+              <TableSurface />
+            </Svg>
+            <Svg {...size} style={StyleSheet.absoluteFill}>
+              {children}
+            </Svg>
+          </View>
+          {overlay}
+        </ProjectionContext>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({container: {alignSelf: 'center'}});

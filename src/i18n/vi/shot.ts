@@ -1,0 +1,61 @@
+import type {shot as source} from '../en/shot';
+import type {Translation} from '../types';
+
+export const shot: Translation<typeof source> = {
+  standardTable: 'Bàn tiêu chuẩn',
+  play: 'Phát cú đánh',
+  stop: 'Dừng phát',
+  aim: 'Điểm ngắm',
+  throughDiamond: 'ngắm vào nút',
+  thickness: 'Độ dày',
+  hitSides: {
+    left: 'mặt trái',
+    right: 'mặt phải',
+  },
+  balls: {
+    cue: 'Bi chủ',
+    first: 'Bi 1',
+    second: 'Bi 2',
+  },
+  colors: {
+    white: 'trắng',
+    yellow: 'vàng',
+    red: 'đỏ',
+  },
+  tip: {
+    title: 'Điểm chạm',
+    centre: 'Tâm bi',
+    left_one: 'Trái {{tips}} tip',
+    left_other: 'Trái {{tips}} tip',
+    right_one: 'Phải {{tips}} tip',
+    right_other: 'Phải {{tips}} tip',
+    above_one: 'Trên {{tips}} tip',
+    above_other: 'Trên {{tips}} tip',
+    below_one: 'Dưới {{tips}} tip',
+    below_other: 'Dưới {{tips}} tip',
+    hour: '{{hour}} giờ',
+    halfHour: '{{hour}} giờ 30',
+  },
+  speed: {
+    title: 'Lực',
+    level: '{{level}} / 5',
+    lag_one: 'lực {{count}} băng',
+    lag_other: 'lực {{count}} băng',
+  },
+  path: {
+    point: 'cách trái {{left}}, cách dưới {{bottom}}',
+    ball: '{{ball}}, màu {{color}}: cách trái {{left}} nút, cách dưới {{bottom}} nút.',
+    rails: {
+      left: 'Băng {{number}}: băng trái, cách dưới {{distance}} nút.',
+      right: 'Băng {{number}}: băng phải, cách dưới {{distance}} nút.',
+      top: 'Băng {{number}}: băng trên, cách trái {{distance}} nút.',
+      bottom: 'Băng {{number}}: băng dưới, cách trái {{distance}} nút.',
+    },
+    contact: 'Bi chủ chạm bi {{color}}.',
+    outcomes: {
+      point: 'Cú đánh có điểm.',
+      kiss: 'Cú đánh bị đá bi.',
+      miss: 'Cú đánh không có điểm.',
+    },
+  },
+};

@@ -1,0 +1,53 @@
+import type {systems as source} from '../en/systems';
+import type {Translation} from '../types';
+
+export const systems: Translation<typeof source> = {
+  formulas: {
+    ballFirst: 'độ dày = 1 − sin(góc cắt)',
+    corner5: 'điểm ngắm = điểm đầu − điểm về',
+    plus: 'điểm ngắm = điểm về − điểm đầu',
+    reverse: 'điểm ngắm = (điểm đầu + băng 2 − {{constant}}) × 2/3',
+    crossTable: 'điểm ngắm = điểm đầu − (điểm đầu − điểm về) ÷ 3',
+    endRail: 'điểm ngắm = điểm đầu × điểm về{{divisor}}',
+    ticky: 'điểm ngắm = nửa bi vào ảnh của bi 1 qua một băng',
+    umbrella: 'điểm ngắm = nửa bi vào ảnh của bi 1 qua hai băng',
+  },
+  arithmetic: {
+    corner5: 'đầu {{start}} − về {{arrival}}',
+    plus: 'về {{arrival}} − đầu {{start}}',
+    reverse: '(đầu {{start}} + băng hai {{arrival}} − {{constant}}) × 2/3',
+    crossTable: 'đầu {{start}} − ({{start}} − về {{arrival}}) ÷ 3',
+    endRail: 'đầu {{start}} × về {{arrival}}{{divisor}}',
+  },
+  withOffset: '{{equation}}, hiệu chỉnh bàn {{offset}}',
+  ranges: {
+    ballFirst: 'Độ dày {{thickness}}. Quy tắc 30° đúng từ 1/4 đến 3/4 bi.',
+    railFirst: 'Điểm đầu {{start}}, điểm về {{arrival}}, điểm ngắm {{aim}}.',
+    ticky: 'Bi 1 cách băng {{gap}} lần bề rộng bi, góc vào {{angle}}.',
+    umbrella: 'Góc vào {{angle}}, băng 1 cách góc ít nhất {{distance}} nút.',
+  },
+  evidence: {
+    published: 'Công thức được công bố trong các nguồn sau.',
+    community:
+      'Công thức lấy từ một dự án nghiệp dư. Railsight đã kiểm tra bằng mô phỏng.',
+    derived: 'Công thức do Railsight suy ra. Nguồn dưới đây chỉ mô tả cú đánh.',
+  },
+  linkFailed: 'Không mở được liên kết.',
+  families: {
+    threeRailBank: 'A băng 3 băng',
+    twoRailBank: 'A băng 2 băng',
+    ticky: 'Chui băng',
+    oneRailBank: 'A băng 1 băng',
+    doubleRail: 'Dội ngược',
+    bounding: 'Một băng hai lần',
+    reverse: 'Ép phê nghịch',
+    crossTable: 'Zíc zắc',
+    doubleCushion: 'Dài-dài-ngắn',
+    twiceAround: 'Vòng bàn',
+    thinOutsideAngle: 'Chạm mỏng',
+    insideAngle: 'Ngắn-dài-dài',
+    longInsideAngle: 'Cúp ngắn-dài-ngắn',
+    sideAngle: 'Vòng mặt trong',
+    outsideAngle: 'Vòng mặt ngoài',
+  },
+};
