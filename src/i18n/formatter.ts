@@ -13,6 +13,9 @@ export type Notation = 'diamonds' | 'tens';
 type DateStyle =
   'date' | 'monthYear' | 'month' | 'dayMonth' | 'weekday' | 'time';
 
+/** Stands for a statistic that has too little data. */
+export const NO_VALUE = '—';
+
 const DATE_LOCALES: Record<Language, Locale> = {en: enUS, ko, tr, vi};
 
 const DATE_PATTERNS: Record<DateStyle, Record<Language, string>> = {
@@ -31,6 +34,8 @@ export interface Formatter {
   formatNumber(value: number, fractionDigits?: number): string;
   /** Formats a 0-1 ratio as a whole percentage. */
   formatPercent(ratio: number): string;
+  /** Formats points per inning to three decimals, and null as a dash. */
+  formatAverage(average: number | null): string;
   /** `fractionDigits` is the precision in diamonds: 2 gives 2.86 or 28.6. */
   formatDiamonds(diamonds: number, fractionDigits?: number): string;
   /** Accepts a Date, an ISO instant or a `yyyy-mm-dd` calendar date. */
@@ -67,6 +72,8 @@ export function createFormatter(
     notation,
     formatNumber,
     formatPercent: ratio => percentFormat.format(ratio),
+    formatAverage: average =>
+      average === null ? NO_VALUE : formatNumber(average, 3),
     formatDiamonds: (diamonds, fractionDigits = 1) =>
       notation === 'tens'
         ? formatNumber(diamonds * 10, Math.max(0, fractionDigits - 1))

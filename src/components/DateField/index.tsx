@@ -1,10 +1,13 @@
+import {parseISO} from 'date-fns/parseISO';
 import {useState, type ReactElement} from 'react';
+import {useField} from 'react-final-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Field, type FieldProps} from 'components/Field';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
+import {getCalendarDate} from 'domain/records/calendarDate';
 import {useFormatter} from 'i18n/useFormatter';
 import {useServices} from 'services/ServicesContext';
 import {colors, radii, sizes, spacing} from 'theme/tokens';
@@ -63,6 +66,22 @@ export function DateField({
         />
       )}
     </Field>
+  );
+}
+
+/** A DateField bound to a `yyyy-mm-dd` value of the enclosing `Form`. */
+export function FormDateField({
+  name,
+  ...fieldProps
+}: Omit<Props, 'mode' | 'value' | 'onChange'> & {name: string}): ReactElement {
+  const {input, meta} = useField<string>(name);
+  return (
+    <DateField
+      {...fieldProps}
+      value={parseISO(input.value)}
+      error={meta.error}
+      onChange={date => input.onChange(getCalendarDate(date))}
+    />
   );
 }
 

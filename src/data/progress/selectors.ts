@@ -10,6 +10,7 @@ import {
 } from 'domain/progress/average';
 import {evaluateGoals} from 'domain/progress/goals';
 import {findMissPatterns} from 'domain/progress/missPatterns';
+import {listOpponents} from 'domain/progress/opponents';
 import {getTrend, type Period} from 'domain/progress/trend';
 import type {Attempt, DrillResult, Game} from 'domain/records/schemas';
 import {selectEntities} from '../records/selectors';
@@ -33,6 +34,11 @@ export const selectSortedGames = createSelector([selectGames], sortGames);
 /** The average of the last 10 games, or null without a game. */
 export const selectAverage = createSelector([selectSortedGames], games =>
   getRollingAverage(games),
+);
+
+export const selectOpponents = createSelector(
+  [selectSortedGames],
+  listOpponents,
 );
 
 export const selectTrend = createSelector(

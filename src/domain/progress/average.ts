@@ -1,17 +1,14 @@
 import type {Game} from 'domain/records/schemas';
-import {roundToStep} from 'domain/table/numbers';
+import {roundToStep, type Range} from 'domain/table/numbers';
 import {compareStrings} from './ordering';
 
 const AVERAGE_WINDOW_SIZE = 10;
-
-export type GameOutcome = 'won' | 'drawn' | 'lost';
 
 export interface GameSummary {
   gameCount: number;
   average: number | null;
   bestAverage: number | null;
   highRun: number | null;
-  outcomeCounts: Record<GameOutcome, number>;
 }
 
 export interface PracticeComparison {
@@ -52,23 +49,11 @@ export function getRollingAverage(
   return getAverage(points, innings);
 }
 
-/** Returns null if the opponent's points were not recorded. */
-export function getOutcome({points, opponentPoints}: Game): GameOutcome | null {
-  if (opponentPoints === null) {
-    return null;
-  }
-  if (points === opponentPoints) {
-    return 'drawn';
-  }
-  return points > opponentPoints ? 'won' : 'lost';
-}
-
 export function summarizeGames(games: readonly Game[]): GameSummary {
   let points = 0;
   let innings = 0;
   let bestGame: Game | undefined;
   let highRun: number | null = null;
-  const outcomeCounts = {won: 0, drawn: 0, lost: 0};
   for (const game of games) {
     points += game.points;
     innings += game.innings;
@@ -81,10 +66,6 @@ export function summarizeGames(games: readonly Game[]): GameSummary {
     if (game.highRun !== null && (highRun === null || game.highRun > highRun)) {
       highRun = game.highRun;
     }
-    const outcome = getOutcome(game);
-    if (outcome !== null) {
-      outcomeCounts[outcome] += 1;
-    }
   }
   return {
     gameCount: games.length,
@@ -93,7 +74,6 @@ export function summarizeGames(games: readonly Game[]): GameSummary {
       ? getAverage(bestGame.points, bestGame.innings)
       : null,
     highRun,
-    outcomeCounts,
   };
 }
 
@@ -106,4 +86,9 @@ export function comparePractice(games: readonly Game[]): PracticeComparison {
       games.filter(game => game.linkedDrillIds.length === 0),
     ),
   };
+}
+
+/** Returns the high runs that a game of `points` in `innings` can have. */
+export function getHighRunRange(points: number, innings: number): Range {
+  return {min: Math.ceil(points / innings), max: points};
 }

@@ -45,6 +45,7 @@ export const common = {
     cancel: 'Keep editing',
   },
   validation: {
+    checkFields: 'Check the marked fields.',
     required: 'Fill in this field.',
     wholeNumberRange: 'Enter a whole number from {{min}} to {{max}}.',
     numberRange: 'Enter a number from {{min}} to {{max}}.',

@@ -48,6 +48,7 @@ export const common: Translation<typeof source> = {
     cancel: '계속 입력',
   },
   validation: {
+    checkFields: '표시된 항목을 확인해 주세요.',
     required: '이 항목을 입력하세요.',
     wholeNumberRange: '{{min}}부터 {{max}}까지의 정수를 입력하세요.',
     numberRange: '{{min}}부터 {{max}}까지의 숫자를 입력하세요.',

@@ -48,6 +48,7 @@ export const common: Translation<typeof source> = {
     cancel: 'Düzenlemeye dön',
   },
   validation: {
+    checkFields: 'İşaretli alanları kontrol edin.',
     required: 'Bu alanı doldurun.',
     wholeNumberRange: '{{min}} ile {{max}} arasında bir tam sayı girin.',
     numberRange: '{{min}} ile {{max}} arasında bir sayı girin.',

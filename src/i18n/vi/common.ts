@@ -48,6 +48,7 @@ export const common: Translation<typeof source> = {
     cancel: 'Nhập tiếp',
   },
   validation: {
+    checkFields: 'Hãy kiểm tra các ô được đánh dấu.',
     required: 'Hãy điền mục này.',
     wholeNumberRange: 'Nhập số nguyên từ {{min}} đến {{max}}.',
     numberRange: 'Nhập số từ {{min}} đến {{max}}.',

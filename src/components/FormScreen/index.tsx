@@ -1,0 +1,90 @@
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {useForm, useFormState} from 'react-final-form';
+import {useTranslation} from 'react-i18next';
+import {Button} from 'components/Button';
+import {ConfirmSheet} from 'components/ConfirmSheet';
+import {DiscardGuard} from 'components/DiscardGuard';
+import {IconButton} from 'components/IconButton';
+import {Screen} from 'components/Screen';
+import {Text} from 'components/Text';
+import {LIMITED_TEXT_SCALE} from 'theme/typography';
+
+export interface Deletion {
+  label: string;
+  title: string;
+  message: string;
+  onConfirm(): void;
+}
+
+interface Props {
+  title: string;
+  /** Defaults to "Save". */
+  submitLabel?: string;
+  /** Adds a delete button, with a confirmation, to the header. */
+  deletion?: Deletion;
+  children: ReactNode;
+}
+
+/** The screen of the enclosing react-final-form `Form`. It submits only once. */
+export function FormScreen({
+  title,
+  submitLabel,
+  deletion,
+  children,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const form = useForm();
+  const {dirty, invalid, submitFailed} = useFormState({
+    subscription: {dirty: true, invalid: true, submitFailed: true},
+  });
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  function submitOnce(): void {
+    if (!form.getState().submitSucceeded) {
+      form.submit();
+    }
+  }
+
+  return (
+    <Screen
+      title={title}
+      leading="back"
+      trailing={
+        deletion && (
+          <IconButton
+            icon="trash-can-outline"
+            accessibilityLabel={deletion.label}
+            onPress={() => setIsDeleting(true)}
+          />
+        )
+      }
+      footer={
+        <>
+          {submitFailed && invalid && (
+            <Text tone="warning" align="center" maxScale={LIMITED_TEXT_SCALE}>
+              {t('common.validation.checkFields')}
+            </Text>
+          )}
+          <Button
+            label={submitLabel ?? t('common.save')}
+            onPress={submitOnce}
+          />
+        </>
+      }>
+      {children}
+      <DiscardGuard hasUnsavedChanges={Boolean(dirty)} />
+      {deletion && isDeleting && (
+        <ConfirmSheet
+          title={deletion.title}
+          message={deletion.message}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => {
+            setIsDeleting(false);
+            deletion.onConfirm();
+          }}
+          onDismiss={() => setIsDeleting(false)}
+        />
+      )}
+    </Screen>
+  );
+}

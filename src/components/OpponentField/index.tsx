@@ -1,0 +1,49 @@
+import {useMemo, type ReactElement} from 'react';
+import {useField} from 'react-final-form';
+import {useTranslation} from 'react-i18next';
+import {Chip} from 'components/Chip';
+import {Row, Stack} from 'components/Stack';
+import {FormTextField} from 'components/TextField';
+import {useAppSelector} from 'data/hooks';
+import {selectOpponents} from 'data/progress/selectors';
+import {foldText} from 'i18n/foldText';
+
+const SUGGESTION_COUNT = 3;
+
+/** The `opponent` field of the enclosing `Form`, with earlier opponents as suggestions. */
+export function OpponentField(): ReactElement {
+  const {t} = useTranslation();
+  const {input} = useField<string>('opponent');
+  const names = useAppSelector(selectOpponents);
+  const foldedNames = useMemo(() => names.map(foldText), [names]);
+  const query = foldText(input.value.trim());
+  const suggestions = names
+    .filter((_name, index) => foldedNames[index].includes(query))
+    .slice(0, SUGGESTION_COUNT);
+  return (
+    <Stack gap="xs">
+      <FormTextField
+        name="opponent"
+        label={t('games.opponent')}
+        placeholder={t('games.optional')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      {suggestions.length > 0 && (
+        <Row
+          isWrapping
+          role="radiogroup"
+          aria-label={t('games.form.recentOpponents')}>
+          {suggestions.map(name => (
+            <Chip
+              key={name}
+              label={name}
+              isSelected={name === input.value}
+              onPress={() => input.onChange(name)}
+            />
+          ))}
+        </Row>
+      )}
+    </Stack>
+  );
+}

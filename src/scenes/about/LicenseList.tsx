@@ -1,0 +1,33 @@
+import {useState, type ReactElement} from 'react';
+import {ListRow} from 'components/ListRow';
+import {Sheet} from 'components/Sheet';
+import {Text} from 'components/Text';
+
+interface License {
+  name: string;
+  license: string;
+  text: string;
+}
+
+export function LicenseList({licenses}: {licenses: License[]}): ReactElement {
+  const [openLicense, setOpenLicense] = useState<License | null>(null);
+  return (
+    <>
+      {licenses.map(license => (
+        <ListRow
+          key={license.name}
+          title={license.name}
+          description={license.license}
+          onPress={() => setOpenLicense(license)}
+        />
+      ))}
+      {openLicense && (
+        <Sheet title={openLicense.name} onDismiss={() => setOpenLicense(null)}>
+          <Text selectable tone="secondary">
+            {openLicense.text}
+          </Text>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,110 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
+import {Row, Stack} from 'components/Stack';
+import {Text} from 'components/Text';
+import type {SideScore} from 'domain/liveGame/liveGame';
+import {useFormatter} from 'i18n/useFormatter';
+import {colors, sizes} from 'theme/tokens';
+import {LIMITED_TEXT_SCALE} from 'theme/typography';
+import {styles} from './styles';
+
+/** Fractions of the screen width at which two and three digits fit a panel. */
+const TWO_DIGIT_FONT_RATIO = 0.26;
+const THREE_DIGIT_FONT_RATIO = 0.18;
+const MAX_FONT_HEIGHT_RATIO = 0.125;
+
+interface Props {
+  name: string;
+  ballColor: string;
+  score: SideScore;
+  target: number | null;
+  /** Null while the other side is at the table. */
+  currentRun: number | null;
+}
+
+/** The side at the table is filled with the colour of its ball. */
+export function SidePanel({
+  name,
+  ballColor,
+  score,
+  target,
+  currentRun,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {formatAverage} = useFormatter();
+  const {width, height} = useWindowDimensions();
+  const isActive = currentRun !== null;
+  const textProps = {
+    tone: isActive ? 'inverse' : 'primary',
+    maxScale: LIMITED_TEXT_SCALE,
+  } as const;
+  const fontSize = Math.min(
+    Math.min(width, sizes.maxContentWidth) *
+      (score.points < 100 ? TWO_DIGIT_FONT_RATIO : THREE_DIGIT_FONT_RATIO),
+    height * MAX_FONT_HEIGHT_RATIO,
+  );
+  const status = isActive
+    ? t('games.live.currentRun', {run: currentRun})
+    : t('games.live.waiting');
+  const targetText = target === null ? '' : t('games.live.target', {target});
+  const statistics = [
+    [t('games.average'), formatAverage(score.average)],
+    [t('games.highRun'), String(score.highRun)],
+  ];
+  return (
+    <Stack
+      accessible
+      role="group"
+      aria-label={[
+        name,
+        t('games.pointCount', {count: score.points}),
+        targetText,
+        status,
+        ...statistics.map(statistic => statistic.join(' ')),
+      ]
+        .filter(Boolean)
+        .join(', ')}
+      gap="xxs"
+      isFlexible
+      style={[
+        styles.panel,
+        isActive
+          ? {backgroundColor: ballColor, borderColor: ballColor}
+          : {borderColor: colors.controlBorder},
+      ]}>
+      <Text {...textProps} variant="title" align="center" numberOfLines={1}>
+        {name}
+      </Text>
+      <Text {...textProps} weight="bold" align="center">
+        {status}
+      </Text>
+      <Stack gap="none" justify="center" style={styles.pointsArea}>
+        <Text
+          variant="display"
+          align="center"
+          maxScale={1}
+          style={{
+            fontSize,
+            lineHeight: fontSize * 1.2,
+            color: isActive ? colors.textInverse : ballColor,
+          }}>
+          {score.points}
+        </Text>
+        <Text {...textProps} weight="bold" align="center">
+          {targetText || ' '}
+        </Text>
+      </Stack>
+      {statistics.map(([label, value]) => (
+        <Row key={label} gap="xxs" justify="space-between">
+          <Text {...textProps} variant="caption" style={styles.statisticLabel}>
+            {label}
+          </Text>
+          <Text {...textProps} variant="label" weight="black" maxScale={1}>
+            {value}
+          </Text>
+        </Row>
+      ))}
+    </Stack>
+  );
+}

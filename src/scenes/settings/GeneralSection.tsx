@@ -1,0 +1,68 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from 'components/Card';
+import {ListRow} from 'components/ListRow';
+import {useAppDispatch, useAppSelector} from 'data/hooks';
+import {selectSettings, updateSettings} from 'data/settings/slice';
+import {getDefaultNotation, type Notation} from 'i18n/formatter';
+import {findSupportedLanguage, LANGUAGE_NAMES, LANGUAGES} from 'i18n/languages';
+import {useFormatter} from 'i18n/useFormatter';
+import {useAppNavigation} from 'navigation/routes';
+import {useServices} from 'services/ServicesContext';
+import {OptionRow} from './OptionRow';
+
+const NOTATIONS = [null, 'diamonds', 'tens'] as const;
+
+export function GeneralSection(): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const {device} = useServices();
+  const formatter = useFormatter();
+  const settings = useAppSelector(selectSettings);
+  const deviceLanguage = findSupportedLanguage(device.getLanguageCodes());
+
+  function formatExample(notation: Notation): string {
+    const [start, arrival, aim] = [5, 2, 3].map(diamonds =>
+      notation === 'tens' ? diamonds * 10 : formatter.formatNumber(diamonds, 1),
+    );
+    return `${start} − ${arrival} = ${aim}`;
+  }
+
+  return (
+    <Card title={t('settings.general')}>
+      <OptionRow
+        icon="translate"
+        title={t('settings.language')}
+        options={[
+          {
+            value: null,
+            label: t('settings.deviceLanguage'),
+            description: LANGUAGE_NAMES[deviceLanguage],
+          },
+          ...LANGUAGES.map(value => ({value, label: LANGUAGE_NAMES[value]})),
+        ]}
+        value={settings.language}
+        onChange={language => dispatch(updateSettings({language}))}
+      />
+      <OptionRow
+        icon="rhombus-outline"
+        title={t('settings.notation')}
+        options={NOTATIONS.map(value => ({
+          value,
+          label: t(`settings.notations.${value ?? 'automatic'}`),
+          description: formatExample(
+            value ?? getDefaultNotation(formatter.language),
+          ),
+        }))}
+        value={settings.notation}
+        onChange={notation => dispatch(updateSettings({notation}))}
+      />
+      <ListRow
+        icon="tune-variant"
+        title={t('settings.tableProfiles')}
+        onPress={() => navigation.navigate('TableProfiles')}
+      />
+    </Card>
+  );
+}

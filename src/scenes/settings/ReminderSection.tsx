@@ -1,0 +1,80 @@
+import {set} from 'date-fns/set';
+import {setDay} from 'date-fns/setDay';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from 'components/Button';
+import {Card} from 'components/Card';
+import {Chip} from 'components/Chip';
+import {DateField} from 'components/DateField';
+import {Field} from 'components/Field';
+import {Row} from 'components/Stack';
+import {SwitchRow} from 'components/SwitchRow';
+import {Text} from 'components/Text';
+import {useFormatter} from 'i18n/useFormatter';
+import {useServices} from 'services/ServicesContext';
+import {useReminderViewModel} from './useReminderViewModel';
+
+const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+/** Any date without a daylight-saving change serves to format a time or weekday. */
+const REFERENCE_DATE = new Date(2024, 0, 10);
+
+export function ReminderSection(): ReactElement {
+  const {t} = useTranslation();
+  const {formatDate} = useFormatter();
+  const {device} = useServices();
+  const {reminder, isDenied, ...actions} = useReminderViewModel();
+  const daysLabel = t('settings.reminders.days');
+  const hasWeekday = reminder.weekdays.length > 0;
+  return (
+    <Card title={t('settings.reminders.title')}>
+      <SwitchRow
+        icon="bell-outline"
+        title={t('settings.reminders.enable')}
+        description={t('settings.reminders.hint')}
+        value={reminder.isEnabled}
+        onChange={actions.setEnabled}
+      />
+      {isDenied && (
+        <Card
+          variant="warning"
+          role="alert"
+          title={t('settings.reminders.deniedTitle')}>
+          <Text>{t('settings.reminders.deniedMessage')}</Text>
+          <Button
+            variant="secondary"
+            label={t('common.openSettings')}
+            onPress={device.openAppSettings}
+          />
+        </Card>
+      )}
+      {reminder.isEnabled && (
+        <>
+          <Field
+            label={daysLabel}
+            error={hasWeekday ? undefined : t('settings.reminders.noDays')}>
+            <Row isWrapping role="group" aria-label={daysLabel}>
+              {WEEKDAYS_FROM_MONDAY.map(weekday => (
+                <Chip
+                  key={weekday}
+                  role="checkbox"
+                  label={formatDate(setDay(REFERENCE_DATE, weekday), 'weekday')}
+                  isSelected={reminder.weekdays.includes(weekday)}
+                  onPress={() => actions.toggleWeekday(weekday)}
+                />
+              ))}
+            </Row>
+          </Field>
+          <DateField
+            mode="time"
+            label={t('settings.reminders.time')}
+            value={set(REFERENCE_DATE, {
+              hours: reminder.hour,
+              minutes: reminder.minute,
+            })}
+            onChange={actions.setTime}
+          />
+        </>
+      )}
+    </Card>
+  );
+}

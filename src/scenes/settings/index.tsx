@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from 'components/Card';
+import {ListRow} from 'components/ListRow';
+import {Screen} from 'components/Screen';
+import {useAppNavigation} from 'navigation/routes';
+import {AccessibilitySection} from './AccessibilitySection';
+import {GeneralSection} from './GeneralSection';
+import {ReminderSection} from './ReminderSection';
+
+export function SettingsScene(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Screen title={t('settings.title')} leading="back">
+      <GeneralSection />
+      <ReminderSection />
+      <AccessibilitySection />
+      <Card>
+        <ListRow
+          icon="information-outline"
+          title={t('settings.about.title')}
+          onPress={() => navigation.navigate('About')}
+        />
+      </Card>
+    </Screen>
+  );
+}
