@@ -12,8 +12,8 @@ import {
 import {alignTaps} from './alignTaps';
 
 const END_CAMERA: PinholeCamera = {
-  position: [4.1, 0.71, 0.9],
-  target: [1.9, 0.71, 0],
+  position: [-1.26, 0.71, 0.9],
+  target: [0.94, 0.71, 0],
   rollRad: 0,
   focalLengthPx: 1080,
   size: LANDSCAPE_SIZE,
@@ -82,11 +82,11 @@ test('a phone held sideways gives the same position', () => {
   ).toBeLessThan(1);
 });
 
-test('the end nearer the camera becomes the E end', () => {
+test('the end nearer the camera becomes the W end', () => {
   const camera: PinholeCamera = {
     ...END_CAMERA,
-    position: [-1.3, 0.6, 0.9],
-    target: [1, 0.7, 0],
+    position: [4.1, 0.6, 0.9],
+    target: [1.9, 0.7, 0],
   };
   const {balls} = alignTaps(listExactTaps(camera, BALLS), LANDSCAPE_SIZE);
   expect(balls![2].x).toBeCloseTo(2.84 - BALLS[2].x, 2);

@@ -12,7 +12,7 @@ import {
 } from 'domain/table/placement';
 import {CORNER_COUNT, findCornerProblem, type CornerProblem} from './corners';
 import type {PhotoSize} from './photoSize';
-import {fitTableView, locateBall, type TableView} from './tableView';
+import {fitPhotoView, locateBall, type PhotoView} from './photoView';
 
 /** Four corners, then three balls. */
 export const TAP_COUNT = CORNER_COUNT + BALL_INDICES.length;
@@ -25,7 +25,7 @@ export interface TapProblem {
 
 export interface Alignment {
   /** Null until four usable corners exist. */
-  readonly view: TableView | null;
+  readonly view: PhotoView | null;
   /** A legal layout in the order of the ball taps. Null until all taps are usable. */
   readonly balls: BallLayout | null;
   readonly problem: TapProblem | null;
@@ -46,7 +46,7 @@ export function alignTaps(
   if (cornerProblem || corners.length < CORNER_COUNT) {
     return {view: null, balls: null, problem: cornerProblem};
   }
-  const view = fitTableView(corners, size, quarterTurnCount);
+  const view = fitPhotoView(corners, size, quarterTurnCount);
   const rejectBall = (
     type: TapProblem['type'],
     ballIndex: number,
@@ -83,4 +83,13 @@ export function alignTaps(
   return wedgedIndex === undefined
     ? {view, balls, problem: null}
     : rejectBall('repeatedBall', wedgedIndex);
+}
+
+/** Replaces tap `tapIndex`, or appends it if it is the next one. */
+export function replaceTap(
+  taps: readonly Point[],
+  tapIndex: number,
+  pixel: Point,
+): Point[] {
+  return [...taps.slice(0, tapIndex), pixel, ...taps.slice(tapIndex + 1)];
 }

@@ -78,7 +78,10 @@ export function convertToCornerPoints(
   corners: readonly Point[],
   size: PhotoSize,
 ): number[] {
-  return corners.flatMap(({x, y}) => [x / size.width, y / size.height]);
+  // A tap on the photo's edge can exceed it by a rounding error.
+  return corners
+    .flatMap(({x, y}) => [x / size.width, y / size.height])
+    .map(fraction => Math.min(fraction, 1));
 }
 
 export function convertFromCornerPoints(

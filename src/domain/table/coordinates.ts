@@ -21,7 +21,7 @@ export interface StoredLayout {
   readonly ob2: Point;
 }
 
-function scalePoint(point: Point, factor: number): Point {
+export function scalePoint(point: Point, factor: number): Point {
   return {x: point.x * factor, y: point.y * factor};
 }
 

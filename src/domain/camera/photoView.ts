@@ -17,7 +17,7 @@ import type {PhotoSize} from './photoSize';
 import {estimatePose, type CameraPose} from './pose';
 
 /** How a photo shows the table. */
-export interface TableView {
+export interface PhotoView {
   readonly homography: Homography;
   readonly pose: CameraPose;
 }
@@ -25,15 +25,15 @@ export interface TableView {
 /**
  * Fits the table to four corner pixels, in any order, that `findCornerProblem`
  * accepts. Without `quarterTurnCount`, the long side is the more plausible one
- * and the camera is nearer the E end than the W end.
+ * and the camera is nearer the W end, as for an upright diagram.
  */
-export function fitTableView(
+export function fitPhotoView(
   corners: readonly Point[],
   size: PhotoSize,
   quarterTurnCount = 0,
-): TableView {
+): PhotoView {
   const sortedCorners = sortCorners(corners);
-  const views = sortedCorners.map((_, index): TableView => {
+  const views = sortedCorners.map((_, index): PhotoView => {
     const homography = computeHomography([
       ...sortedCorners.slice(index),
       ...sortedCorners.slice(0, index),
@@ -42,13 +42,13 @@ export function fitTableView(
   });
   // Views two apart differ by a half turn, so they have the same cost.
   const bestIndex = views[0].pose.cost <= views[1].pose.cost ? 0 : 1;
-  const isNearerEast = views[bestIndex].pose.position.x >= TABLE_LENGTH / 2;
-  const defaultIndex = isNearerEast ? bestIndex : bestIndex + 2;
+  const isNearerWest = views[bestIndex].pose.position.x <= TABLE_LENGTH / 2;
+  const defaultIndex = isNearerWest ? bestIndex : bestIndex + 2;
   return views[(defaultIndex + quarterTurnCount) % CORNER_COUNT];
 }
 
 /** Returns the centre of the ball at `pixel`, or null if it is above the horizon. */
-export function locateBall(view: TableView, pixel: Point): Point | null {
+export function locateBall(view: PhotoView, pixel: Point): Point | null {
   const {position, height} = view.pose;
   const nosePoint = projectToTable(view.homography, pixel);
   // The line of sight continues below the noses to the height of a ball's centre.
@@ -57,7 +57,7 @@ export function locateBall(view: TableView, pixel: Point): Point | null {
 }
 
 /** Returns the end pixels of the lines that join opposite diamonds. */
-export function listGridLines(view: TableView): [Point, Point][] {
+export function listGridLines(view: PhotoView): [Point, Point][] {
   const listDiamonds = (railLength: number): number[] =>
     Array.from(
       {length: Math.round(railLength / DIAMOND_SPACING) - 1},
