@@ -1,4 +1,5 @@
-import type {PhotoSize} from 'domain/camera/photoSize';
+// Relative imports: the preview bundles this file, and tsconfig's paths exclude src/testing.
+import type {PhotoSize} from '../domain/camera/photoSize';
 import {
   getCrossProduct,
   getDotProduct,
@@ -6,8 +7,8 @@ import {
   scaleVector,
   subtractVectors,
   type Vector,
-} from 'domain/camera/vector';
-import type {Point} from 'domain/table/coordinates';
+} from '../domain/camera/vector';
+import type {Point} from '../domain/table/coordinates';
 
 /** Positions are in table metres, with z up from the cloth. */
 export interface PinholeCamera {
