@@ -1,6 +1,7 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import {accountSlice} from './account/slice';
 import {liveGameSlice} from './liveGame/slice';
+import {drillsSlice} from './drills/slice';
 import {editorSlice} from './editor/slice';
 import {storageSlice} from './persistence/slice';
 import {recordsReducer} from './records/reducer';
@@ -11,6 +12,7 @@ import {syncSlice} from './sync/slice';
 export const persistedReducers = {
   account: accountSlice.reducer,
   liveGame: liveGameSlice.reducer,
+  drills: drillsSlice.reducer,
   editor: editorSlice.reducer,
   records: recordsReducer,
   settings: settingsSlice.reducer,

@@ -6,6 +6,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type {DrillId} from 'domain/drills/catalogue';
 import type {SystemId} from 'domain/systems/systemIds';
 
 export type TabParams = {
@@ -19,6 +20,8 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   CameraAlign: undefined;
+  DailyPosition: undefined;
+  Drill: {drillId: DrillId};
   SignIn: undefined;
   TableProfiles: undefined;
   SystemDetail: {systemId: SystemId};

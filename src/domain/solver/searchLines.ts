@@ -147,7 +147,8 @@ export function createBallLines(
   }));
 }
 
-function getRoutePrefix({aim}: SystemReading): string {
+/** Returns how the cue ball's contacts begin in a shot by the aim's system. */
+export function getRoutePrefix({aim}: Pick<SystemReading, 'aim'>): string {
   const system = SYSTEMS[aim.systemId];
   const rails = system.rails.map(rail => orientRail(rail, aim.orientation));
   if (system.family === 'ticky') {

@@ -8,3 +8,4 @@ export {settings} from './settings';
 export {tables} from './tables';
 export {shot} from './shot';
 export {systems} from './systems';
+export {drills} from './drills';
