@@ -136,6 +136,15 @@ describe('tokens', () => {
     expect(device.token).toBeNull();
   });
 
+  it('signs out when a device backup is restored without the token', async () => {
+    await device.store.flush();
+    device.token = null;
+    await device.restart();
+    await advanceTime(0);
+    expect(getSession()).toBe('expired');
+    expect(getLocalIds()).toEqual(['first']);
+  });
+
   it('does not send records with the token of another account', async () => {
     const otherDevice = await new SyncDevice(api).start();
     await otherDevice.signIn(SECOND_EMAIL);

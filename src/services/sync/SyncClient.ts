@@ -103,8 +103,7 @@ export class SyncClient {
     const {user} = selectAccount(store.getState());
     this.stop();
     store.dispatch(signedOut());
-    const token =
-      user && (await readToken(tokenStorage, user.id).catch(() => null));
+    const token = user && (await readToken(tokenStorage, user.id));
     if (token !== null) {
       this.revokeGrant({token});
     }

@@ -15,13 +15,16 @@ export function writeToken(
   return tokenStorage.writeToken(JSON.stringify({userId, token}));
 }
 
-/** Resolves to null if the keychain has no token for `userId`. */
+/**
+ * Resolves to null if the keychain has no readable token for `userId`, as after
+ * the restore of a device backup or the loss of Android's Keystore key.
+ */
 export async function readToken(
   tokenStorage: TokenStorage,
   userId: string,
 ): Promise<string | null> {
-  const text = await tokenStorage.readToken();
   try {
+    const text = await tokenStorage.readToken();
     const credentials = credentialsSchema.parse(JSON.parse(text ?? ''));
     return credentials.userId === userId ? credentials.token : null;
   } catch {
