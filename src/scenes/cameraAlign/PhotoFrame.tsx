@@ -24,7 +24,7 @@ export function PhotoFrame({aspectRatio, children}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  space: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+  space: {flex: 1, alignItems: 'center'},
   frame: {
     position: 'absolute',
     overflow: 'hidden',

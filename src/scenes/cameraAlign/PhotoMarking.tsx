@@ -6,11 +6,11 @@ import {DiscardGuard} from 'components/DiscardGuard';
 import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
 import {SegmentedControl} from 'components/SegmentedControl';
-import {Row, Stack} from 'components/Stack';
+import {Row} from 'components/Stack';
 import {TableThumbnail} from 'components/TableThumbnail';
 import {CORNER_COUNT} from 'domain/camera/corners';
 import type {Photo} from 'services/types';
-import {sizes, spacing} from 'theme/tokens';
+import {spacing} from 'theme/tokens';
 import {Instruction} from './Instruction';
 import {MarkablePhoto} from './MarkablePhoto';
 import {PhotoFrame} from './PhotoFrame';
@@ -107,12 +107,15 @@ export function PhotoMarking({photo, onRetake}: Props): ReactElement {
             isDisabled={!view}
             onPress={model.rotateGrid}
           />
-          <Button
-            isFlexible
-            label={t('camera.apply')}
-            isDisabled={!balls}
-            onPress={model.fillEditor}
-          />
+          {balls ? (
+            <Button
+              isFlexible
+              label={t('camera.apply')}
+              onPress={model.fillEditor}
+            />
+          ) : (
+            <TapProgress tapCount={model.nextIndex ?? 0} />
+          )}
         </Row>
       }>
       <StepInstruction model={model} />
@@ -133,21 +136,17 @@ export function PhotoMarking({photo, onRetake}: Props): ReactElement {
           </>
         )}
       </PhotoFrame>
-      <Stack justify="center" style={styles.status}>
-        {balls ? (
-          <SegmentedControl
-            accessibilityLabel={t('shot.balls.cue')}
-            options={(['white', 'yellow'] as const).map(color => ({
-              value: color,
-              label: t(`camera.cueColors.${color}`),
-            }))}
-            value={model.cueColor}
-            onChange={model.setCueColor}
-          />
-        ) : (
-          <TapProgress tapCount={model.nextIndex ?? 0} />
-        )}
-      </Stack>
+      {balls && (
+        <SegmentedControl
+          accessibilityLabel={t('shot.balls.cue')}
+          options={(['white', 'yellow'] as const).map(color => ({
+            value: color,
+            label: t(`camera.cueColors.${color}`),
+          }))}
+          value={model.cueColor}
+          onChange={model.setCueColor}
+        />
+      )}
       <DiscardGuard
         hasUnsavedChanges={
           model.taps.length > 0 && !model.isShowingSavedCorners
@@ -164,5 +163,4 @@ const styles = StyleSheet.create({
     right: spacing.xs,
     pointerEvents: 'none',
   },
-  status: {minHeight: sizes.button},
 });

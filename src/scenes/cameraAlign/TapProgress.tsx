@@ -8,7 +8,7 @@ import {CORNER_COUNT} from 'domain/camera/corners';
 import {colors, DISABLED_OPACITY, radii, spacing} from 'theme/tokens';
 import {getTapColor} from './tapColors';
 
-const PIP_SIZE = 24;
+const PIP_SIZE = 20;
 const TAP_INDICES = Array.from({length: TAP_COUNT}, (_, index) => index);
 
 /** Four squares for the corners and three circles for the balls. */
@@ -22,7 +22,9 @@ export function TapProgress({tapCount}: {tapCount: number}): ReactElement {
       aria-valuemin={0}
       aria-valuemax={TAP_COUNT}
       aria-valuenow={tapCount}
-      justify="center">
+      isFlexible
+      gap="none"
+      justify="space-evenly">
       {TAP_INDICES.map(index => {
         const color = getTapColor(index);
         return (
@@ -36,7 +38,7 @@ export function TapProgress({tapCount}: {tapCount: number}): ReactElement {
               index > tapCount && styles.pending,
             ]}>
             {index < tapCount && (
-              <Icon name="check-bold" size={14} color={colors.textInverse} />
+              <Icon name="check-bold" size={12} color={colors.textInverse} />
             )}
           </View>
         );
@@ -52,7 +54,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,
-    borderRadius: spacing.xs,
+    borderRadius: spacing.xxs,
   },
   ball: {borderRadius: radii.pill},
   pending: {opacity: DISABLED_OPACITY},
