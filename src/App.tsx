@@ -10,6 +10,7 @@ import {createAppStore} from 'data/store';
 import {RootNavigator} from 'navigation/RootNavigator';
 import {CrashBoundary} from 'providers/CrashBoundary';
 import {PreferencesProvider} from 'providers/PreferencesProvider';
+import {ReminderScheduler} from 'providers/ReminderScheduler';
 import {StorageGate} from 'providers/StorageGate';
 import {SyncProvider} from 'providers/SyncProvider';
 import {ServicesContext} from 'services/ServicesContext';
@@ -28,6 +29,7 @@ export function App({services}: {services: AppServices}): ReactElement {
               <PaperProvider theme={paperTheme}>
                 <StatusBar barStyle="light-content" />
                 <StorageGate>
+                  <ReminderScheduler />
                   <SyncProvider store={store}>
                     <CrashBoundary>
                       <RootNavigator />

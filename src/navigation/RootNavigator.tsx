@@ -5,7 +5,11 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
+import {AboutScene} from 'scenes/about';
 import {CameraAlignScene} from 'scenes/cameraAlign';
+import {GameFormScene} from 'scenes/gameForm';
+import {LiveGameScene} from 'scenes/liveGame';
+import {SettingsScene} from 'scenes/settings';
 import {SignInScene} from 'scenes/signIn';
 import {SystemDetailScene} from 'scenes/systemDetail';
 import {TableProfilesScene} from 'scenes/tableProfiles';
@@ -45,6 +49,10 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="SignIn" component={SignInScene} />
         <Stack.Screen name="TableProfiles" component={TableProfilesScene} />
         <Stack.Screen name="SystemDetail" component={SystemDetailScene} />
+        <Stack.Screen name="About" component={AboutScene} />
+        <Stack.Screen name="Settings" component={SettingsScene} />
+        <Stack.Screen name="LiveGame" component={LiveGameScene} />
+        <Stack.Screen name="GameForm" component={GameFormScene} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -24,6 +24,10 @@ export type StackParams = {
   Drill: {drillId: DrillId};
   SignIn: undefined;
   TableProfiles: undefined;
+  About: undefined;
+  Settings: undefined;
+  LiveGame: undefined;
+  GameForm: {gameId?: string; isLiveGame?: boolean} | undefined;
   SystemDetail: {systemId: SystemId};
 };
 

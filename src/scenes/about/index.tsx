@@ -6,6 +6,7 @@ import {Card} from 'components/Card';
 import {Collapsible} from 'components/Collapsible';
 import {Screen} from 'components/Screen';
 import {Stack} from 'components/Stack';
+import {SourceLink} from 'components/SystemSources';
 import {Text} from 'components/Text';
 import {SOURCES} from 'domain/systems/sources';
 import {radii, spacing} from 'theme/tokens';
@@ -31,7 +32,7 @@ export function AboutScene(): ReactElement {
       </Card>
       <Collapsible icon="book-open-variant" title={t('settings.about.sources')}>
         {Object.values(SOURCES).map(source => (
-          <Text key={source.url}>{source.title}</Text>
+          <SourceLink key={source.url} source={source} />
         ))}
       </Collapsible>
       <Collapsible icon="format-font" title={t('settings.about.fonts')}>

@@ -4,6 +4,7 @@ import {Card} from 'components/Card';
 import {ListRow} from 'components/ListRow';
 import {Screen} from 'components/Screen';
 import {useAppNavigation} from 'navigation/routes';
+import {AccountSection} from 'scenes/account/AccountSection';
 import {AccessibilitySection} from './AccessibilitySection';
 import {GeneralSection} from './GeneralSection';
 import {ReminderSection} from './ReminderSection';
@@ -13,6 +14,7 @@ export function SettingsScene(): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Screen title={t('settings.title')} leading="back">
+      <AccountSection />
       <GeneralSection />
       <ReminderSection />
       <AccessibilitySection />
