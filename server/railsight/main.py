@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
 from railsight.account.router import router as account_router
@@ -37,6 +38,7 @@ app = FastAPI(
     generate_unique_id_function=lambda route: to_camel(route.name),
     separate_input_output_schemas=False,
 )
+app.add_middleware(GZipMiddleware, compresslevel=3)
 register_error_handlers(app)
 for router in (auth_router, sync_router, events_router, account_router, health_router):
     app.include_router(router)

@@ -46,6 +46,21 @@ def test_export_and_import_carry_every_record_across_pages(device, other_user_de
     assert get_payloads(other_user_device.pull_records()) == get_payloads(records)
 
 
+def test_import_preserves_extreme_values_of_an_export(device, other_user_device):
+    record = build_record(extra=[2**63 - 1, 1 - 2**63, 1e308, 5e-324, 0.1, "\x01\u2028\\"])
+    device.push(record)
+
+    other_user_device.import_file(device.export_file())
+
+    assert other_user_device.pull_records()[0]["data"] == record["data"]
+
+
+def test_import_replaces_an_unpaired_high_surrogate(device):
+    device.import_file(build_export(build_record(opponent="a\ud83c")))
+
+    assert device.pull_records()[0]["data"]["opponent"] == "a?"
+
+
 def test_import_gives_a_missing_record_a_new_timestamp(device):
     start_milliseconds = int(time.time() * 1000)
 
@@ -115,6 +130,7 @@ INVALID_FILES = {
     "truncated": build_export(*[build_record(str(index)) for index in range(600)])[:-1],
     "trailing text": build_export(build_record()) + b"x",
     "invalid UTF-8": build_export(build_record()).replace(b"Min", b"\xed\xa0\xbc"),
+    "unpaired low surrogate": build_export(build_record(opponent="a\udfb1")),
     "NaN": build_export(build_record(extra=float("nan"))),
     "deep nesting": b'{"records": ' + b"[" * 100_000,
     "oversized value": build_export(build_record(extra="x" * 1_000_000)),

@@ -26,6 +26,16 @@ def test_empty_pull_keeps_the_cursor(device):
     assert device.pull_page(cursor) == {"records": [], "cursor": cursor, "hasMore": False}
 
 
+def test_pull_is_not_cacheable(device):
+    assert device.request_pull().headers["Cache-Control"] == "no-store"
+
+
+def test_large_page_is_compressed(device):
+    device.push(*[build_record(str(index)) for index in range(20)])
+
+    assert device.request_pull().headers["Content-Encoding"] == "gzip"
+
+
 def test_1001_records_with_one_timestamp_page_completely(device):
     records = [build_record(str(index)) for index in range(1001)]
     device.push_in_batches(records)

@@ -33,6 +33,7 @@ def test_invalid_records_block_no_other(device):
         ("game", "date", "20260301"),
         ("game", "createdAt", "2026-03-01T09:30:00+09:00"),
         ("game", "createdAt", "2026-03-01T24:30:00Z"),
+        ("game", "createdAt", "2026-03-01T09:30Z"),
         ("attempt", "systemId", "unknown"),
         ("tableProfile", "name", ""),
         ("goal", "target", 0),
@@ -106,6 +107,10 @@ def test_number_that_overflows_to_infinity_is_rejected(device):
     body = json.dumps({"records": [build_record(extra="number")]}).replace('"number"', "1e999")
 
     assert device.post_text("/sync/push", body).json()["results"][0]["field"] == "data.extra"
+
+
+def test_integer_that_an_import_cannot_parse_is_rejected(device):
+    assert get_rejected_field(device, build_record(extra=2**63)) == "data.extra"
 
 
 def test_nesting_past_eight_levels_is_rejected(device):

@@ -1,4 +1,4 @@
-"""Route classes that limit the request body's size and parse JSON strictly.
+"""Route classes that limit the request body's size, parse JSON strictly and disable caching.
 
 FastAPI's `max_body_size` responds in plain text, which lacks the error code that the app reads.
 """
@@ -49,7 +49,10 @@ class LimitedRoute(APIRoute):
         handle_request = super().get_route_handler()
 
         async def handle_limited_request(request: Request) -> Response:
-            return await handle_request(LimitedRequest(request, self.max_body_bytes))
+            response = await handle_request(LimitedRequest(request, self.max_body_bytes))
+            # Without this header, a phone's HTTP cache may store a pull and replay it.
+            response.headers["Cache-Control"] = "no-store"
+            return response
 
         return handle_limited_request
 

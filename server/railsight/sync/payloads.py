@@ -29,7 +29,7 @@ RecordId = Annotated[str, Field(min_length=1, max_length=64, pattern=r"^[^\x00]*
 Instant = Annotated[
     str,
     Field(
-        pattern=r"^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}(:\d{2}(\.\d+)?)?Z$",
+        pattern=r"^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}(\.\d+)?Z$",
         json_schema_extra={"format": "date-time"},
     ),
     AfterValidator(check_instant),

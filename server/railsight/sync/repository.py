@@ -5,14 +5,14 @@ from collections.abc import Collection
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Row, Text, func, literal, select, true, tuple_
+from sqlalchemy import JSON, Row, Text, cast, column, func, literal, select, true, tuple_
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from railsight.core.routing import MEBIBYTE
 from railsight.sync.models import Record
 from railsight.sync.schemas import SyncRecord
-from railsight.sync.validation import serialize_data
+from railsight.sync.validation import serialize_json
 
 MAX_PAGE_RECORD_COUNT = 1000
 MAX_PAGE_DATA_BYTES = MEBIBYTE
@@ -72,20 +72,20 @@ async def upsert_records(
     session: AsyncSession, user_id: UUID, records: Collection[SyncRecord], first_version: int
 ) -> None:
     """Write `records`, whose keys must be distinct, with consecutive versions."""
-    data_texts = [None if item.data is None else serialize_data(item.data) for item in records]
-    # One array per column keeps the statement and its parameter count constant.
-    arrays = {
-        "type": literal([record.type for record in records], ARRAY(Text)),
-        "id": literal([record.id for record in records], ARRAY(Text)),
-        "updated_at": literal([record.updated_at for record in records], ARRAY(BigInteger)),
-        "revision": literal([record.revision for record in records], ARRAY(Text)),
-        "data": literal(data_texts, ARRAY(Text)),
-        "version": literal(
-            list(range(first_version, first_version + len(records))), ARRAY(BigInteger)
-        ),
-    }
-    rows = func.unnest(*arrays.values()).table_valued(*arrays).render_derived()
-    statement = insert(Record).from_select(["user_id", *arrays], select(literal(user_id), rows))
+    values = [
+        {**vars(record), "version": version}
+        for version, record in enumerate(records, first_version)
+    ]
+    # One JSON parameter keeps the statement constant, and is faster to encode than arrays.
+    columns = [column(item.key, item.type) for item in (*RECORD_COLUMNS, Record.version)]
+    rows = (
+        func.json_to_recordset(cast(literal(serialize_json(values), Text), JSON))
+        .table_valued(*columns)
+        .render_derived(with_types=True)
+    )
+    statement = insert(Record).from_select(
+        ["user_id", *rows.c.keys()], select(literal(user_id), rows)
+    )
     await session.execute(
         statement.on_conflict_do_update(
             index_elements=[Record.user_id, Record.type, Record.id],

@@ -10,6 +10,7 @@ from railsight.sync.schemas import JsonObject, RejectedResult, SyncRecord
 
 MAX_DATA_BYTES = 32 * 1024
 MAX_DATA_DEPTH = 8
+MAX_INTEGER_BITS = 63
 # NUL and unpaired surrogates, which PostgreSQL text and UTF-8 cannot represent.
 UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
 
@@ -22,8 +23,8 @@ class InvalidFieldError(Exception):
         self.path = path
 
 
-def serialize_data(data: JsonObject) -> str:
-    return json.dumps(data, ensure_ascii=False, separators=(",", ":"))
+def serialize_json(value: object) -> str:
+    return json.dumps(value, ensure_ascii=False, separators=(",", ":"))
 
 
 def parse_record(value: object) -> SyncRecord | RejectedResult:
@@ -46,7 +47,7 @@ def parse_envelope(value: object) -> SyncRecord:
 
 def check_data(record_type: str, data: JsonObject) -> None:
     check_storable(data, ("data",))
-    if len(serialize_data(data).encode()) > MAX_DATA_BYTES:
+    if len(serialize_json(data).encode()) > MAX_DATA_BYTES:
         raise InvalidFieldError(("data",), f"data exceeds {MAX_DATA_BYTES} bytes")
     if record_type in PAYLOAD_MODELS:
         try:
@@ -61,6 +62,9 @@ def check_storable(value: object, path: FieldPath) -> None:
         raise InvalidFieldError(path, "text contains NUL or an unpaired surrogate")
     if isinstance(value, float) and not math.isfinite(value):
         raise InvalidFieldError(path, "number is not finite")
+    # The import's parser fails on larger integers, which would make an export unrestorable.
+    if isinstance(value, int) and value.bit_length() > MAX_INTEGER_BITS:
+        raise InvalidFieldError(path, f"integer exceeds {MAX_INTEGER_BITS} bits")
     if isinstance(value, dict | list):
         if len(path) > MAX_DATA_DEPTH:
             raise InvalidFieldError(path, f"nesting exceeds {MAX_DATA_DEPTH} levels")
