@@ -15,7 +15,7 @@ interface Fixtures {
   app: AppDriver;
   /** Console errors that the test provokes on purpose. */
   expectedErrorPattern: RegExp | null;
-  inspectScreen(name: string): Promise<void>;
+  inspectScreen(name: string, options?: {isDragging: boolean}): Promise<void>;
 }
 
 async function findSeriousViolations(page: Page) {
@@ -52,7 +52,7 @@ export const test = base.extend<AppOptions & Fixtures>({
   },
 
   inspectScreen: ({page, screenshotDirectory}, use) =>
-    use(async name => {
+    use(async (name, options) => {
       await page.evaluate(async () => {
         await new Promise(requestAnimationFrame);
         await document.fonts.ready;
@@ -66,7 +66,10 @@ export const test = base.extend<AppOptions & Fixtures>({
       if (screenshotDirectory === null) {
         expect.soft(await findSeriousViolations(page), name).toEqual([]);
       } else {
-        await page.mouse.move(0, 0);
+        if (!options?.isDragging) {
+          // A phone has no hover state.
+          await page.mouse.move(0, 0);
+        }
         await page.screenshot({path: `${screenshotDirectory}/${name}.png`});
       }
     }),

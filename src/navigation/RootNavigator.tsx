@@ -13,6 +13,9 @@ import {SettingsScene} from 'scenes/settings';
 import {SignInScene} from 'scenes/signIn';
 import {SystemDetailScene} from 'scenes/systemDetail';
 import {TableProfilesScene} from 'scenes/tableProfiles';
+import {CompareScene} from 'scenes/compare';
+import {SolutionScene} from 'scenes/solution';
+import {WhatIfScene} from 'scenes/whatIf';
 import {useServices} from 'services/ServicesContext';
 import {navigationTheme} from 'theme/libraryThemes';
 import type {StackParams} from './routes';
@@ -45,6 +48,9 @@ export function RootNavigator(): ReactElement {
           animation: isMotionReduced ? 'none' : 'default',
         }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Solution" component={SolutionScene} />
+        <Stack.Screen name="Compare" component={CompareScene} />
+        <Stack.Screen name="WhatIf" component={WhatIfScene} />
         <Stack.Screen name="CameraAlign" component={CameraAlignScene} />
         <Stack.Screen name="SignIn" component={SignInScene} />
         <Stack.Screen name="TableProfiles" component={TableProfilesScene} />

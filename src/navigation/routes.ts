@@ -7,6 +7,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type {DrillId} from 'domain/drills/catalogue';
+import type {ShotPlan} from 'domain/solver/types';
 import type {SystemId} from 'domain/systems/systemIds';
 
 export type TabParams = {
@@ -19,6 +20,10 @@ export type TabParams = {
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  /** Solves the editor's setup. The index refers to `listSolutions`. */
+  Solution: {solutionIndex?: number} | undefined;
+  Compare: {systemId: SystemId};
+  WhatIf: {plan: ShotPlan};
   CameraAlign: undefined;
   DailyPosition: undefined;
   Drill: {drillId: DrillId};

@@ -31,7 +31,7 @@ export function TipPicture({tip, size, color = 'white'}: Props): ReactElement {
         <Circle
           cx={tip.sideTips * TIP_OFFSET}
           cy={-tip.verticalTips * TIP_OFFSET}
-          r={Math.max(0.11, 9 / size)}
+          r={Math.min(0.22, Math.max(0.11, 9 / size))}
           fill={colors.accentFill}
         />
       )}

@@ -1,57 +1,28 @@
-import {useRef, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler';
+import type {ReactElement} from 'react';
+import {TouchSurface, type TouchSurfaceProps} from 'components/TouchSurface';
 import type {Point} from 'domain/table/coordinates';
 import {unprojectPoint} from './projection';
 import {useProjection} from './ProjectionContext';
 
-/** The finger travel in points that turns a tap into a drag. */
-const DRAG_THRESHOLD = 4;
-
-/** All points are in table metres and can lie outside the cushions. */
-interface Props {
-  onTap(point: Point): void;
-  onDrag(point: Point, startPoint: Point): void;
-  onDrop?(point: Point, startPoint: Point): void;
-  onCancel?(): void;
-}
-
+/** Reports taps and drags in table metres. Points can lie outside the cushions. */
 export function TableGestures({
   onTap,
   onDrag,
   onDrop,
   onCancel,
-}: Props): ReactElement {
+}: TouchSurfaceProps): ReactElement {
   const projection = useProjection();
-  const startPoint = useRef<Point>({x: 0, y: 0});
-  const reportDrag = (event: Point): void =>
-    onDrag(unprojectPoint(projection, event), startPoint.current);
-  const pan = usePanGesture({
-    disableReanimated: true,
-    minDistance: DRAG_THRESHOLD,
-    maxPointers: 1,
-    onBegin: event => {
-      startPoint.current = unprojectPoint(projection, event);
-    },
-    onActivate: reportDrag,
-    onUpdate: reportDrag,
-    onDeactivate: event =>
-      event.canceled
-        ? onCancel?.()
-        : onDrop?.(unprojectPoint(projection, event), startPoint.current),
-  });
-  const tap = useTapGesture({
-    disableReanimated: true,
-    onActivate: event => onTap(unprojectPoint(projection, event)),
-  });
+  const unproject = (point: Point): Point => unprojectPoint(projection, point);
   return (
-    <GestureDetector gesture={useCompetingGestures(pan, tap)}>
-      <View style={StyleSheet.absoluteFill} />
-    </GestureDetector>
+    <TouchSurface
+      onTap={point => onTap(unproject(point))}
+      onDrag={(point, startPoint) =>
+        onDrag(unproject(point), unproject(startPoint))
+      }
+      onDrop={(point, startPoint) =>
+        onDrop?.(unproject(point), unproject(startPoint))
+      }
+      onCancel={onCancel}
+    />
   );
 }

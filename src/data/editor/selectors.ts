@@ -4,13 +4,15 @@ import {
   STANDARD_TABLE,
   type ResolvedTable,
 } from 'domain/calibration/resolveTable';
-import type {TableProfile} from 'domain/records/schemas';
+import type {Position, TableProfile} from 'domain/records/schemas';
+import type {SolveRequest} from 'domain/solver/types';
 import {getBallColors} from 'domain/table/ballColors';
 import {convertFromStoredLayout} from 'domain/table/coordinates';
 import {separateBalls} from 'domain/table/placement';
+import type {TableView} from 'domain/table/tableView';
 import {selectEntityById} from '../records/selectors';
 import type {RootState} from '../store';
-import {selectSetup} from './slice';
+import {selectEditorPositionId, selectIsViewTurned, selectSetup} from './slice';
 
 /** A synced position can come from another client, so its balls are separated first. */
 export const selectEditorBalls = createSelector(
@@ -43,4 +45,44 @@ export const selectActiveTable = createSelector(
   [selectActiveProfile],
   (profile): ResolvedTable =>
     profile ? resolveTable(profile) : STANDARD_TABLE,
+);
+
+export const selectEditorView = createSelector(
+  [selectIsViewTurned],
+  (isTurned): TableView => ({isVertical: true, isTurned}),
+);
+
+/** Returns undefined if the balls match no saved position, or it was deleted. */
+export function selectEditorPosition(state: RootState): Position | undefined {
+  const positionId = selectEditorPositionId(state);
+  return positionId === null
+    ? undefined
+    : selectEntityById(state, 'position', positionId);
+}
+
+/** Keeps its identity until something that affects the solution changes. */
+export const selectSolveRequest = createSelector(
+  [
+    selectEditorBalls,
+    selectActiveTable,
+    (state: RootState) => selectSetup(state).systemId,
+    (state: RootState) => selectSetup(state).spin,
+    (state: RootState) => selectSetup(state).speedLevel,
+    (state: RootState) => selectSetup(state).thicknessEighths,
+  ],
+  (
+    balls,
+    table,
+    systemId,
+    spin,
+    speedLevel,
+    thicknessEighths,
+  ): SolveRequest => ({
+    balls,
+    table,
+    systemId,
+    spin,
+    speedLevel,
+    thicknessEighths,
+  }),
 );

@@ -56,6 +56,9 @@ export const editorSlice = createSlice({
       state.setup = shotSetupSchema.parse(position);
       state.positionId = position.id;
     },
+    linkPosition(state, {payload: positionId}: PayloadAction<string>) {
+      state.positionId = positionId;
+    },
     resetToBreak(state) {
       Object.assign(state.setup, BREAK_SETUP);
       state.positionId = null;
@@ -86,6 +89,7 @@ export const {
   placeBalls,
   loadLayout,
   loadPosition,
+  linkPosition,
   resetToBreak,
   updateSetup,
   swapBallOrder,

@@ -51,3 +51,11 @@ export function getNearestSide(point: Point, view: TableView): ViewSide {
   }
   return y < height / 2 ? 'bottom' : 'top';
 }
+
+/** The unit vectors of the four arrow buttons, with y pointing up. */
+export const VIEW_DIRECTIONS = [
+  {name: 'left', x: -1, y: 0},
+  {name: 'up', x: 0, y: 1},
+  {name: 'down', x: 0, y: -1},
+  {name: 'right', x: 1, y: 0},
+] as const;

@@ -30,6 +30,12 @@ export const shot = {
     above_other: '{{tips}} tips high',
     below_one: '{{tips}} tip low',
     below_other: '{{tips}} tips low',
+    move: {
+      left: 'Move the tip left',
+      up: 'Move the tip up',
+      down: 'Move the tip down',
+      right: 'Move the tip right',
+    },
     hour: '{{hour}} o’clock',
     halfHour: '{{hour}}:30 o’clock',
   },

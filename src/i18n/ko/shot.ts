@@ -33,6 +33,12 @@ export const shot: Translation<typeof source> = {
     above_other: '상단 {{tips}}팁',
     below_one: '하단 {{tips}}팁',
     below_other: '하단 {{tips}}팁',
+    move: {
+      left: '당점을 왼쪽으로',
+      up: '당점을 위로',
+      down: '당점을 아래로',
+      right: '당점을 오른쪽으로',
+    },
     hour: '{{hour}}시 방향',
     halfHour: '{{hour}}시 반 방향',
   },

@@ -33,6 +33,12 @@ export const shot: Translation<typeof source> = {
     above_other: '{{tips}} falso üst',
     below_one: '{{tips}} falso alt',
     below_other: '{{tips}} falso alt',
+    move: {
+      left: 'Falsoyu sola al',
+      up: 'Falsoyu yukarı al',
+      down: 'Falsoyu aşağı al',
+      right: 'Falsoyu sağa al',
+    },
     hour: 'saat {{hour}}',
     halfHour: 'saat {{hour}}.30',
   },

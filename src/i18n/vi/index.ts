@@ -9,3 +9,5 @@ export {tables} from './tables';
 export {shot} from './shot';
 export {systems} from './systems';
 export {drills} from './drills';
+export {solve} from './solve';
+export {solution} from './solution';

@@ -33,6 +33,12 @@ export const shot: Translation<typeof source> = {
     above_other: 'Trên {{tips}} tip',
     below_one: 'Dưới {{tips}} tip',
     below_other: 'Dưới {{tips}} tip',
+    move: {
+      left: 'Dời điểm chạm sang trái',
+      up: 'Dời điểm chạm lên',
+      down: 'Dời điểm chạm xuống',
+      right: 'Dời điểm chạm sang phải',
+    },
     hour: '{{hour}} giờ',
     halfHour: '{{hour}} giờ 30',
   },

@@ -1,0 +1,52 @@
+import {useRef, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import type {Point} from 'domain/table/coordinates';
+
+/** The finger travel in points that turns a tap into a drag. */
+const DRAG_THRESHOLD = 4;
+
+export interface TouchSurfaceProps {
+  onTap(point: Point): void;
+  onDrag(point: Point, startPoint: Point): void;
+  onDrop?(point: Point, startPoint: Point): void;
+  onCancel?(): void;
+}
+
+/** Covers its parent, and reports taps and drags in the parent's coordinates. */
+export function TouchSurface({
+  onTap,
+  onDrag,
+  onDrop,
+  onCancel,
+}: TouchSurfaceProps): ReactElement {
+  const startPoint = useRef<Point>({x: 0, y: 0});
+  const reportDrag = ({x, y}: Point): void =>
+    onDrag({x, y}, startPoint.current);
+  const pan = usePanGesture({
+    disableReanimated: true,
+    minDistance: DRAG_THRESHOLD,
+    maxPointers: 1,
+    onBegin: ({x, y}) => {
+      startPoint.current = {x, y};
+    },
+    onActivate: reportDrag,
+    onUpdate: reportDrag,
+    onDeactivate: ({x, y, canceled}) =>
+      canceled ? onCancel?.() : onDrop?.({x, y}, startPoint.current),
+  });
+  const tap = useTapGesture({
+    disableReanimated: true,
+    onActivate: ({x, y}) => onTap({x, y}),
+  });
+  return (
+    <GestureDetector gesture={useCompetingGestures(pan, tap)}>
+      <View style={StyleSheet.absoluteFill} />
+    </GestureDetector>
+  );
+}

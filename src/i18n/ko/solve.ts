@@ -1,0 +1,67 @@
+import type {solve as source} from '../en/solve';
+import type {Translation} from '../types';
+
+export const solve: Translation<typeof source> = {
+  submit: '풀기',
+  reset: '초구 배치로 되돌리기',
+  system: '시스템',
+  bestSystem: '자동 추천',
+  table: '당구대',
+  examples: '예제',
+  kissExample: '키스 배치',
+  tools: {
+    cue: '수구',
+    first: '1목적구',
+    second: '2목적구',
+    nudge: '미세 조정',
+    stroke: '당점',
+    fixedStroke: '고정됨',
+    more: '더보기',
+  },
+  blocked: {
+    offTable: '공은 쿠션 안쪽에 놓아 주세요.',
+    overlap: '그 자리에는 다른 공이 있어요.',
+  },
+  nudge: {
+    left: '공을 왼쪽으로',
+    up: '공을 위로',
+    down: '공을 아래로',
+    right: '공을 오른쪽으로',
+  },
+  coordinates: {
+    title: '공 위치 입력하기',
+    left: '왼쪽에서 몇 포인트 (0–4)',
+    bottom: '아래에서 몇 포인트 (0–8)',
+    submit: '공 놓기',
+  },
+  stroke: {
+    title: '당점, 속도, 두께',
+    hint: '꺼 둔 항목은 Railsight가 골라 줘요.',
+    spin: '당점 직접 고르기',
+    speed: '속도 직접 고르기',
+    thickness: '두께 직접 고르기',
+    thicknessHint: '공 먼저 치는 샷에 적용돼요',
+  },
+  more: {
+    title: '공과 화면',
+    cueColor: '내 수구',
+    white: '흰 공',
+    yellow: '노란 공',
+    swap: '목적구 순서 바꾸기',
+    swapHint: '다른 공을 먼저 맞혀요',
+    turn: '화면 180° 돌리기',
+    turnHint: '반대쪽에서 당구대를 봐요',
+  },
+  summaries: {
+    best: '여덟 가지 중 가장 확실한 길',
+    ballFirst: '1목적구 먼저, 그다음 3쿠션',
+    corner5: '장-단-장 쿠션',
+    plus: '단-장-장 쿠션',
+    reverse: '역회전으로 건너가기',
+    crossTable: '당구대를 세 번 가로지르기',
+    endRail: '단-장-단 쿠션',
+    ticky: '쿠션, 공, 다시 같은 쿠션',
+    umbrella: '2쿠션 뒤에 1목적구',
+    kiss: '자연스러운 길에 키스가 있어요',
+  },
+};

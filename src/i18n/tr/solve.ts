@@ -1,0 +1,67 @@
+import type {solve as source} from '../en/solve';
+import type {Translation} from '../types';
+
+export const solve: Translation<typeof source> = {
+  submit: 'Çöz',
+  reset: 'Açılış pozisyonuna dön',
+  system: 'Sistem',
+  bestSystem: 'En iyisi',
+  table: 'Masa',
+  examples: 'Örnekler',
+  kissExample: 'Tuşlu pozisyon',
+  tools: {
+    cue: 'Vuruş',
+    first: 'İlk',
+    second: 'İkinci',
+    nudge: 'İnce ayar',
+    stroke: 'Falso',
+    fixedStroke: 'Sabit',
+    more: 'Diğer',
+  },
+  blocked: {
+    offTable: 'Topu bantların içinde tutun.',
+    overlap: 'Orada başka bir top var.',
+  },
+  nudge: {
+    left: 'Topu sola kaydır',
+    up: 'Topu yukarı kaydır',
+    down: 'Topu aşağı kaydır',
+    right: 'Topu sağa kaydır',
+  },
+  coordinates: {
+    title: 'Topun konumunu yaz',
+    left: 'Soldan elmas sayısı (0–4)',
+    bottom: 'Alttan elmas sayısı (0–8)',
+    submit: 'Topu yerleştir',
+  },
+  stroke: {
+    title: 'Falso, hız ve kalınlık',
+    hint: 'Kapalı bıraktıklarınızı Railsight seçer.',
+    spin: 'Falsoyu ben seçeyim',
+    speed: 'Hızı ben seçeyim',
+    thickness: 'Kalınlığı ben seçeyim',
+    thicknessHint: 'Önce topa vurulan vuruşlar için',
+  },
+  more: {
+    title: 'Toplar ve görünüm',
+    cueColor: 'Vuruş topunuz',
+    white: 'Beyaz',
+    yellow: 'Sarı',
+    swap: 'Hedef topların sırasını değiştir',
+    swapHint: 'Önce diğer topa vurun',
+    turn: 'Görünümü 180° çevir',
+    turnHint: 'Masaya diğer uçtan bakın',
+  },
+  summaries: {
+    best: 'Sekizini de dener, en güvenlisini seçer',
+    ballFirst: 'İlk top, sonra üç bant',
+    corner5: 'Uzun, kısa, uzun bant',
+    plus: 'Kısa, uzun, uzun bant',
+    reverse: 'Ters falsoyla karşı banda',
+    crossTable: 'Masayı enine üç kez geçer',
+    endRail: 'Kısa, uzun, kısa bant',
+    ticky: 'Bant, top, yine aynı bant',
+    umbrella: 'İki bant, sonra ilk top',
+    kiss: 'Doğal vuruşta tuş var',
+  },
+};

@@ -1,0 +1,67 @@
+import type {solve as source} from '../en/solve';
+import type {Translation} from '../types';
+
+export const solve: Translation<typeof source> = {
+  submit: 'Giải hình',
+  reset: 'Về hình đề pa',
+  system: 'Bộ số',
+  bestSystem: 'Tốt nhất',
+  table: 'Bàn',
+  examples: 'Ví dụ',
+  kissExample: 'Hình bị đá bi',
+  tools: {
+    cue: 'Bi chủ',
+    first: 'Bi 1',
+    second: 'Bi 2',
+    nudge: 'Nhích',
+    stroke: 'Ép phê',
+    fixedStroke: 'Cố định',
+    more: 'Thêm',
+  },
+  blocked: {
+    offTable: 'Hãy đặt bi bên trong các băng.',
+    overlap: 'Chỗ đó đã có bi khác.',
+  },
+  nudge: {
+    left: 'Nhích bi sang trái',
+    up: 'Nhích bi lên',
+    down: 'Nhích bi xuống',
+    right: 'Nhích bi sang phải',
+  },
+  coordinates: {
+    title: 'Nhập vị trí bi',
+    left: 'Số nút tính từ bên trái (0–4)',
+    bottom: 'Số nút tính từ bên dưới (0–8)',
+    submit: 'Đặt bi',
+  },
+  stroke: {
+    title: 'Ép phê, lực và độ dày',
+    hint: 'Mục nào bạn tắt, Railsight sẽ tự chọn.',
+    spin: 'Tự chọn ép phê',
+    speed: 'Tự chọn lực',
+    thickness: 'Tự chọn độ dày',
+    thicknessHint: 'Cho cú đánh bi trước',
+  },
+  more: {
+    title: 'Bi và góc nhìn',
+    cueColor: 'Bi chủ của bạn',
+    white: 'Trắng',
+    yellow: 'Vàng',
+    swap: 'Đổi thứ tự hai bi',
+    swapHint: 'Chạm bi còn lại trước',
+    turn: 'Xoay bàn 180°',
+    turnHint: 'Nhìn bàn từ đầu bên kia',
+  },
+  summaries: {
+    best: 'Thử cả tám, chọn đường chắc nhất',
+    ballFirst: 'Chạm bi 1 rồi đi ba băng',
+    corner5: 'Băng dài, ngắn, dài',
+    plus: 'Băng ngắn, dài, dài',
+    reverse: 'Qua ngang với ép phê nghịch',
+    crossTable: 'Qua ngang bàn ba lần',
+    endRail: 'Băng ngắn, dài, ngắn',
+    ticky: 'Băng, bi, rồi lại băng đó',
+    umbrella: 'Hai băng rồi chạm bi 1',
+    kiss: 'Đường tự nhiên bị đá bi',
+  },
+};

@@ -1,0 +1,38 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Icon} from 'components/Icon';
+import {GOOD_PROBABILITY} from 'components/StatusBadge';
+import {Tile} from 'components/StrokeTiles/Tile';
+import {Text} from 'components/Text';
+import type {Solution} from 'domain/solver/types';
+import {useSystemText} from 'i18n/useSystemText';
+import {colors} from 'theme/tokens';
+
+export function ChanceTile({solution}: {solution: Solution}): ReactElement {
+  const {t} = useTranslation();
+  const {formatChance, formatMargin} = useSystemText();
+  const {status, successProbability} = solution;
+  if (status !== 'scores') {
+    return (
+      <Tile
+        title={t('solution.chance')}
+        lines={[t(`solution.statuses.${status}`)]}>
+        <Icon name="alert-outline" size={32} color={colors.warning} />
+      </Tile>
+    );
+  }
+  const chance = formatChance(successProbability);
+  return (
+    <Tile
+      title={t('solution.chance')}
+      valueText={chance}
+      lines={[]}
+      note={t('solution.margin', {margin: formatMargin(solution)})}>
+      <Text
+        variant="heading"
+        tone={successProbability >= GOOD_PROBABILITY ? 'success' : 'primary'}>
+        {chance}
+      </Text>
+    </Tile>
+  );
+}

@@ -1,0 +1,21 @@
+import {useEffect, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo} from 'react-native';
+import {Card} from 'components/Card';
+import {Text} from 'components/Text';
+
+/** Shows a path as text, and announces it to screen readers. */
+export function PathDescription({
+  sentences,
+}: {
+  sentences: string[];
+}): ReactElement {
+  const {t} = useTranslation();
+  const text = sentences.join('\n');
+  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  return (
+    <Card title={t('solution.pathTitle')}>
+      <Text>{text}</Text>
+    </Card>
+  );
+}

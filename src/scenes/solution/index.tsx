@@ -1,0 +1,117 @@
+import {useRef, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
+import {ActivityIndicator} from 'react-native-paper';
+import {Button} from 'components/Button';
+import {IconButton} from 'components/IconButton';
+import {Screen} from 'components/Screen';
+import {Row} from 'components/Stack';
+import {Text} from 'components/Text';
+import {useKeepAwake} from 'hooks/useKeepAwake';
+import type {StackSceneProps} from 'navigation/routes';
+import {AimHeadline} from './AimHeadline';
+import {LogAttemptSheet} from './LogAttemptSheet';
+import {RouteList} from './RouteList';
+import {SavePositionButton} from './SavePositionButton';
+import {ShotPanel} from './ShotPanel';
+import {SolutionDetails} from './SolutionDetails';
+import {SolutionNotices} from './SolutionNotices';
+import {styles} from './styles';
+import {useSolutionViewModel} from './useSolutionViewModel';
+
+export function SolutionScene(
+  props: StackSceneProps<'Solution'>,
+): ReactElement {
+  const {t} = useTranslation();
+  const {navigation} = props;
+  const viewModel = useSolutionViewModel(props);
+  const {request, result, solution, ballColors} = viewModel;
+  const finalSolution = result && solution;
+  const scrollRef = useRef<ScrollView>(null);
+  const [isLogging, setIsLogging] = useState(false);
+  useKeepAwake();
+
+  return (
+    <Screen
+      title={t(
+        finalSolution
+          ? `common.systems.${finalSolution.systemId}`
+          : 'solution.solvingTitle',
+      )}
+      leading="back"
+      trailing={
+        finalSolution && (
+          <IconButton
+            icon="school-outline"
+            accessibilityLabel={t('solution.openLesson')}
+            onPress={() =>
+              navigation.navigate('SystemDetail', {
+                systemId: finalSolution.systemId,
+              })
+            }
+          />
+        )
+      }
+      scrollRef={scrollRef}
+      footer={
+        <Row align="stretch">
+          <Button
+            isFlexible
+            variant="secondary"
+            label={t('solution.compare.title')}
+            isDisabled={!finalSolution}
+            onPress={() =>
+              finalSolution &&
+              navigation.navigate('Compare', {systemId: finalSolution.systemId})
+            }
+          />
+          <SavePositionButton
+            systemId={
+              finalSolution && finalSolution !== result.selected
+                ? finalSolution.systemId
+                : (request.systemId ?? null)
+            }
+          />
+          <Button
+            isFlexible
+            label={t('solution.log.title')}
+            isDisabled={!finalSolution}
+            onPress={() => setIsLogging(true)}
+          />
+        </Row>
+      }>
+      {result && <SolutionNotices viewModel={viewModel} />}
+      {!result && (
+        <Row gap="sm" style={styles.solving}>
+          <ActivityIndicator aria-label={t('solution.solvingTitle')} />
+          <Text
+            tone="secondary"
+            aria-live="polite"
+            style={styles.headlineDetails}>
+            {t(solution ? 'solution.refining' : 'solution.solving')}
+          </Text>
+        </Row>
+      )}
+      {finalSolution && finalSolution.aim !== null && (
+        <AimHeadline solution={finalSolution} ballColors={ballColors} />
+      )}
+      <ShotPanel viewModel={viewModel} />
+      {finalSolution && (
+        <SolutionDetails viewModel={viewModel} solution={finalSolution} />
+      )}
+      <RouteList
+        viewModel={viewModel}
+        onSelect={route => {
+          viewModel.showSolution(route);
+          scrollRef.current?.scrollTo({y: 0, animated: false});
+        }}
+      />
+      {isLogging && finalSolution && (
+        <LogAttemptSheet
+          systemId={finalSolution.systemId}
+          onDismiss={() => setIsLogging(false)}
+        />
+      )}
+    </Screen>
+  );
+}

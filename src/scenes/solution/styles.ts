@@ -1,0 +1,29 @@
+import {StyleSheet} from 'react-native';
+import {colors, sizes, spacing} from 'theme/tokens';
+
+export const MIN_TILE_WIDTH = 94;
+
+export const styles = StyleSheet.create({
+  headline: {rowGap: 0},
+  headlineDetails: {flexGrow: 1, flexShrink: 1, flexBasis: 96},
+  /** As high as the headline, so that the table stays in place when it appears. */
+  solving: {minHeight: 73},
+  playbackButton: {minHeight: sizes.touchTarget},
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    paddingVertical: spacing.xs,
+    paddingRight: spacing.xs,
+  },
+  noticeText: {flexGrow: 1, flexShrink: 1, flexBasis: 200},
+  route: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.xs,
+    paddingRight: spacing.sm,
+  },
+  alternativeRoute: {borderColor: colors.success},
+});

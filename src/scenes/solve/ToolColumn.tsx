@@ -1,0 +1,115 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import Svg from 'react-native-svg';
+import {Icon} from 'components/Icon';
+import {Stack} from 'components/Stack';
+import {TipPicture} from 'components/StrokeTiles/TipPicture';
+import {BallShape} from 'components/TableDiagram/BallShape';
+import {Text} from 'components/Text';
+import {Touchable, type TouchableProps} from 'components/Touchable';
+import {useAppSelector} from 'data/hooks';
+import {selectSettings} from 'data/settings/slice';
+import {BALL_INDICES} from 'domain/table/coordinates';
+import {BALL_ROLES, usePathText} from 'i18n/usePathText';
+import {sizes} from 'theme/tokens';
+import {styles} from './styles';
+import type {SolveViewModel} from './useSolveViewModel';
+
+interface ToolProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  isActive: boolean;
+  picture: ReactNode;
+}
+
+function Tool({
+  label,
+  isActive,
+  picture,
+  ...touchableProps
+}: ToolProps): ReactElement {
+  return (
+    <Touchable
+      {...touchableProps}
+      style={[styles.tool, isActive && styles.activeTool]}>
+      {picture}
+      <Text
+        variant="caption"
+        weight="bold"
+        tone={isActive ? 'gold' : 'secondary'}
+        maxScale={1}
+        numberOfLines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function ToolColumn({
+  viewModel,
+}: {
+  viewModel: SolveViewModel;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {placement, ballColors, setup} = viewModel;
+  const {describeBall} = usePathText(placement.view, ballColors);
+  const {isHighContrast} = useAppSelector(selectSettings);
+  const radius = sizes.icon / 2;
+  return (
+    <Stack gap="xxs" style={styles.tools}>
+      {BALL_INDICES.map(ballIndex => (
+        <Tool
+          key={ballIndex}
+          role="radio"
+          aria-checked={ballIndex === placement.selectedIndex}
+          accessibilityLabel={describeBall(placement.balls, ballIndex)}
+          label={t(`solve.tools.${BALL_ROLES[ballIndex]}`)}
+          isActive={ballIndex === placement.selectedIndex}
+          onPress={() => placement.selectBall(ballIndex)}
+          picture={
+            <Svg width={sizes.icon} height={sizes.icon}>
+              <BallShape
+                centre={{x: radius, y: radius}}
+                radius={radius - 2}
+                color={ballColors[ballIndex]}
+                ballIndex={ballIndex}
+                isMarked={isHighContrast}
+              />
+            </Svg>
+          }
+        />
+      ))}
+      <Tool
+        aria-expanded={viewModel.isNudging}
+        accessibilityLabel={t('solve.tools.nudge')}
+        label={t('solve.tools.nudge')}
+        isActive={viewModel.isNudging}
+        onPress={viewModel.toggleNudging}
+        picture={<Icon name="cursor-move" />}
+      />
+      <Tool
+        accessibilityLabel={t('solve.stroke.title')}
+        label={t(
+          viewModel.hasStrokeConstraint
+            ? 'solve.tools.fixedStroke'
+            : 'solve.tools.stroke',
+        )}
+        isActive={viewModel.hasStrokeConstraint}
+        onPress={() => viewModel.openSheet('stroke')}
+        picture={
+          <TipPicture
+            tip={setup.spin ?? {sideTips: 0, verticalTips: 0}}
+            color={ballColors[0]}
+            size={sizes.icon}
+          />
+        }
+      />
+      <Tool
+        accessibilityLabel={t('solve.more.title')}
+        label={t('solve.tools.more')}
+        isActive={false}
+        onPress={() => viewModel.openSheet('more')}
+        picture={<Icon name="dots-horizontal" />}
+      />
+    </Stack>
+  );
+}
