@@ -3,6 +3,8 @@ import which from 'which';
 import type {AppOptions} from './e2e/support/fixtures';
 
 const previewPort = (process.env.PREVIEW_PORT ??= '5273');
+// The preview proxies /api to this port, where e2e/sync.spec.ts starts the server.
+process.env.API_PORT = String(Number(previewPort) + 1);
 const previewUrl = `http://127.0.0.1:${previewPort}`;
 
 export const VIEWPORTS = {

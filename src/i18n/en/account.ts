@@ -21,7 +21,7 @@ export const account = {
   },
   email: {
     title: 'Keep your progress',
-    message: 'We email you a code. No password, and no separate sign-up.',
+    message: 'We email you a code. No password needed.',
     label: 'Email address',
     send: 'Send code',
     benefits: {

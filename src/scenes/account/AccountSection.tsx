@@ -27,23 +27,21 @@ export function AccountSection(): ReactElement | null {
   const state = isExpired ? 'expired' : 'signedOut';
   return (
     <Card variant={isExpired ? 'warning' : 'plain'}>
-      <Stack>
-        <Row gap="sm">
-          <IconCircle
-            icon={isExpired ? 'cloud-alert-outline' : 'cloud-sync-outline'}
-          />
-          <Stack isFlexible>
-            <Text variant="label" weight="extraBold" role="heading">
-              {t(`account.${state}.title`)}
-            </Text>
-          </Stack>
-        </Row>
-        <Text tone="secondary">{t(`account.${state}.message`)}</Text>
-        <Button
-          label={t('account.signIn.title')}
-          onPress={() => navigation.navigate('SignIn')}
+      <Row gap="sm">
+        <IconCircle
+          icon={isExpired ? 'cloud-alert-outline' : 'cloud-sync-outline'}
         />
-      </Stack>
+        <Stack isFlexible>
+          <Text variant="label" weight="extraBold" role="heading">
+            {t(`account.${state}.title`)}
+          </Text>
+        </Stack>
+      </Row>
+      <Text tone="secondary">{t(`account.${state}.message`)}</Text>
+      <Button
+        label={t('account.signIn.title')}
+        onPress={() => navigation.navigate('SignIn')}
+      />
     </Card>
   );
 }

@@ -29,7 +29,7 @@ export function RestoreOfferCard(): ReactElement | null {
     return null;
   }
   return (
-    <Card style={styles.listCard}>
+    <Card style={styles.offerCard}>
       <Row gap="none">
         <ListRow
           icon="cloud-download-outline"
@@ -37,7 +37,7 @@ export function RestoreOfferCard(): ReactElement | null {
           description={t('account.offer.description')}
           trailing={null}
           onPress={() => navigation.navigate('SignIn')}
-          style={styles.flexible}
+          style={styles.offerRow}
         />
         <IconButton
           icon="close"

@@ -34,8 +34,8 @@ export function SignedInCard({email}: {email: string}): ReactElement {
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
-    <Card style={styles.listCard}>
-      <Row gap="sm" style={styles.identity}>
+    <Card style={styles.accountCard}>
+      <Row gap="sm">
         <IconCircle icon="account" />
         <Stack gap="none" isFlexible>
           <Text tone="secondary" role="heading">
@@ -58,7 +58,6 @@ export function SignedInCard({email}: {email: string}): ReactElement {
           onPress={() => setOpenSheet('failedRecords')}
         />
       )}
-      <View style={styles.divider} />
       <ListRow
         icon="tray-arrow-up"
         title={t('account.export.title')}

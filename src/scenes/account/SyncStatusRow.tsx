@@ -75,7 +75,7 @@ export function SyncStatusRow(): ReactElement {
 
 const styles = StyleSheet.create({
   row: {
-    marginHorizontal: spacing.xs,
+    marginTop: spacing.xs,
     marginBottom: spacing.xxs,
     paddingVertical: spacing.xs,
     paddingLeft: spacing.sm,

@@ -2,13 +2,11 @@ import {StyleSheet} from 'react-native';
 import {colors, spacing} from 'theme/tokens';
 
 export const styles = StyleSheet.create({
-  listCard: {gap: 0, padding: spacing.xxs},
-  identity: {padding: spacing.sm},
+  accountCard: {gap: spacing.xxs, paddingBottom: spacing.xs},
+  offerCard: {paddingVertical: spacing.xxs, paddingRight: spacing.xxs},
   divider: {
     height: 1,
-    marginHorizontal: spacing.sm,
-    marginVertical: spacing.xxs,
     backgroundColor: colors.cardBorder,
   },
-  flexible: {flex: 1},
+  offerRow: {flex: 1, marginRight: 0},
 });

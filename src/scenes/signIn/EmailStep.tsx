@@ -36,6 +36,7 @@ export function EmailStep({model}: {model: SignInViewModel}): ReactElement {
         error={model.error}
         onChangeText={model.changeEmailText}
         onSubmitEditing={model.sendCode}
+        placeholder="name@example.com"
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -43,16 +44,14 @@ export function EmailStep({model}: {model: SignInViewModel}): ReactElement {
         enterKeyHint="send"
       />
       <Card>
-        <Stack>
-          {BENEFITS.map(({name, icon}) => (
-            <Row key={name} gap="sm">
-              <Icon name={icon} color={colors.textSecondary} />
-              <Stack isFlexible>
-                <Text>{t(`account.email.benefits.${name}`)}</Text>
-              </Stack>
-            </Row>
-          ))}
-        </Stack>
+        {BENEFITS.map(({name, icon}) => (
+          <Row key={name} gap="sm">
+            <Icon name={icon} color={colors.textSecondary} />
+            <Stack isFlexible>
+              <Text>{t(`account.email.benefits.${name}`)}</Text>
+            </Stack>
+          </Row>
+        ))}
       </Card>
     </StepScreen>
   );

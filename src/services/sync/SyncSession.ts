@@ -193,6 +193,7 @@ export class SyncSession {
 
   /** A socket from before a network or foreground change may be dead without having closed. */
   private reconnect(): void {
+    this.failureCount = 0;
     this.liveUpdates.disconnect();
     this.syncNow();
   }
