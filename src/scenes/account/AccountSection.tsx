@@ -26,7 +26,7 @@ export function AccountSection(): ReactElement | null {
   const isExpired = session === 'expired';
   const state = isExpired ? 'expired' : 'signedOut';
   return (
-    <Card variant={isExpired ? 'warning' : 'plain'}>
+    <Card variant={isExpired ? 'accent' : 'plain'}>
       <Row gap="sm">
         <IconCircle
           icon={isExpired ? 'cloud-alert-outline' : 'cloud-sync-outline'}

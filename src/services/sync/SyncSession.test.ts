@@ -95,6 +95,13 @@ describe('triggers', () => {
     expect(device.getEntities('game')).toHaveLength(1);
   });
 
+  it('sends an edit at once when the app leaves the foreground', async () => {
+    saveGame();
+    device.client.setForeground(false);
+    await advanceTime(0);
+    expect(server.listRecords(EMAIL)).toHaveLength(1);
+  });
+
   it('pulls what it missed while the socket was closed', async () => {
     server.closeSockets();
     await pushToServer({type: 'game', id: 'g', data: GAME});

@@ -69,7 +69,11 @@ export class SyncSession {
 
   setForeground(isForeground: boolean): void {
     this.isForeground = isForeground;
-    this.reconnect();
+    if (isForeground || this.hasPendingRecords) {
+      this.reconnect();
+    } else {
+      this.liveUpdates.disconnect();
+    }
   }
 
   /** Skips any wait. Resolves after a full cycle, whether or not it succeeded. */
@@ -113,6 +117,10 @@ export class SyncSession {
 
   private get isStopped(): boolean {
     return this.abortController.signal.aborted;
+  }
+
+  private get hasPendingRecords(): boolean {
+    return selectPendingRecords(this.options.store.getState()).length > 0;
   }
 
   private async runCycles(): Promise<void> {
@@ -164,11 +172,7 @@ export class SyncSession {
   /** An edit does not shorten the wait after a failure. */
   private schedulePendingRecords(): void {
     const isIdle = this.activeRun === null && this.failureCount === 0;
-    if (
-      isIdle &&
-      this.isConnected &&
-      selectPendingRecords(this.options.store.getState()).length > 0
-    ) {
+    if (isIdle && this.isConnected && this.hasPendingRecords) {
       this.scheduleCycle(EDIT_DELAY_MS);
     }
   }
