@@ -11,7 +11,13 @@ import type {Language} from './languages';
 export type Notation = 'diamonds' | 'tens';
 
 type DateStyle =
-  'date' | 'monthYear' | 'month' | 'dayMonth' | 'weekday' | 'time';
+  | 'date'
+  | 'monthYear'
+  | 'shortMonthYear'
+  | 'month'
+  | 'dayMonth'
+  | 'weekday'
+  | 'time';
 
 /** Stands for a statistic that has too little data. */
 export const NO_VALUE = '—';
@@ -21,6 +27,7 @@ const DATE_LOCALES: Record<Language, Locale> = {en: enUS, ko, tr, vi};
 const DATE_PATTERNS: Record<DateStyle, Record<Language, string>> = {
   date: {en: 'MMM d, y', ko: 'y년 M월 d일', tr: 'd MMM y', vi: 'dd/MM/y'},
   monthYear: {en: 'MMMM y', ko: 'y년 M월', tr: 'MMMM y', vi: "'Tháng' M/y"},
+  shortMonthYear: {en: 'MMM y', ko: 'y. M.', tr: 'MMM y', vi: 'MM/y'},
   month: {en: 'MMM', ko: 'M월', tr: 'MMM', vi: "'Th'M"},
   dayMonth: {en: 'MMM d', ko: 'M월 d일', tr: 'd MMM', vi: 'dd/MM'},
   weekday: {en: 'EEE', ko: 'EEE', tr: 'EEE', vi: 'EEEEE'},

@@ -32,7 +32,11 @@ function getStartDate(period: Period, today: string): string {
     : getCalendarDate(subMonths(parseISO(today), PERIOD_MONTH_COUNTS[period]));
 }
 
-function sampleEvenly(values: number[], maxCount: number): number[] {
+/** Returns at most `maxCount` of `values`, including the first and the last. */
+export function sampleEvenly<Value>(
+  values: Value[],
+  maxCount: number,
+): Value[] {
   if (values.length <= maxCount) {
     return values;
   }

@@ -28,7 +28,6 @@ export const games = {
     linkedDrillsHint:
       'Link the drills you practised for this game, and Progress shows whether they pay off.',
     chooseDrills: 'Choose drills',
-    recentDrills: 'Practised in the week before',
     saved: 'Game saved',
     delete: 'Delete game',
     deleteTitle: 'Delete this game?',

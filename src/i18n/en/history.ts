@@ -16,7 +16,6 @@ export const history = {
   noPositionsTitle: 'No saved positions',
   noPositionsMessage: 'Solve a position and save it to come back to it later.',
   addPosition: 'Set up a position',
-  add: 'Add',
   untitledGame: 'Game',
   versus: 'vs {{opponent}}',
   untitledPosition: 'Saved position',

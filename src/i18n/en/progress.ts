@@ -12,8 +12,7 @@ export const progress = {
       all: 'All',
     },
     goalLine: 'Goal {{target}}',
-    description:
-      'From {{first}} on {{firstDate}} to {{last}} on {{lastDate}}. Highest {{max}}, lowest {{min}}.',
+    description: 'From {{first}} on {{firstDate}} to {{last}} on {{lastDate}}.',
     singlePoint: 'Log a game on another day to see your trend.',
     noGamesInPeriod:
       'No games in this period. Choose a longer one, or log a game.',
@@ -23,7 +22,6 @@ export const progress = {
   accuracy: {
     title: 'Accuracy by system',
     hint: 'Counts drills and logged attempts. A system shows its accuracy from {{min}} attempts.',
-    tally: '{{madeCount}} of {{attemptCount}}',
     tooFew: 'Not enough attempts yet',
   },
   patterns: {
@@ -36,6 +34,7 @@ export const progress = {
       kiss: '{{system}}: kisses',
     },
     share: '{{typeCount}} of {{missCount}} misses',
+    suggestion: 'Try: {{drill}}',
     drill: 'Drill it',
     drillLabel: 'Drill it: {{drill}}',
     empty:

@@ -14,7 +14,6 @@ export const settings = {
   textSize: 'Text size',
   highContrast: 'High-contrast diagram',
   highContrastHint: 'Tells the balls apart without colour',
-  diagramPreview: 'Preview of the table diagram',
   spokenPath: 'Spoken path descriptions',
   spokenPathHint:
     'Describes each solution rail by rail, on screen and to your screen reader',

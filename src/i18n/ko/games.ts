@@ -31,7 +31,6 @@ export const games: Translation<typeof source> = {
     linkedDrillsHint:
       '이 경기를 위해 연습한 과제를 연결하면 성장 탭에서 효과를 볼 수 있어요.',
     chooseDrills: '과제 고르기',
-    recentDrills: '경기 전 일주일 동안 연습한 과제',
     saved: '경기를 저장했어요',
     delete: '경기 삭제',
     deleteTitle: '이 경기를 삭제할까요?',

@@ -19,7 +19,6 @@ export const history: Translation<typeof source> = {
   noPositionsTitle: '저장한 배치가 없어요',
   noPositionsMessage: '배치를 풀고 저장하면 나중에 다시 볼 수 있어요.',
   addPosition: '배치 놓기',
-  add: '추가',
   untitledGame: '경기',
   versus: 'vs {{opponent}}',
   untitledPosition: '저장한 배치',

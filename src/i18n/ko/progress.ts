@@ -15,8 +15,7 @@ export const progress: Translation<typeof source> = {
       all: '전체',
     },
     goalLine: '목표 {{target}}',
-    description:
-      '{{firstDate}} {{first}}에서 {{lastDate}} {{last}}까지. 최고 {{max}}, 최저 {{min}}.',
+    description: '{{firstDate}} {{first}}에서 {{lastDate}} {{last}}까지.',
     singlePoint: '다른 날 경기도 기록하면 추세가 보여요.',
     noGamesInPeriod:
       '이 기간에는 경기가 없어요. 기간을 늘리거나 경기를 기록해 보세요.',
@@ -26,7 +25,6 @@ export const progress: Translation<typeof source> = {
   accuracy: {
     title: '시스템별 성공률',
     hint: '연습 과제와 기록한 시도를 합쳐요. {{min}}번 이상 시도하면 성공률이 나와요.',
-    tally: '{{madeCount}} / {{attemptCount}}',
     tooFew: '아직 시도가 부족해요',
   },
   patterns: {
@@ -39,6 +37,7 @@ export const progress: Translation<typeof source> = {
       kiss: '{{system}}: 키스가 나요',
     },
     share: '실패 {{missCount}}번 중 {{typeCount}}번',
+    suggestion: '추천: {{drill}}',
     drill: '연습하기',
     drillLabel: '연습하기: {{drill}}',
     empty:

@@ -17,7 +17,6 @@ export const settings: Translation<typeof source> = {
   textSize: '글자 크기',
   highContrast: '고대비 그림',
   highContrastHint: '색 없이도 공을 구분할 수 있어요',
-  diagramPreview: '당구대 그림 미리 보기',
   spokenPath: '경로 음성 설명',
   spokenPathHint: '풀이마다 쿠션 순서를 화면과 스크린 리더로 설명해요',
   reminders: {

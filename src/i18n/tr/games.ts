@@ -31,7 +31,6 @@ export const games: Translation<typeof source> = {
     linkedDrillsHint:
       'Bu maç için çalıştığınız alıştırmaları bağlayın; işe yarayıp yaramadığını Gelişim’de görün.',
     chooseDrills: 'Alıştırma seç',
-    recentDrills: 'Önceki hafta çalıştıklarınız',
     saved: 'Maç kaydedildi',
     delete: 'Maçı sil',
     deleteTitle: 'Bu maç silinsin mi?',

@@ -19,7 +19,6 @@ export const history: Translation<typeof source> = {
   noPositionsTitle: 'Kayıtlı pozisyon yok',
   noPositionsMessage: 'Bir pozisyonu çözüp kaydedin, sonra yeniden açın.',
   addPosition: 'Pozisyon kur',
-  add: 'Ekle',
   untitledGame: 'Maç',
   versus: 'Rakip: {{opponent}}',
   untitledPosition: 'Kayıtlı pozisyon',

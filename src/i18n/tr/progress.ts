@@ -16,7 +16,7 @@ export const progress: Translation<typeof source> = {
     },
     goalLine: 'Hedef {{target}}',
     description:
-      '{{firstDate}}: {{first}}, {{lastDate}}: {{last}}. En yüksek {{max}}, en düşük {{min}}.',
+      '{{firstDate}} tarihinde {{first}}, {{lastDate}} tarihinde {{last}}.',
     singlePoint: 'Gidişatı görmek için başka bir gün de maç kaydedin.',
     noGamesInPeriod:
       'Bu dönemde maç yok. Daha uzun bir dönem seçin veya maç kaydedin.',
@@ -26,7 +26,6 @@ export const progress: Translation<typeof source> = {
   accuracy: {
     title: 'Sisteme göre isabet',
     hint: 'Alıştırmalar ve kaydedilen denemeler sayılır. İsabet, {{min}} denemeden sonra görünür.',
-    tally: '{{madeCount}} / {{attemptCount}}',
     tooFew: 'Henüz yeterli deneme yok',
   },
   patterns: {
@@ -39,6 +38,7 @@ export const progress: Translation<typeof source> = {
       kiss: '{{system}}: tuş oluyor',
     },
     share: '{{missCount}} hatada {{typeCount}} kez',
+    suggestion: 'Öneri: {{drill}}',
     drill: 'Çalış',
     drillLabel: 'Çalış: {{drill}}',
     empty:

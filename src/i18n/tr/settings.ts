@@ -17,7 +17,6 @@ export const settings: Translation<typeof source> = {
   textSize: 'Yazı boyutu',
   highContrast: 'Yüksek kontrastlı çizim',
   highContrastHint: 'Toplar renge bakmadan ayırt edilir',
-  diagramPreview: 'Masa çizimi önizlemesi',
   spokenPath: 'Sesli yol açıklamaları',
   spokenPathHint: 'Her çözümü ekranda ve ekran okuyucuda bant bant anlatır',
   reminders: {

@@ -31,7 +31,6 @@ export const games: Translation<typeof source> = {
     linkedDrillsHint:
       'Liên kết các bài bạn đã tập cho trận này để xem hiệu quả trong mục Tiến bộ.',
     chooseDrills: 'Chọn bài tập',
-    recentDrills: 'Đã tập trong tuần trước trận',
     saved: 'Đã lưu trận đấu',
     delete: 'Xóa trận đấu',
     deleteTitle: 'Xóa trận đấu này?',

@@ -19,7 +19,6 @@ export const history: Translation<typeof source> = {
   noPositionsTitle: 'Chưa lưu hình bi nào',
   noPositionsMessage: 'Giải một hình bi rồi lưu lại để xem sau.',
   addPosition: 'Xếp hình bi',
-  add: 'Thêm',
   untitledGame: 'Trận đấu',
   versus: 'Gặp {{opponent}}',
   untitledPosition: 'Hình bi đã lưu',

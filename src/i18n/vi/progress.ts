@@ -16,7 +16,7 @@ export const progress: Translation<typeof source> = {
     },
     goalLine: 'Mục tiêu {{target}}',
     description:
-      'Từ {{first}} ngày {{firstDate}} đến {{last}} ngày {{lastDate}}. Cao nhất {{max}}, thấp nhất {{min}}.',
+      'Từ {{first}} ngày {{firstDate}} đến {{last}} ngày {{lastDate}}.',
     singlePoint: 'Ghi thêm trận vào ngày khác để xem xu hướng.',
     noGamesInPeriod:
       'Không có trận nào trong khoảng này. Hãy chọn khoảng dài hơn hoặc ghi một trận.',
@@ -26,7 +26,6 @@ export const progress: Translation<typeof source> = {
   accuracy: {
     title: 'Tỉ lệ trúng theo bộ số',
     hint: 'Tính cả bài tập và các lần đánh đã ghi. Tỉ lệ hiện khi có từ {{min}} lần đánh.',
-    tally: '{{madeCount}} / {{attemptCount}}',
     tooFew: 'Chưa đủ số lần đánh',
   },
   patterns: {
@@ -39,6 +38,7 @@ export const progress: Translation<typeof source> = {
       kiss: '{{system}}: bị đá bi',
     },
     share: '{{typeCount}} trong {{missCount}} lần trượt',
+    suggestion: 'Gợi ý: {{drill}}',
     drill: 'Tập ngay',
     drillLabel: 'Tập ngay: {{drill}}',
     empty:

@@ -17,7 +17,6 @@ export const settings: Translation<typeof source> = {
   textSize: 'Cỡ chữ',
   highContrast: 'Sơ đồ tương phản cao',
   highContrastHint: 'Phân biệt bi không cần màu',
-  diagramPreview: 'Xem trước sơ đồ bàn',
   spokenPath: 'Đọc mô tả đường bi',
   spokenPathHint:
     'Mô tả từng băng của lời giải trên màn hình và qua trình đọc màn hình',

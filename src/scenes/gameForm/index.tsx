@@ -12,6 +12,7 @@ import {Text} from 'components/Text';
 import {FormTextField} from 'components/TextField';
 import {useFormatter} from 'i18n/useFormatter';
 import type {StackSceneProps} from 'navigation/routes';
+import {LinkedDrillsField} from './LinkedDrillsField';
 import {useGameFormViewModel} from './useGameFormViewModel';
 
 export function GameFormScene({
@@ -69,6 +70,7 @@ export function GameFormScene({
               inputMode="numeric"
             />
           </FieldPair>
+          <LinkedDrillsField gameDate={values.date} />
         </FormScreen>
       )}
     </Form>

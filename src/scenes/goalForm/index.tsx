@@ -1,0 +1,87 @@
+import {parseISO} from 'date-fns/parseISO';
+import type {ReactElement} from 'react';
+import {Form, useField} from 'react-final-form';
+import {useTranslation} from 'react-i18next';
+import {FormDateField} from 'components/DateField';
+import {Field} from 'components/Field';
+import {FormScreen} from 'components/FormScreen';
+import {SegmentedControl} from 'components/SegmentedControl';
+import {SystemChips} from 'components/SystemChips';
+import {FormTextField} from 'components/TextField';
+import {goalSchema, type Goal} from 'domain/records/schemas';
+import type {SystemId} from 'domain/systems/systemIds';
+import type {StackSceneProps} from 'navigation/routes';
+import {useGoalFormViewModel} from './useGoalFormViewModel';
+
+function MetricField(): ReactElement {
+  const {t} = useTranslation();
+  const {input} = useField<Goal['metric']>('metric');
+  const label = t('progress.goalForm.metric');
+  return (
+    <Field label={label}>
+      <SegmentedControl
+        accessibilityLabel={label}
+        options={goalSchema.shape.metric.options.map(value => ({
+          value,
+          label: t(`progress.goalForm.metrics.${value}`),
+        }))}
+        value={input.value}
+        onChange={input.onChange}
+      />
+    </Field>
+  );
+}
+
+function SystemField(): ReactElement {
+  const {t} = useTranslation();
+  const {input} = useField<SystemId>('systemId');
+  const label = t('progress.goalForm.system');
+  return (
+    <Field label={label}>
+      <SystemChips
+        accessibilityLabel={label}
+        value={input.value}
+        onChange={input.onChange}
+      />
+    </Field>
+  );
+}
+
+export function GoalFormScene({
+  route,
+}: StackSceneProps<'GoalForm'>): ReactElement {
+  const {t} = useTranslation();
+  const viewModel = useGoalFormViewModel(route.params?.goalId);
+  return (
+    <Form
+      initialValues={viewModel.initialValues}
+      validate={viewModel.validateGoal}
+      onSubmit={viewModel.saveGoal}>
+      {({values}) => (
+        <FormScreen
+          title={t(
+            viewModel.deletion
+              ? 'progress.goalForm.editTitle'
+              : 'progress.goals.add',
+          )}
+          deletion={viewModel.deletion}>
+          <MetricField />
+          {values.metric === 'systemAccuracy' && <SystemField />}
+          <FormTextField
+            key={values.metric}
+            name={`targets.${values.metric}`}
+            label={t(`progress.goalForm.targets.${values.metric}`)}
+            hint={viewModel.getTargetHint(values)}
+            inputMode={values.metric === 'average' ? 'decimal' : 'numeric'}
+          />
+          <FormDateField
+            name="deadline"
+            label={t('progress.goalForm.deadline')}
+            hint={t('progress.goalForm.deadlineHint')}
+            minimumDate={parseISO(viewModel.today)}
+          />
+        </FormScreen>
+      )}
+    </Form>
+  );
+}

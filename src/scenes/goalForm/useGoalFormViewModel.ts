@@ -1,0 +1,140 @@
+import {addMonths} from 'date-fns/addMonths';
+import type {ValidationErrors} from 'final-form';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Deletion} from 'components/FormScreen';
+import {showToast} from 'components/Toast';
+import {useAppDispatch, useAppSelector} from 'data/hooks';
+import {selectAverage, selectSystemStatistics} from 'data/progress/selectors';
+import {selectEntityById} from 'data/records/selectors';
+import {deleteRecord, saveRecord} from 'data/records/thunks';
+import {isTargetReached} from 'domain/progress/goals';
+import {getCalendarDate} from 'domain/records/calendarDate';
+import type {Goal} from 'domain/records/schemas';
+import {useToday} from 'hooks/useToday';
+import {formatGoalValue} from 'i18n/formatGoalValue';
+import {useFormatter} from 'i18n/useFormatter';
+import {useValidators} from 'i18n/useValidators';
+import {useAppNavigation} from 'navigation/routes';
+import {useServices} from 'services/ServicesContext';
+import {
+  convertValuesToGoal,
+  getTargetText,
+  TARGET_RULES,
+  TARGET_SCALES,
+  type GoalValues,
+} from './goalValues';
+
+const DEFAULT_DURATION_MONTHS = 3;
+const EXAMPLE_TARGETS = {average: 0.7, systemAccuracy: 60};
+
+interface GoalFormViewModel {
+  initialValues: GoalValues;
+  today: string;
+  deletion: Deletion | undefined;
+  getTargetHint(values: GoalValues): string;
+  validateGoal(values: GoalValues): ValidationErrors;
+  saveGoal(values: GoalValues): void;
+}
+
+export function useGoalFormViewModel(goalId?: string): GoalFormViewModel {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const {clock} = useServices();
+  const formatter = useFormatter();
+  const {validateNumber} = useValidators();
+  const today = useToday();
+  const average = useAppSelector(selectAverage);
+  const statistics = useAppSelector(selectSystemStatistics);
+  const storedGoal = useAppSelector(state =>
+    goalId ? selectEntityById(state, 'goal', goalId) : undefined,
+  );
+  // A sync during the edit must not reset the fields.
+  const [goal] = useState(storedGoal);
+  const [initialValues] = useState((): GoalValues => ({
+    metric: goal?.metric ?? 'average',
+    systemId: goal?.systemId ?? 'corner5',
+    targets: goal && {
+      [goal.metric]: formatter.formatNumber(
+        goal.target * TARGET_SCALES[goal.metric],
+      ),
+    },
+    deadline:
+      goal?.deadline ??
+      getCalendarDate(addMonths(clock.getNow(), DEFAULT_DURATION_MONTHS)),
+  }));
+
+  function getCurrentValue({metric, systemId}: GoalValues): number | null {
+    return metric === 'average' ? average : statistics[systemId].accuracy;
+  }
+
+  function formatCurrentValue(values: GoalValues): string {
+    return formatGoalValue(formatter, values.metric, getCurrentValue(values));
+  }
+
+  /** A different metric or system makes it a new goal, measured from now. */
+  function findContinuedGoal({metric, systemId}: GoalValues): Goal | undefined {
+    const isSameMetric =
+      goal?.metric === metric &&
+      (metric === 'average' || goal.systemId === systemId);
+    return isSameMetric ? goal : undefined;
+  }
+
+  function validateTarget(values: GoalValues): string | undefined {
+    const rule = TARGET_RULES[values.metric];
+    const error = validateNumber(getTargetText(values), rule);
+    if (error || findContinuedGoal(values)) {
+      return error;
+    }
+    return isTargetReached(convertValuesToGoal(values), getCurrentValue(values))
+      ? t('progress.goalForm.alreadyReached', {
+          value: formatCurrentValue(values),
+        })
+      : undefined;
+  }
+
+  return {
+    initialValues,
+    today,
+    deletion: goal && {
+      label: t('progress.goalForm.delete'),
+      title: t('progress.goalForm.deleteTitle'),
+      message: t('progress.goalForm.deleteMessage'),
+      onConfirm() {
+        dispatch(deleteRecord('goal', goal.id));
+        navigation.pop();
+        showToast('success', t('progress.goalForm.deleted'));
+      },
+    },
+    getTargetHint: values =>
+      getCurrentValue(values) === null
+        ? t('progress.goalForm.example', {
+            value: formatter.formatNumber(EXAMPLE_TARGETS[values.metric]),
+          })
+        : t('progress.goalForm.currentValue', {
+            value: formatCurrentValue(values),
+          }),
+    validateGoal: values => ({
+      targets: {[values.metric]: validateTarget(values)},
+      deadline:
+        values.deadline < today &&
+        values.deadline !== findContinuedGoal(values)?.deadline
+          ? t('progress.goalForm.pastDeadline')
+          : undefined,
+    }),
+    saveGoal(values) {
+      const createdAt =
+        findContinuedGoal(values)?.createdAt ?? clock.getNow().toISOString();
+      dispatch(
+        saveRecord('goal', {
+          ...convertValuesToGoal(values),
+          createdAt,
+          id: goal?.id,
+        }),
+      );
+      navigation.pop();
+      showToast('success', t('progress.goalForm.saved'));
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {TextInput} from 'react-native';
+import {Icon} from 'components/Icon';
+import {IconButton} from 'components/IconButton';
+import {Row} from 'components/Stack';
+import {useFontProps} from 'theme/textScale';
+import {colors} from 'theme/tokens';
+import {LIMITED_TEXT_SCALE} from 'theme/typography';
+import {styles} from './styles';
+
+interface Props {
+  value: string;
+  onChange(value: string): void;
+}
+
+export function SearchField({value, onChange}: Props): ReactElement {
+  const {t} = useTranslation();
+  const font = useFontProps('label', 'regular', LIMITED_TEXT_SCALE);
+  const {fontFamily, fontSize} = font.style;
+  return (
+    <Row style={styles.search}>
+      <Icon name="magnify" color={colors.textSecondary} />
+      <TextInput
+        aria-label={t('history.search')}
+        placeholder={t('history.searchPlaceholder')}
+        placeholderTextColor={colors.textSecondary}
+        keyboardAppearance="dark"
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        maxFontSizeMultiplier={font.maxFontSizeMultiplier}
+        value={value}
+        onChangeText={onChange}
+        style={[styles.searchInput, {fontFamily, fontSize}]}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          color={colors.textSecondary}
+          accessibilityLabel={t('history.clearSearch')}
+          onPress={() => onChange('')}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,82 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from 'components/Button';
+import {Card} from 'components/Card';
+import {Row, Stack} from 'components/Stack';
+import {Text} from 'components/Text';
+import {suggestDrill} from 'domain/drills/catalogue';
+import {
+  MIN_PATTERN_MISS_COUNT,
+  MIN_PATTERN_SHARE,
+  type MissPattern,
+} from 'domain/progress/missPatterns';
+import {useFormatter} from 'i18n/useFormatter';
+import {useAppNavigation} from 'navigation/routes';
+import {useTextScale} from 'theme/textScale';
+import {LIMITED_TEXT_SCALE} from 'theme/typography';
+
+function PatternRow({pattern}: {pattern: MissPattern}): ReactElement {
+  const {t} = useTranslation();
+  const {formatNumber} = useFormatter();
+  const navigation = useAppNavigation();
+  const isTextLarge = useTextScale() > LIMITED_TEXT_SCALE;
+  const Layout = isTextLarge ? Stack : Row;
+  const drill = suggestDrill(pattern.systemId, pattern.missType);
+  const drillName = t(`drills.${drill.id}.name`);
+  return (
+    <Layout gap="xs">
+      <Stack accessible gap="none" isFlexible={!isTextLarge}>
+        <Text variant="label">
+          {t(`progress.patterns.types.${pattern.missType}`, {
+            system: t(`common.systems.${pattern.systemId}`),
+          })}
+        </Text>
+        <Text tone="secondary">
+          {t('progress.patterns.share', {
+            typeCount: formatNumber(pattern.count),
+            missCount: formatNumber(pattern.missCount),
+          })}
+        </Text>
+        <Text variant="caption" tone="info">
+          {t('progress.patterns.suggestion', {drill: drillName})}
+        </Text>
+      </Stack>
+      <Button
+        isCompact
+        variant="secondary"
+        label={t('progress.patterns.drill')}
+        accessibilityLabel={t('progress.patterns.drillLabel', {
+          drill: drillName,
+        })}
+        onPress={() => navigation.navigate('Drill', {drillId: drill.id})}
+      />
+    </Layout>
+  );
+}
+
+export function MissPatternsCard({
+  patterns,
+}: {
+  patterns: MissPattern[];
+}): ReactElement {
+  const {t} = useTranslation();
+  const {formatPercent} = useFormatter();
+  return (
+    <Card title={t('progress.patterns.title')}>
+      {patterns.map(pattern => (
+        <PatternRow
+          key={`${pattern.systemId}:${pattern.missType}`}
+          pattern={pattern}
+        />
+      ))}
+      {patterns.length === 0 && (
+        <Text tone="secondary">
+          {t('progress.patterns.empty', {
+            share: formatPercent(MIN_PATTERN_SHARE),
+            min: MIN_PATTERN_MISS_COUNT,
+          })}
+        </Text>
+      )}
+    </Card>
+  );
+}

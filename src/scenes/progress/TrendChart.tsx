@@ -1,0 +1,160 @@
+import {Fragment, useId, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Svg, {
+  Circle,
+  Defs,
+  Line,
+  LinearGradient,
+  Polygon,
+  Polyline,
+  Stop,
+  Text as SvgText,
+  type TextAnchor,
+} from 'react-native-svg';
+import type {TrendPoint} from 'domain/progress/trend';
+import {useFormatter} from 'i18n/useFormatter';
+import {useTextScale} from 'theme/textScale';
+import {colors, spacing} from 'theme/tokens';
+import {
+  getFontFamily,
+  LIMITED_TEXT_SCALE,
+  textVariants,
+} from 'theme/typography';
+import {createChartLayout} from './chartLayout';
+
+const CHART_HEIGHT = 168;
+/** The room that a date label needs, in font sizes. */
+const DATE_LABEL_WIDTH = 7;
+
+interface Props {
+  accessibilityLabel: string;
+  /** At least one. */
+  points: TrendPoint[];
+  target: number | undefined;
+}
+
+function getDateAnchor(index: number, count: number): TextAnchor {
+  if (count > 1 && index === 0) {
+    return 'start';
+  }
+  return count > 1 && index === count - 1 ? 'end' : 'middle';
+}
+
+function ChartDrawing({
+  points,
+  target,
+  width,
+}: Omit<Props, 'accessibilityLabel'> & {width: number}): ReactElement {
+  const {t} = useTranslation();
+  const {formatAverage, formatDate, formatNumber, language} = useFormatter();
+  const gradientId = useId();
+  const fontSize =
+    textVariants.caption.fontSize *
+    Math.min(useTextScale(), LIMITED_TEXT_SCALE);
+  const font = {fontSize, fontFamily: getFontFamily('regular', language)};
+  const plot = {
+    left: 3 * fontSize,
+    right: width - spacing.xs,
+    top: 1.4 * fontSize,
+    bottom: CHART_HEIGHT - 2 * fontSize,
+  };
+  const maxDateTickCount = Math.floor(
+    (plot.right - plot.left) / (DATE_LABEL_WIDTH * fontSize),
+  );
+  const {valueTicks, dateTicks, positions, isLongerThanYear, getY} =
+    createChartLayout(points, target, plot, Math.max(2, maxDateTickCount));
+  const last = positions[positions.length - 1];
+  const line = positions.map(({x, y}) => `${x},${y}`).join(' ');
+  const getSpan = (
+    value: number,
+  ): Record<'x1' | 'x2' | 'y1' | 'y2', number> => ({
+    x1: plot.left,
+    x2: plot.right,
+    y1: getY(value),
+    y2: getY(value),
+  });
+  return (
+    <Svg width={width} height={CHART_HEIGHT}>
+      <Defs>
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor={colors.accentText} stopOpacity={0.35} />
+          <Stop offset="1" stopColor={colors.accentText} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      {valueTicks.map(value => (
+        <Fragment key={value}>
+          <Line {...getSpan(value)} stroke={colors.track} />
+          <SvgText
+            {...font}
+            x={plot.left - spacing.xs}
+            y={getY(value) + fontSize / 3}
+            textAnchor="end"
+            fill={colors.textSecondary}>
+            {formatNumber(value, value < 10 ? 2 : 0)}
+          </SvgText>
+        </Fragment>
+      ))}
+      {dateTicks.map(({x, date}, index) => (
+        <SvgText
+          key={x}
+          {...font}
+          x={x}
+          y={CHART_HEIGHT - spacing.xxs}
+          textAnchor={getDateAnchor(index, dateTicks.length)}
+          fill={colors.textSecondary}>
+          {formatDate(date, isLongerThanYear ? 'shortMonthYear' : 'dayMonth')}
+        </SvgText>
+      ))}
+      <Polygon
+        points={`${positions[0].x},${plot.bottom} ${line} ${last.x},${plot.bottom}`}
+        fill={`url(#${gradientId})`}
+      />
+      <Polyline
+        points={line}
+        fill="none"
+        stroke={colors.accentText}
+        strokeWidth={2.5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      {target !== undefined && (
+        <>
+          <Line
+            {...getSpan(target)}
+            stroke={colors.gold}
+            strokeDasharray="4 4"
+          />
+          <SvgText
+            {...font}
+            x={plot.left}
+            y={getY(target) - spacing.xxs}
+            fill={colors.gold}>
+            {t('progress.average.goalLine', {target: formatAverage(target)})}
+          </SvgText>
+        </>
+      )}
+      <Circle cx={last.x} cy={last.y} r={4.5} fill={colors.text} />
+    </Svg>
+  );
+}
+
+export function TrendChart({
+  accessibilityLabel,
+  ...props
+}: Props): ReactElement {
+  const [width, setWidth] = useState(0);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={accessibilityLabel}
+      style={{height: CHART_HEIGHT}}
+      onLayout={({nativeEvent}) =>
+        // A hidden tab reports a width of 0.
+        setWidth(previousWidth => nativeEvent.layout.width || previousWidth)
+      }>
+      {width > 0 && <ChartDrawing {...props} width={width} />}
+    </View>
+  );
+}

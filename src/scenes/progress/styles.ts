@@ -1,0 +1,20 @@
+import {StyleSheet} from 'react-native';
+import {colors, radii, spacing} from 'theme/tokens';
+
+export const styles = StyleSheet.create({
+  flexibleText: {flex: 1},
+  shrinkingText: {flexShrink: 1},
+  percent: {minWidth: 40},
+  tile: {
+    flexGrow: 1,
+    padding: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: colors.raised,
+  },
+  goalRow: {
+    gap: spacing.xxs,
+    marginHorizontal: -spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radii.control,
+  },
+});
