@@ -8,7 +8,9 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {AboutScene} from 'scenes/about';
 import {CameraAlignScene} from 'scenes/cameraAlign';
 import {GameFormScene} from 'scenes/gameForm';
+import {GoalFormScene} from 'scenes/goalForm';
 import {LiveGameScene} from 'scenes/liveGame';
+import {PositionFormScene} from 'scenes/positionForm';
 import {SettingsScene} from 'scenes/settings';
 import {SignInScene} from 'scenes/signIn';
 import {SystemDetailScene} from 'scenes/systemDetail';
@@ -59,6 +61,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Settings" component={SettingsScene} />
         <Stack.Screen name="LiveGame" component={LiveGameScene} />
         <Stack.Screen name="GameForm" component={GameFormScene} />
+        <Stack.Screen name="GoalForm" component={GoalFormScene} />
+        <Stack.Screen name="PositionForm" component={PositionFormScene} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -33,6 +33,8 @@ export type StackParams = {
   Settings: undefined;
   LiveGame: undefined;
   GameForm: {gameId?: string; isLiveGame?: boolean} | undefined;
+  GoalForm: {goalId?: string} | undefined;
+  PositionForm: {positionId: string};
   SystemDetail: {systemId: SystemId};
 };
 

@@ -5,6 +5,7 @@ import {SwitchRow} from 'components/SwitchRow';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {selectSettings, updateSettings} from 'data/settings/slice';
 import {useFormatter} from 'i18n/useFormatter';
+import {DiagramPreview} from './DiagramPreview';
 import {OptionRow} from './OptionRow';
 
 const TEXT_SCALES = [1, 1.3, 1.6, 2];
@@ -40,6 +41,7 @@ export function AccessibilitySection(): ReactElement {
         value={settings.isHighContrast}
         onChange={isHighContrast => dispatch(updateSettings({isHighContrast}))}
       />
+      <DiagramPreview />
     </Card>
   );
 }
