@@ -1,15 +1,119 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Button} from 'components/Button';
+import {Card} from 'components/Card';
+import {Icon} from 'components/Icon';
 import {Screen} from 'components/Screen';
+import {Row, Stack} from 'components/Stack';
+import {StrokeTiles} from 'components/StrokeTiles';
+import {SystemSources} from 'components/SystemSources';
+import {Text} from 'components/Text';
+import {STANDARD_TABLE} from 'domain/calibration/resolveTable';
+import {formatRailNumber} from 'i18n/railNumber';
+import {useFormatter} from 'i18n/useFormatter';
+import {useSystemText} from 'i18n/useSystemText';
 import type {StackSceneProps} from 'navigation/routes';
+import {colors} from 'theme/tokens';
+import {ExampleDiagram} from './ExampleDiagram';
+import {StepList} from './StepList';
+import {useLessonText} from './useLessonText';
+import {useSystemDetailViewModel} from './useSystemDetailViewModel';
 
 export function SystemDetailScene({
   route,
 }: StackSceneProps<'SystemDetail'>): ReactElement {
+  const {systemId} = route.params;
   const {t} = useTranslation();
+  const formatter = useFormatter();
+  const {formatFormula, formatRange} = useSystemText();
+  const model = useSystemDetailViewModel(systemId);
+  const {solution, shot} = model;
+  const lesson = useLessonText(solution, shot);
   return (
-    <Screen title={t(`common.systems.${route.params.systemId}`)} leading="back">
-      {null}
+    <Screen
+      title={t(`common.systems.${systemId}`)}
+      leading="back"
+      footer={
+        <Button
+          icon="target"
+          label={t('lessons.tryIt')}
+          onPress={model.openExample}
+        />
+      }>
+      <Text variant="label" weight="regular">
+        {t(`lessons.${systemId}.summary`)}
+      </Text>
+      <ExampleDiagram model={model} />
+
+      <Card variant="accent" title={t('lessons.sections.formula')}>
+        <Text variant="title">{formatFormula(systemId)}</Text>
+        <Stack gap="none">
+          <Text variant="caption" tone="secondary">
+            {t('lessons.example')}
+          </Text>
+          <Text variant="title" tone="gold">
+            {lesson.workedExample}
+          </Text>
+        </Stack>
+        {solution.fineAim !== null && (
+          <Text tone="secondary">
+            {t('lessons.fineAim', {
+              aim: formatRailNumber(formatter, {value: solution.fineAim}),
+            })}
+          </Text>
+        )}
+      </Card>
+
+      <Card title={t('lessons.sections.whenToUse')}>
+        <Text tone="secondary">{t(`lessons.${systemId}.whenToUse`)}</Text>
+        <Stack gap="none">
+          <Text variant="caption" tone="secondary">
+            {t('lessons.range')}
+          </Text>
+          <Text weight="bold">{formatRange(systemId)}</Text>
+        </Stack>
+      </Card>
+
+      <Card title={t('lessons.sections.steps')}>
+        <StepList steps={lesson.steps} />
+      </Card>
+
+      <Card title={t('lessons.sections.stroke')}>
+        <Text tone="secondary">{lesson.strokeAdvice}</Text>
+        {lesson.standardStroke && (
+          <Text weight="bold">{lesson.standardStroke}</Text>
+        )}
+        <Stack gap="xxs">
+          <Text variant="caption" tone="secondary">
+            {t('lessons.example')}
+          </Text>
+          <StrokeTiles
+            shot={shot}
+            table={STANDARD_TABLE}
+            ballColors={model.ballColors}
+          />
+        </Stack>
+      </Card>
+
+      <Card title={t('lessons.sections.mistakes')}>
+        {lesson.mistakes.map(({title, remedy}) => (
+          <Row key={title} align="flex-start">
+            <Icon
+              name="close-circle-outline"
+              size={20}
+              color={colors.accentText}
+            />
+            <Stack gap="none" isFlexible>
+              <Text weight="extraBold">{title}</Text>
+              <Text tone="secondary">{remedy}</Text>
+            </Stack>
+          </Row>
+        ))}
+      </Card>
+
+      <Card title={t('lessons.sections.source')}>
+        <SystemSources systemId={systemId} />
+      </Card>
     </Screen>
   );
 }

@@ -1,0 +1,71 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Svg, {Circle, G, Line} from 'react-native-svg';
+import {FRAME_WIDTH, projectPoint} from 'components/TableDiagram/projection';
+import {useProjection} from 'components/TableDiagram/ProjectionContext';
+import type {Point} from 'domain/table/coordinates';
+import {
+  BALL_DIAMETER,
+  TABLE_LENGTH,
+  TABLE_WIDTH,
+} from 'domain/table/dimensions';
+import {colors} from 'theme/tokens';
+
+export const IMAGE_COLOR = colors.success;
+
+/** Returns the metres of room that `image` needs above the diagram's frame. */
+function getOverhang(image: Point): number {
+  return Math.max(0, image.y + BALL_DIAMETER - TABLE_WIDTH - FRAME_WIDTH);
+}
+
+/** Reserves the room for a MirrorImage above a diagram of the same width. */
+export function MirrorImageSpacer({
+  image,
+}: {
+  image: Point;
+}): ReactElement | null {
+  const overhang = getOverhang(image);
+  return overhang > 0 ? (
+    <View style={{aspectRatio: (TABLE_LENGTH + 2 * FRAME_WIDTH) / overhang}} />
+  ) : null;
+}
+
+/** An overlay that joins the first ball to its image behind the N rail. */
+export function MirrorImage({
+  image,
+  ball,
+}: {
+  image: Point;
+  ball: Point;
+}): ReactElement {
+  const projection = useProjection();
+  const overhang = getOverhang(image) * projection.scale;
+  const from = projectPoint(projection, ball);
+  const to = projectPoint(projection, image);
+  return (
+    <View aria-hidden style={[styles.overlay, {top: -overhang}]}>
+      <Svg width={projection.width} height={projection.height + overhang}>
+        <G transform={`translate(0 ${overhang})`} stroke={IMAGE_COLOR}>
+          <Line
+            x1={from.x}
+            y1={from.y}
+            x2={to.x}
+            y2={to.y}
+            strokeDasharray={[1.5, 3]}
+          />
+          <Circle
+            cx={to.x}
+            cy={to.y}
+            r={projection.ballRadius}
+            fill={colors.successTint}
+            strokeWidth={1.5}
+          />
+        </G>
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {position: 'absolute', pointerEvents: 'none'},
+});
