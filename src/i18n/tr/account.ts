@@ -69,7 +69,7 @@ export const account: Translation<typeof source> = {
     },
     partial: {
       title: 'Kısmen eşitlendi',
-      description: 'Bazı kayıtlara bakmanız gerekiyor.',
+      description: 'Sorunlu kayıtlar var.',
     },
     syncing: {
       title: 'Eşitleniyor…',
@@ -88,8 +88,8 @@ export const account: Translation<typeof source> = {
     syncNow: 'Şimdi eşitle',
   },
   failed: {
-    row_one: '{{number}} kayıt eşitlenemedi',
-    row_other: '{{number}} kayıt eşitlenemedi',
+    row_one: '{{number}} kayıt kabul edilmedi',
+    row_other: '{{number}} kayıt kabul edilmedi',
     title: 'Eşitlenemeyen kayıtlar',
     message:
       'Sunucu bunları kabul etmedi. Bu telefonda kalacaklar. Yeniden göndermek için düzenleyip kaydedin ya da hepsini yeniden deneyin.',

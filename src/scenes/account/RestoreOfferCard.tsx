@@ -10,7 +10,9 @@ import type {RootState} from 'data/store';
 import {selectHasRecords} from 'data/sync/selectors';
 import {useAppNavigation} from 'navigation/routes';
 import {useServices} from 'services/ServicesContext';
+import {useTextScale} from 'theme/textScale';
 import {colors} from 'theme/tokens';
+import {LIMITED_TEXT_SCALE} from 'theme/typography';
 import {styles} from './styles';
 
 function selectIsRestoreOffered(state: RootState): boolean {
@@ -25,6 +27,7 @@ export function RestoreOfferCard(): ReactElement | null {
   const dispatch = useAppDispatch();
   const {apiUrl} = useServices();
   const isOffered = useAppSelector(selectIsRestoreOffered);
+  const isLargeText = useTextScale() > LIMITED_TEXT_SCALE;
   if (apiUrl === null || !isOffered) {
     return null;
   }
@@ -32,9 +35,9 @@ export function RestoreOfferCard(): ReactElement | null {
     <Card style={styles.offerCard}>
       <Row gap="none">
         <ListRow
-          icon="cloud-download-outline"
+          icon={isLargeText ? undefined : 'cloud-download-outline'}
           title={t('account.offer.title')}
-          description={t('account.offer.description')}
+          description={isLargeText ? undefined : t('account.offer.description')}
           trailing={null}
           onPress={() => navigation.navigate('SignIn')}
           style={styles.offerRow}

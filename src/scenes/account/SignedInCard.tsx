@@ -42,7 +42,8 @@ export function SignedInCard({email}: {email: string}): ReactElement {
             {t('account.title')}
           </Text>
           <Text variant="label" maxScale={LIMITED_TEXT_SCALE}>
-            {email}
+            {/* A long address wraps at the zero-width space, not inside a word. */}
+            {email.replace('@', '\u200b@')}
           </Text>
         </Stack>
       </Row>
