@@ -105,8 +105,12 @@ export function useSystemText(): SystemText {
     },
     formatChance(successProbability) {
       const percent = getDisplayedPercent(successProbability);
-      return percent === 0
-        ? `<${formatPercent(0.05)}`
+      // An estimate is never shown as impossible or certain.
+      if (percent === 0) {
+        return `<${formatPercent(0.05)}`;
+      }
+      return percent === 100
+        ? `>${formatPercent(0.95)}`
         : formatPercent(percent / 100);
     },
     formatAim({aim, shot}) {

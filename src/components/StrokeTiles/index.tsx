@@ -45,6 +45,7 @@ export function SpeedTile({
   table: ResolvedTable;
 }): ReactElement {
   const {t} = useTranslation();
+  const {formatNumber} = useFormatter();
   const {formatSpeed} = useStrokeText();
   const lagRailCount = useMemo(
     () => countLagRails(speedLevel, table.constants),
@@ -54,7 +55,7 @@ export function SpeedTile({
     <Tile
       title={t('shot.speed.title')}
       lines={[formatSpeed(speedLevel)]}
-      note={t('shot.speed.lag', {count: lagRailCount})}>
+      note={t('shot.speed.lag', {rails: formatNumber(lagRailCount)})}>
       <SpeedBars speedLevel={speedLevel} />
     </Tile>
   );

@@ -42,8 +42,7 @@ export const shot = {
   speed: {
     title: 'Speed',
     level: '{{level}} of 5',
-    lag_one: '{{count}}-rail lag',
-    lag_other: '{{count}}-rail lag',
+    lag: '{{rails}}-rail lag',
   },
   path: {
     point: '{{left}} from left, {{bottom}} from bottom',

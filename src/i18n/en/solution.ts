@@ -45,8 +45,13 @@ export const solution = {
   explanation: {
     leftHit: 'Hit {{thickness}} of the {{color}} on its left.',
     rightHit: 'Hit {{thickness}} of the {{color}} on its right.',
-    route: 'The cue ball runs {{rails}} to the {{color}}.',
-    namedRoute: '{{name}}: the cue ball runs {{rails}} to the {{color}}.',
+    route: 'The cue ball turns {{angle}} and runs {{rails}} to the {{color}}.',
+    namedRoute:
+      '{{name}}: the cue ball turns {{angle}} and runs {{rails}} to the {{color}}.',
+    secondKiss:
+      'The {{first}} runs into the {{second}} before the cue ball gets there.',
+    cueKiss: 'The {{first}} meets the cue ball a second time before the point.',
+    miss: 'Played as shown, it is not a point.',
     longRail: 'long',
     shortRail: 'short',
     track:
@@ -56,7 +61,7 @@ export const solution = {
     umbrella:
       'A half-ball line to the {{color}}’s image behind the corner crosses {{aim}} at {{angle}}, so two rails count before the first ball.',
     fineAim:
-      'That brings you to the balls; {{fineAim}} with this stroke hits both most often, and is the path drawn.',
+      'That reaches the balls; {{fineAim}}, as drawn, hits both most often.',
   },
   assumptions: {
     title: 'Assumptions & source',

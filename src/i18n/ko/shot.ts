@@ -45,8 +45,7 @@ export const shot: Translation<typeof source> = {
   speed: {
     title: '속도',
     level: '{{level}} / 5',
-    lag_one: '{{count}}레일 세기',
-    lag_other: '{{count}}레일 세기',
+    lag: '{{rails}}레일 세기',
   },
   path: {
     point: '왼쪽에서 {{left}}, 아래에서 {{bottom}}',

@@ -47,8 +47,12 @@ export const solution: Translation<typeof source> = {
   explanation: {
     leftHit: '{{color}} 공의 왼쪽을 {{thickness}} 두께로 맞히세요.',
     rightHit: '{{color}} 공의 오른쪽을 {{thickness}} 두께로 맞히세요.',
-    route: '수구는 {{rails}} 쿠션을 거쳐 {{color}} 공으로 가요.',
-    namedRoute: '{{name}}: 수구는 {{rails}} 쿠션을 거쳐 {{color}} 공으로 가요.',
+    route: '수구는 {{angle}} 꺾여 {{rails}} 쿠션을 거쳐 {{color}} 공으로 가요.',
+    namedRoute:
+      '{{name}}: 수구는 {{angle}} 꺾여 {{rails}} 쿠션을 거쳐 {{color}} 공으로 가요.',
+    secondKiss: '수구가 닿기 전에 {{first}} 공이 {{second}} 공을 쳐요.',
+    cueKiss: '득점 전에 {{first}} 공이 수구와 다시 부딪혀요.',
+    miss: '그림대로 치면 득점이 안 돼요.',
     longRail: '장',
     shortRail: '단',
     track:

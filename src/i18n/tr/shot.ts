@@ -45,8 +45,7 @@ export const shot: Translation<typeof source> = {
   speed: {
     title: 'Hız',
     level: '{{level}} / 5',
-    lag_one: '{{count}} bantlık hız',
-    lag_other: '{{count}} bantlık hız',
+    lag: '{{rails}} bantlık hız',
   },
   path: {
     point: 'soldan {{left}}, alttan {{bottom}}',

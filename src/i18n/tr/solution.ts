@@ -47,9 +47,13 @@ export const solution: Translation<typeof source> = {
   explanation: {
     leftHit: 'Önce {{color}} topun soluna {{thickness}} kalınlıkta vurun.',
     rightHit: 'Önce {{color}} topun sağına {{thickness}} kalınlıkta vurun.',
-    route: 'Vuruş topu {{rails}} bantlarından {{color}} topa gider.',
+    route:
+      'Vuruş topu {{angle}} sapar ve {{rails}} bantlarından {{color}} topa gider.',
     namedRoute:
-      '{{name}}: vuruş topu {{rails}} bantlarından {{color}} topa gider.',
+      '{{name}}: vuruş topu {{angle}} sapar ve {{rails}} bantlarından {{color}} topa gider.',
+    secondKiss: 'Vuruş topu varmadan {{first}} top {{second}} topa çarpar.',
+    cueKiss: 'Sayıdan önce {{first}} top vuruş topuna ikinci kez çarpar.',
+    miss: 'Gösterildiği gibi oynanınca sayı olmaz.',
     longRail: 'uzun',
     shortRail: 'kısa',
     track:

@@ -45,8 +45,7 @@ export const shot: Translation<typeof source> = {
   speed: {
     title: 'Lực',
     level: '{{level}} / 5',
-    lag_one: 'lực {{count}} băng',
-    lag_other: 'lực {{count}} băng',
+    lag: 'lực {{rails}} băng',
   },
   path: {
     point: 'cách trái {{left}}, cách dưới {{bottom}}',

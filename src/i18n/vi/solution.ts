@@ -47,8 +47,12 @@ export const solution: Translation<typeof source> = {
   explanation: {
     leftHit: 'Chạm mặt trái bi {{color}} với độ dày {{thickness}}.',
     rightHit: 'Chạm mặt phải bi {{color}} với độ dày {{thickness}}.',
-    route: 'Bi chủ đi băng {{rails}} tới bi {{color}}.',
-    namedRoute: '{{name}}: bi chủ đi băng {{rails}} tới bi {{color}}.',
+    route: 'Bi chủ lệch {{angle}} rồi đi băng {{rails}} tới bi {{color}}.',
+    namedRoute:
+      '{{name}}: bi chủ lệch {{angle}} rồi đi băng {{rails}} tới bi {{color}}.',
+    secondKiss: 'Bi {{first}} đá vào bi {{second}} trước khi bi chủ tới.',
+    cueKiss: 'Bi {{first}} chạm bi chủ lần thứ hai trước khi có điểm.',
+    miss: 'Đánh như hình thì không có điểm.',
     longRail: 'dài',
     shortRail: 'ngắn',
     track:

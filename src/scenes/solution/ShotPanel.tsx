@@ -73,7 +73,11 @@ export function ShotPanel({
     </ShotDiagram>
   );
   if (!solution || !shot) {
-    return isStacked ? diagram : <Row>{diagram}</Row>;
+    return (
+      <Stack align={isStacked || viewModel.result ? 'center' : 'flex-start'}>
+        <Stack>{diagram}</Stack>
+      </Stack>
+    );
   }
   const tiles = [
     <ChanceTile key="chance" solution={solution} />,

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import type {Shot, Solution} from 'domain/solver/types';
-import {SYSTEMS} from 'domain/systems/registry';
+import {getDeflectionDeg} from 'domain/solver/deflection';
+import type {BallHit, Shot, Solution} from 'domain/solver/types';
 import type {SystemReading} from 'domain/systems/types';
 import type {BallColors} from 'domain/table/ballColors';
 import {isLongRail} from 'domain/table/rails';
@@ -9,7 +9,7 @@ import {useFormatter} from 'i18n/useFormatter';
 import {useStrokeText} from 'i18n/useStrokeText';
 import {useSystemText} from 'i18n/useSystemText';
 
-/** Returns the reason for a shot in a few sentences built from its own numbers. */
+/** Returns the reason for a shot, built from its own numbers, or '' if there is no shot. */
 export function useExplanation(
   solution: Solution,
   ballColors: BallColors,
@@ -18,76 +18,75 @@ export function useExplanation(
   const formatter = useFormatter();
   const {formatDegrees} = useStrokeText();
   const {formatAim, formatRouteName} = useSystemText();
-  const aim = formatAim(solution);
-
-  function explainBallFirst({
-    plan,
-    hit,
-    rails,
-    outcome,
-    family,
-  }: Shot): string[] {
-    if (!hit || plan.aim.systemId !== 'ballFirst') {
-      return [];
-    }
-    const sentences: string[] = [
-      t(`solution.explanation.${hit.side}Hit`, {
-        thickness: hit.isWholeEighth ? `${hit.eighths}/8` : aim,
-        color: t(`shot.colors.${ballColors[plan.aim.ballIndex]}`),
-      }),
-    ];
-    if (outcome === 'point') {
-      sentences.push(
-        t(
-          family
-            ? 'solution.explanation.namedRoute'
-            : 'solution.explanation.route',
-          {
-            ...(family && {name: formatRouteName(solution)}),
-            rails: rails
-              .map(({rail}) =>
-                t(
-                  isLongRail(rail)
-                    ? 'solution.explanation.longRail'
-                    : 'solution.explanation.shortRail',
-                ),
-              )
-              .join(' – '),
-            color: t(`shot.colors.${ballColors[3 - plan.aim.ballIndex]}`),
-          },
-        ),
-      );
-    }
-    return sentences;
+  const {shot, reading, fineAim, markers} = solution;
+  if (!shot) {
+    return '';
   }
+  const aim = formatAim(solution);
+  const firstIndex = shot.recording.verdict.firstBall ?? 1;
+  const first = t(`shot.colors.${ballColors[firstIndex]}`);
+  const second = t(`shot.colors.${ballColors[firstIndex === 1 ? 2 : 1]}`);
 
-  function explainReading(reading: SystemReading): string {
-    if (reading.kind === 'mirror') {
-      return t(
-        reading.aim.systemId === 'ticky'
-          ? 'solution.explanation.ticky'
-          : 'solution.explanation.umbrella',
-        {
-          aim,
-          color: t(`shot.colors.${ballColors[1]}`),
-          angle: formatDegrees(reading.approachAngleDeg),
-        },
-      );
-    }
-    const system = SYSTEMS[reading.aim.systemId];
-    const isFactor = system.family === 'railFirst' && system.hasFactorOperands;
-    return t('solution.explanation.track', {
-      aim,
-      start: formatRailNumber(formatter, {value: reading.start, isFactor}),
-      arrival: formatRailNumber(formatter, {value: reading.arrival, isFactor}),
+  function explainHit({side, isWholeEighth, eighths}: BallHit): string {
+    return t(`solution.explanation.${side}Hit`, {
+      thickness: isWholeEighth ? `${eighths}/8` : aim,
+      color: first,
     });
   }
 
-  const {shot, reading, fineAim} = solution;
-  if (!reading) {
-    return shot ? explainBallFirst(shot).join(' ') : '';
+  function explainRoute(scoringShot: Shot): string {
+    const railNames = scoringShot.rails.map(({rail}) =>
+      t(`solution.explanation.${isLongRail(rail) ? 'longRail' : 'shortRail'}`),
+    );
+    const values = {
+      angle: formatDegrees(getDeflectionDeg(scoringShot)),
+      rails: railNames.join(' – '),
+      color: second,
+    };
+    return scoringShot.family
+      ? t('solution.explanation.namedRoute', {
+          ...values,
+          name: formatRouteName(solution),
+        })
+      : t('solution.explanation.route', values);
   }
-  return fineAim === null
-    ? explainReading(reading)
-    : `${explainReading(reading)} ${t('solution.explanation.fineAim', {fineAim: formatRailNumber(formatter, {value: fineAim})})}`;
+
+  function explainReading(systemReading: SystemReading): string {
+    if (systemReading.kind === 'mirror') {
+      const name = solution.systemId === 'ticky' ? 'ticky' : 'umbrella';
+      const angle = formatDegrees(systemReading.approachAngleDeg);
+      return t(`solution.explanation.${name}`, {aim, angle, color: first});
+    }
+    const isFactor = markers.some(marker => marker.isFactor);
+    return t('solution.explanation.track', {
+      aim,
+      start: formatRailNumber(formatter, {
+        value: systemReading.start,
+        isFactor,
+      }),
+      arrival: formatRailNumber(formatter, {
+        value: systemReading.arrival,
+        isFactor,
+      }),
+    });
+  }
+
+  if (shot.kiss) {
+    return t(`solution.explanation.${shot.kiss.otherBall}Kiss`, {
+      first,
+      second,
+    });
+  }
+  if (shot.outcome === 'miss') {
+    return t('solution.explanation.miss');
+  }
+  const sentences = [
+    shot.hit && `${explainHit(shot.hit)} ${explainRoute(shot)}`,
+    reading && explainReading(reading),
+    fineAim !== null &&
+      t('solution.explanation.fineAim', {
+        fineAim: formatRailNumber(formatter, {value: fineAim}),
+      }),
+  ];
+  return sentences.filter(Boolean).join(' ');
 }

@@ -6,7 +6,7 @@ import {
 import {NO_CONSTRAINTS, swapBallOrder, updateSetup} from 'data/editor/slice';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {listSolutions} from 'domain/solver/listSolutions';
-import {findKissAlternative} from 'domain/solver/ranking';
+import {findKissAlternative, sortSolutions} from 'domain/solver/ranking';
 import type {
   KissWarning,
   Solution,
@@ -69,7 +69,7 @@ export function useSolutionViewModel({
     result,
     solution,
     kissWarning: result && solution && findKissWarning(result, solution),
-    otherSolutions: solutions.filter(
+    otherSolutions: sortSolutions(solutions).filter(
       other =>
         other.status === 'scores' &&
         other !== solution &&
