@@ -21,11 +21,16 @@ export async function enterCode(app: AppDriver, code: string) {
 }
 
 export async function expectSyncStatus(app: AppDriver, status: string) {
-  await expect(app.getText(app.t(`account.status.${status}.title`))).toBeVisible();
+  await expect(
+    app.getText(app.t(`account.status.${status}.title`)),
+  ).toBeVisible();
 }
 
 /** Confirms an action of the account card, whose row and button share a label. */
-export async function confirmAction(app: AppDriver, action: 'signOut' | 'delete') {
+export async function confirmAction(
+  app: AppDriver,
+  action: 'signOut' | 'delete',
+) {
   const label = app.t(`account.${action}.action`);
   await app.press(label);
   await app.page.getByRole('dialog').getByRole('button', {name: label}).click();

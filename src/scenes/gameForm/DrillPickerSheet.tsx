@@ -14,7 +14,11 @@ interface Props {
   onDismiss(): void;
 }
 
-export function DrillPickerSheet({selectedIds, onToggle, onDismiss}: Props): ReactElement {
+export function DrillPickerSheet({
+  selectedIds,
+  onToggle,
+  onDismiss,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const [systemId, setSystemId] = useState<SystemId>(SYSTEM_IDS[0]);
   return (
@@ -22,10 +26,19 @@ export function DrillPickerSheet({selectedIds, onToggle, onDismiss}: Props): Rea
       title={t('games.form.chooseDrills')}
       onDismiss={onDismiss}
       footer={<Button label={t('common.done')} onPress={onDismiss} />}>
-      <SystemChips accessibilityLabel={t('progress.goalForm.system')} value={systemId} onChange={setSystemId} />
+      <SystemChips
+        accessibilityLabel={t('progress.goalForm.system')}
+        value={systemId}
+        onChange={setSystemId}
+      />
       <Stack gap="none">
         {listSystemDrills(systemId).map(drill => (
-          <DrillCheckbox key={drill.id} drill={drill} isChecked={selectedIds.includes(drill.id)} onToggle={onToggle} />
+          <DrillCheckbox
+            key={drill.id}
+            drill={drill}
+            isChecked={selectedIds.includes(drill.id)}
+            onToggle={onToggle}
+          />
         ))}
       </Stack>
     </Sheet>
