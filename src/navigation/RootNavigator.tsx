@@ -7,6 +7,9 @@ import type {ReactElement} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 import {AboutScene} from 'scenes/about';
 import {CameraAlignScene} from 'scenes/cameraAlign';
+import {DailyPositionScene} from 'scenes/dailyPosition';
+import {DrillScene} from 'scenes/drill';
+import {DrillSetScene} from 'scenes/drillSet';
 import {GameFormScene} from 'scenes/gameForm';
 import {GoalFormScene} from 'scenes/goalForm';
 import {LiveGameScene} from 'scenes/liveGame';
@@ -54,6 +57,9 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Compare" component={CompareScene} />
         <Stack.Screen name="WhatIf" component={WhatIfScene} />
         <Stack.Screen name="CameraAlign" component={CameraAlignScene} />
+        <Stack.Screen name="DailyPosition" component={DailyPositionScene} />
+        <Stack.Screen name="Drill" component={DrillScene} />
+        <Stack.Screen name="DrillSet" component={DrillSetScene} />
         <Stack.Screen name="SignIn" component={SignInScene} />
         <Stack.Screen name="TableProfiles" component={TableProfilesScene} />
         <Stack.Screen name="SystemDetail" component={SystemDetailScene} />

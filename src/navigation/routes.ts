@@ -27,6 +27,7 @@ export type StackParams = {
   CameraAlign: undefined;
   DailyPosition: undefined;
   Drill: {drillId: DrillId};
+  DrillSet: {systemId: SystemId};
   SignIn: undefined;
   TableProfiles: undefined;
   About: undefined;

@@ -71,3 +71,7 @@ export function suggestDrill(systemId: SystemId, missType: MissType): Drill {
   const drills = listSystemDrills(systemId);
   return drills.find(drill => drill.missType === missType) ?? drills[0];
 }
+
+export function findNextInSet({systemId, order}: Drill): Drill | undefined {
+  return order === null ? undefined : listSetDrills(systemId)[order];
+}

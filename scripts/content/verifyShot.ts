@@ -1,0 +1,46 @@
+import {STANDARD_CONSTANTS} from 'domain/physics/constants';
+import {simulateShot} from 'domain/physics/simulateShot';
+import {isCleanPoint} from 'domain/physics/verdict';
+import {getRoute} from 'domain/solver/candidates';
+import {measureSuccessProbability} from 'domain/solver/createSolution';
+import {convertPlanToStroke} from 'domain/solver/playShot';
+import {getRoutePrefix} from 'domain/solver/searchLines';
+import {Simulator} from 'domain/solver/simulator';
+import type {ShotPlan} from 'domain/solver/types';
+import {setAimValue} from 'domain/systems/aim';
+import type {BallLayout} from 'domain/table/coordinates';
+
+/** Changes of aim, in diamonds or thickness, that must not be clearly better. */
+const AIM_CHANGES = [-0.06, -0.03, 0.03, 0.06];
+const MAX_PROBABILITY_GAIN = 0.1;
+
+/** Returns true for a point without a kiss, along the route of the plan's system. */
+export function isSystemPoint(balls: BallLayout, plan: ShotPlan): boolean {
+  const {aim} = plan;
+  const stroke = convertPlanToStroke(balls, plan);
+  const result = simulateShot(balls, stroke, STANDARD_CONSTANTS);
+  return (
+    isCleanPoint(result.verdict) &&
+    getRoute(result).startsWith(
+      aim.systemId === 'ballFirst' ? `${aim.ballIndex}` : getRoutePrefix({aim}),
+    )
+  );
+}
+
+export function getSuccessProbability(
+  balls: BallLayout,
+  plan: ShotPlan,
+): number {
+  const simulator = new Simulator(balls, STANDARD_CONSTANTS);
+  return measureSuccessProbability(simulator, plan, 'real');
+}
+
+/** Returns true if the aim is near the best of its window, so the position sets the difficulty. */
+export function isAimCentred(balls: BallLayout, plan: ShotPlan): boolean {
+  const maxProbability =
+    getSuccessProbability(balls, plan) + MAX_PROBABILITY_GAIN;
+  return AIM_CHANGES.every(change => {
+    const aim = setAimValue(plan.aim, plan.aim.value + change);
+    return getSuccessProbability(balls, {...plan, aim}) <= maxProbability;
+  });
+}

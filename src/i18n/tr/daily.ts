@@ -1,0 +1,82 @@
+import type {daily as source} from '../en/daily';
+import type {Translation} from '../types';
+
+export const daily: Translation<typeof source> = {
+  title: 'Günün Pozisyonu',
+  question: 'Nasıl oynardınız?',
+  instructions:
+    'Beyaz topla oynuyorsunuz. Bir sistem seçip nişan alın. Günde tek yanıt hakkınız var; birden çok sistem sayı yapabilir.',
+  routes: {
+    ballFirst: 'Top, sonra üç bant',
+    corner5: 'Uzun, kısa, uzun',
+    plus: 'Kısa, uzun, uzun',
+    reverse: 'Uzun, uzun, kısa',
+    crossTable: 'Uzun, uzun, uzun',
+    endRail: 'Kısa, uzun, kısa',
+    ticky: 'Bant, top, aynı bant',
+    umbrella: 'İki bant, sonra top',
+  },
+  legend: {
+    start: 'Çıkış',
+    aim: 'Nişan',
+    arrival: 'Varış',
+  },
+  changeSystem: 'Değiştir',
+  direction: 'Vuruş yönü',
+  corners: {
+    topLeft: 'Sol üst',
+    topRight: 'Sağ üst',
+    bottomLeft: 'Sol alt',
+    bottomRight: 'Sağ alt',
+  },
+  railHelp:
+    'Nişan almak için masaya dokunun veya sürükleyin. Falso ve hız sabittir. {{tolerance}} elmasa kadar fark doğru sayılır.',
+  ballHelp:
+    'Önce sarıya vurun. Tarafı ve kalınlığı seçmek için yanına dokunun. Falso ve hız sabittir. {{tolerance}}° kesme açısına kadar fark doğru sayılır.',
+  showHint: 'İpucu göster',
+  hint: 'Burada bu sistem sayı yapar: {{system}}',
+  submit: 'Yanıtı gönder',
+  correct: 'Doğru',
+  closeEnough: 'Yeterince yakın',
+  incorrect: 'Bu kez olmadı',
+  verdicts: {
+    point: 'Vuruşunuz sayı oluyor.',
+    close: 'Vuruşunuz sayı olmuyor ama doğru sayılır. Fark: {{difference}}',
+    wrongAim: 'Sistem doğru, ama nişan tutmadı. Fark: {{difference}}',
+    wrongRoute:
+      'Sistem doğru, ama sayı başka yönden oluyor. İki vuruşu karşılaştırın.',
+    wrongSystem: '{{system}}, verilen falso ve hızla burada sayı yapmıyor.',
+  },
+  yourShot: 'Vuruşunuz: {{system}}',
+  solution: 'Çözüm: {{system}}',
+  scoringSystems: 'Burada sayı yapan sistemler',
+  countdown: {
+    hours: 'Yenisine {{hours}} sa {{minutes}} dk',
+    minutes: 'Yenisine {{minutes}} dk',
+    date: 'Yenisi: {{date}}',
+  },
+  streak: {
+    unit: 'günlük seri',
+    dayCount_one: '{{count}} gün',
+    dayCount_other: '{{count}} gün',
+    freezes_one: '{{count}} koruma',
+    freezes_other: '{{count}} koruma',
+    rules:
+      'En uzun seri: {{best}}. Bir koruma, kaçırılan bir günü kapatır. Her 7 günde bir kazanırsınız; en çok iki tane birikir.',
+    days: {
+      played: 'yanıtlandı',
+      frozen: 'korumayla kapatıldı',
+      open: 'henüz yanıtlanmadı',
+      empty: 'yanıt yok',
+    },
+  },
+  clock: {
+    title: 'Telefonunuzun tarihini kontrol edin',
+    message:
+      'Tarih, son yanıtınızdan ({{date}}) daha önce. Seriniz güvende; yeni pozisyon o günden sonra açılır.',
+    action: 'Telefonumun tarihi doğru',
+    confirmTitle: 'Sonraki yanıtlar silinsin mi?',
+    confirmMessage:
+      '{{date}} sonrasındaki tüm yanıtlar silinir ve seriniz yeniden hesaplanır. Bu işlem geri alınamaz.',
+  },
+};

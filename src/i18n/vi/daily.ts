@@ -1,0 +1,84 @@
+import type {daily as source} from '../en/daily';
+import type {Translation} from '../types';
+
+export const daily: Translation<typeof source> = {
+  title: 'Hình bi hôm nay',
+  question: 'Bạn sẽ đánh thế nào?',
+  instructions:
+    'Bạn đánh bi trắng. Chọn một bộ số rồi ngắm. Mỗi ngày chỉ trả lời một lần, và có thể có nhiều bộ số ăn điểm.',
+  routes: {
+    ballFirst: 'Chạm bi rồi ba băng',
+    corner5: 'Dài, ngắn, dài',
+    plus: 'Ngắn, dài, dài',
+    reverse: 'Dài, dài, ngắn',
+    crossTable: 'Dài, dài, dài',
+    endRail: 'Ngắn, dài, ngắn',
+    ticky: 'Băng, bi, lại băng đó',
+    umbrella: 'Hai băng rồi chạm bi',
+  },
+  legend: {
+    start: 'Điểm đầu',
+    aim: 'Điểm ngắm',
+    arrival: 'Điểm về',
+  },
+  changeSystem: 'Đổi',
+  direction: 'Hướng đánh',
+  corners: {
+    topLeft: 'Trên trái',
+    topRight: 'Trên phải',
+    bottomLeft: 'Dưới trái',
+    bottomRight: 'Dưới phải',
+  },
+  railHelp:
+    'Chạm hoặc kéo trên bàn để ngắm. Ép phê và lực đã cố định. Lệch tối đa {{tolerance}} nút vẫn tính là đúng.',
+  ballHelp:
+    'Chạm bi vàng trước. Chạm cạnh bi để chọn mặt và độ dày. Ép phê và lực đã cố định. Góc cắt lệch tối đa {{tolerance}}° vẫn tính là đúng.',
+  showHint: 'Xem gợi ý',
+  hint: 'Bộ số này ăn điểm được: {{system}}',
+  submit: 'Gửi đáp án',
+  correct: 'Chính xác',
+  closeEnough: 'Đủ sát',
+  incorrect: 'Chưa đúng',
+  verdicts: {
+    point: 'Cú đánh của bạn có điểm.',
+    close:
+      'Cú đánh chưa ăn điểm nhưng vẫn tính là đúng: bạn chỉ lệch {{difference}}.',
+    wrongAim: 'Đúng bộ số, nhưng điểm ngắm lệch {{difference}}.',
+    wrongRoute:
+      'Đúng bộ số, nhưng phải đi hướng khác. Hãy so sánh hai cú đánh.',
+    wrongSystem:
+      '{{system}} không ăn điểm ở hình này với ép phê và lực đã cho.',
+  },
+  yourShot: 'Cú đánh của bạn: {{system}}',
+  solution: 'Lời giải: {{system}}',
+  scoringSystems: 'Các bộ số ăn điểm',
+  countdown: {
+    hours: 'Hình mới sau {{hours}} giờ {{minutes}} phút',
+    minutes: 'Hình mới sau {{minutes}} phút',
+    date: 'Hình mới vào {{date}}',
+  },
+  streak: {
+    unit: 'ngày liên tiếp',
+    dayCount_one: '{{count}} ngày',
+    dayCount_other: '{{count}} ngày',
+    freezes_one: '{{count}} lượt giữ chuỗi',
+    freezes_other: '{{count}} lượt giữ chuỗi',
+    rules:
+      'Chuỗi dài nhất: {{best}}. Mỗi lượt giữ chuỗi bù một ngày bỏ lỡ. Cứ 7 ngày bạn được một lượt, tối đa hai lượt.',
+    days: {
+      played: 'đã trả lời',
+      frozen: 'đã dùng lượt giữ chuỗi',
+      open: 'chưa trả lời',
+      empty: 'không trả lời',
+    },
+  },
+  clock: {
+    title: 'Hãy kiểm tra ngày trên điện thoại',
+    message:
+      'Ngày hiện tại sớm hơn lần trả lời gần nhất ({{date}}). Chuỗi ngày của bạn vẫn an toàn; hình mới sẽ mở sau ngày đó.',
+    action: 'Ngày trên máy tôi là đúng',
+    confirmTitle: 'Xóa các câu trả lời sau đó?',
+    confirmMessage:
+      'Mọi câu trả lời sau ngày {{date}} sẽ bị xóa và chuỗi ngày được tính lại. Không thể hoàn tác.',
+  },
+};

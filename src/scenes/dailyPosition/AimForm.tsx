@@ -1,0 +1,132 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from 'components/Button';
+import {IconButton} from 'components/IconButton';
+import {Screen} from 'components/Screen';
+import {SegmentedControl} from 'components/SegmentedControl';
+import {Slider} from 'components/Slider';
+import {StrokeTiles} from 'components/StrokeTiles';
+import {Text} from 'components/Text';
+import {showToast} from 'components/Toast';
+import {STANDARD_TABLE} from 'domain/calibration/resolveTable';
+import {CUT_ANGLE_TOLERANCE_DEG, DIAMOND_TOLERANCE} from 'domain/daily/answer';
+import type {Puzzle} from 'domain/daily/puzzle';
+import type {Aim} from 'domain/systems/types';
+import {useFormatter} from 'i18n/useFormatter';
+import {usePracticeText} from 'i18n/usePracticeText';
+import {colors} from 'theme/tokens';
+import {AimDiagram} from './AimDiagram';
+import {SystemGrid, SystemPicker} from './SystemChoice';
+import {useAimViewModel, type AimDraft} from './useAimViewModel';
+
+interface DirectionPickerProps {
+  draft: AimDraft;
+  onChoose(groupIndex: number): void;
+}
+
+function DirectionPicker({
+  draft,
+  onChoose,
+}: DirectionPickerProps): ReactElement | null {
+  const {t} = useTranslation();
+  const options = draft.groups.flatMap(({orientation}, value) =>
+    orientation
+      ? {
+          value,
+          label: t(
+            `daily.corners.${orientation.isYFlipped ? 'bottom' : 'top'}${orientation.isXFlipped ? 'Right' : 'Left'}`,
+          ),
+        }
+      : [],
+  );
+  return options.length > 1 ? (
+    <SegmentedControl
+      accessibilityLabel={t('daily.direction')}
+      options={options}
+      value={draft.groupIndex}
+      onChange={onChoose}
+    />
+  ) : null;
+}
+
+interface Props {
+  puzzle: Puzzle;
+  onSubmit(aim: Aim): void;
+}
+
+export function AimForm({puzzle, onSubmit}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {formatNumber} = useFormatter();
+  const {formatShotAim} = usePracticeText();
+  const model = useAimViewModel(puzzle);
+  const {draft, shot} = model;
+
+  function showHint(): void {
+    const {systemId} = puzzle.answers[0];
+    model.chooseSystem(systemId);
+    showToast(
+      'info',
+      t('daily.hint', {system: t(`common.systems.${systemId}`)}),
+    );
+  }
+
+  return (
+    <Screen
+      title={t('daily.title')}
+      leading="back"
+      trailing={
+        <IconButton
+          icon="lightbulb-on-outline"
+          color={colors.gold}
+          accessibilityLabel={t('daily.showHint')}
+          onPress={showHint}
+        />
+      }
+      footer={
+        draft &&
+        shot && (
+          <>
+            <Slider
+              key={`${draft.systemId}-${draft.groupIndex}`}
+              label={t('shot.aim')}
+              valueText={formatShotAim(shot)}
+              value={draft.aimIndex}
+              min={0}
+              max={draft.groups[draft.groupIndex].aims.length - 1}
+              step={1}
+              onChange={model.chooseAim}
+            />
+            <Button
+              label={t('daily.submit')}
+              onPress={() => onSubmit(shot.plan.aim)}
+            />
+          </>
+        )
+      }>
+      <AimDiagram
+        balls={puzzle.balls}
+        aim={shot?.plan.aim}
+        onTouch={model.aimAtPoint}
+      />
+      {draft && shot ? (
+        <>
+          <SystemPicker
+            systemId={draft.systemId}
+            onChoose={model.chooseSystem}
+          />
+          <DirectionPicker draft={draft} onChoose={model.chooseGroup} />
+          <StrokeTiles shot={shot} table={STANDARD_TABLE} />
+          <Text tone="secondary">
+            {draft.systemId === 'ballFirst'
+              ? t('daily.ballHelp', {tolerance: CUT_ANGLE_TOLERANCE_DEG})
+              : t('daily.railHelp', {
+                  tolerance: formatNumber(DIAMOND_TOLERANCE),
+                })}
+          </Text>
+        </>
+      ) : (
+        <SystemGrid onChoose={model.chooseSystem} />
+      )}
+    </Screen>
+  );
+}

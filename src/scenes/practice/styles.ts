@@ -1,0 +1,7 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from 'theme/tokens';
+
+export const styles = StyleSheet.create({
+  content: {gap: spacing.sm, paddingBottom: spacing.md},
+  listItem: {paddingBottom: spacing.sm},
+});
