@@ -1,13 +1,13 @@
 import type {ShotResult} from 'domain/physics/simulateShot';
 import type {Stroke} from 'domain/physics/types';
 import {isCleanPoint} from 'domain/physics/verdict';
-import {setAimValue} from 'domain/systems/aim';
-import type {StrokeSetting} from 'domain/systems/strokeSetting';
-import type {Range} from 'domain/table/numbers';
+import {convertAimToDirection, setAimValue} from 'domain/systems/aim';
+import {createStroke, type StrokeSetting} from 'domain/systems/strokeSetting';
 import {convertPlanToStroke} from './playShot';
 import {getDifficultyPenalty} from './ranking';
 import {scanAims} from './scanAims';
-import {getSettingKey, type SearchLine} from './searchLines';
+import type {Scan, SearchLine} from './searchLine';
+import {getSettingKey} from './settings';
 import type {SimulationMode, Simulator, Steps} from './simulator';
 import type {ShotPlan} from './types';
 
@@ -18,20 +18,18 @@ export interface Candidate {
   readonly stroke: Stroke;
   /** Equal for candidates that a player would call the same route. */
   readonly routeKey: string;
-  /** The line's bonus less the difficulty penalty. */
-  readonly adjustment: number;
+  readonly bonus: number;
+  readonly penalty: number;
   trialCount: number;
   successCount: number;
-  /** An optimistic score that decides which candidate gets the next simulations. */
-  priority: number;
   isExpanded: boolean;
 }
 
-/** A route is told apart by its first ball and first three rails. */
-const ROUTE_KEY_LENGTH = 4;
+/** A route is told apart by its first ball and three rails, and by its length. */
+export const ROUTE_PREFIX_LENGTH = 4;
 const LONG_ROUTE_RAIL_COUNT = 5;
 
-/** Returns the cue ball's contacts, such as `1NWS2`. */
+/** Returns the cue ball's contacts in a shot without a kiss, such as `1NWS2`. */
 export function getRoute({events}: ShotResult): string {
   return events
     .map(event => (event.type === 'cushion' ? event.rail : event.otherBall))
@@ -46,40 +44,42 @@ export class CandidatePool {
     kissFree: [],
   };
   private readonly visitedKeys = new Set<string>();
+  /** For each line, the direction of each aim value seen so far. */
+  private readonly directionCaches: Map<number, number>[];
 
   constructor(
     readonly simulator: Simulator,
     private readonly lines: readonly SearchLine[],
-  ) {}
+  ) {
+    this.directionCaches = lines.map(() => new Map());
+  }
 
-  /** Scans every line with each of its settings. */
+  /** Runs every line's first scans. Ignoring kisses is faster and finds the natural shot too. */
   *scanLines(): Steps<void> {
     for (const line of this.lines) {
-      for (const setting of line.settings) {
-        this.scanRange(line, setting, line.range, line.scanStep, 'kissFree');
-        yield null;
+      for (const scan of line.listScans()) {
+        this.runScan(line, scan, 'kissFree');
+        if (this.simulator.takeYieldRequest()) {
+          yield null;
+        }
       }
     }
   }
 
-  /** Adds the centre of each scoring window in `range`. */
-  scanRange(
-    line: SearchLine,
-    setting: StrokeSetting,
-    range: Range,
-    step: number,
-    mode: SimulationMode,
-  ): void {
+  /** Adds the centre of each scoring window that `scan` finds. */
+  runScan(line: SearchLine, scan: Scan, mode: SimulationMode): void {
     const {simulator} = this;
-    const centres = scanAims(range, step, value =>
-      simulator.simulate(
-        convertPlanToStroke(simulator.balls, {
-          aim: setAimValue(line.aim, value),
-          setting,
-        }),
-        mode,
-      ),
-    );
+    const {setting, range, step} = scan;
+    const directions = this.directionCaches[this.lines.indexOf(line)];
+    const centres = scanAims(range, step, value => {
+      let directionRad = directions.get(value);
+      if (directionRad === undefined) {
+        const aim = setAimValue(line.aim, value);
+        directionRad = convertAimToDirection(simulator.balls, aim);
+        directions.set(value, directionRad);
+      }
+      return simulator.simulate(createStroke(directionRad, setting), mode);
+    });
     centres.forEach(value => this.addPlan(line, setting, value));
   }
 
@@ -87,7 +87,7 @@ export class CandidatePool {
   addPlan(line: SearchLine, setting: StrokeSetting, value: number): void {
     const plan = {aim: setAimValue(line.aim, value), setting};
     const lineIndex = this.lines.indexOf(line);
-    const key = `${lineIndex},${plan.aim.value},${getSettingKey(setting)}`;
+    const key = [lineIndex, plan.aim.value, getSettingKey(setting)].join();
     if (this.visitedKeys.has(key)) {
       return;
     }
@@ -103,18 +103,20 @@ export class CandidatePool {
       return;
     }
     const {railCount} = result.verdict;
-    const isLongRoute = railCount >= LONG_ROUTE_RAIL_COUNT;
-    const adjustment =
-      line.getBonus(plan) - getDifficultyPenalty(plan, railCount);
+    const routeKey = [
+      lineIndex,
+      route.slice(0, ROUTE_PREFIX_LENGTH),
+      railCount >= LONG_ROUTE_RAIL_COUNT,
+    ].join();
     this.candidates[mode].push({
       line,
       plan,
       stroke,
-      routeKey: `${lineIndex},${route.slice(0, ROUTE_KEY_LENGTH)},${isLongRoute}`,
-      adjustment,
+      routeKey,
+      bonus: line.getBonus(plan),
+      penalty: getDifficultyPenalty(plan, railCount),
       trialCount: 0,
       successCount: 0,
-      priority: 1 + adjustment,
       isExpanded: false,
     });
   }

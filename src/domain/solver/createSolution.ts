@@ -1,3 +1,4 @@
+import type {Stroke} from 'domain/physics/types';
 import {isCleanPoint} from 'domain/physics/verdict';
 import {addOffset, FINE_AIM_STEP, setAimValue} from 'domain/systems/aim';
 import {convertThicknessToCutAngle} from 'domain/systems/ballFirst';
@@ -6,8 +7,8 @@ import type {SystemId} from 'domain/systems/systemIds';
 import type {SystemReading} from 'domain/systems/types';
 import {clampToRange, roundToStep} from 'domain/table/numbers';
 import {convertPlanToStroke, playShot} from './playShot';
-import {createHeadlinePlan} from './searchLines';
-import type {SimulationMode, Simulator} from './simulator';
+import {createHeadlinePlan} from './railLine';
+import type {SimulationMode, Simulator, Steps} from './simulator';
 import {createStrokeErrors} from './strokeErrors';
 import type {
   Shot,
@@ -19,6 +20,7 @@ import type {
 
 /** Disjoint from the errors that choose the shot, which would flatter it. */
 const DISPLAY_ERRORS = createStrokeErrors(1000, 120);
+const DISPLAY_BATCH_SIZE = 40;
 const MAX_MARGIN_STEP_COUNT = 50;
 const THICKNESS_RANGE = {min: 0, max: 1};
 const STATUSES: Readonly<Record<Shot['outcome'], SolutionStatus>> = {
@@ -27,16 +29,23 @@ const STATUSES: Readonly<Record<Shot['outcome'], SolutionStatus>> = {
   miss: 'noPoint',
 };
 
-export function measureSuccessProbability(
+export function* measureSuccessProbability(
   simulator: Simulator,
-  plan: ShotPlan,
+  stroke: Stroke,
   mode: SimulationMode,
-): number {
-  const stroke = convertPlanToStroke(simulator.balls, plan);
-  return (
-    simulator.countSuccesses(stroke, DISPLAY_ERRORS, mode) /
-    DISPLAY_ERRORS.length
-  );
+): Steps<number> {
+  let successCount = 0;
+  for (
+    let start = 0;
+    start < DISPLAY_ERRORS.length;
+    start += DISPLAY_BATCH_SIZE
+  ) {
+    yield null;
+    const errors = DISPLAY_ERRORS.slice(start, start + DISPLAY_BATCH_SIZE);
+    successCount += simulator.countSuccesses(stroke, errors, mode);
+  }
+  yield null;
+  return successCount / DISPLAY_ERRORS.length;
 }
 
 /** Returns the aim value at which the scoring window ends in the direction of `step`. */
@@ -88,12 +97,12 @@ function describeHeadline(
 }
 
 /** Plays `plan` and measures it. The status comes from that simulation, not from the search. */
-export function createSolution(
+export function* createSolution(
   request: SolveRequest,
   simulator: Simulator,
   plan: ShotPlan,
   reading: SystemReading | null,
-): Solution {
+): Steps<Solution> {
   const shot = playShot(request.balls, request.table, plan);
   const isScoring = shot.outcome === 'point';
   return {
@@ -104,7 +113,7 @@ export function createSolution(
     ...describeHeadline(request, shot, reading),
     shot,
     successProbability: isScoring
-      ? measureSuccessProbability(simulator, plan, 'real')
+      ? yield* measureSuccessProbability(simulator, shot.stroke, 'real')
       : 0,
     margin: isScoring ? measureMargin(simulator, plan) : null,
   };

@@ -1,5 +1,6 @@
 import {getTipCount} from 'domain/systems/strokeSetting';
 import {SYSTEMS} from 'domain/systems/registry';
+import {SYSTEM_IDS} from 'domain/systems/systemIds';
 import type {ShotPlan, Solution, SolutionStatus, SolveResult} from './types';
 
 /** A difference in success probability that matters to a player. */
@@ -37,11 +38,12 @@ export function getRankingScore({shot, successProbability}: Solution): number {
 
 /** Orders solutions by status, then by success probability less difficulty. */
 export function sortSolutions(solutions: readonly Solution[]): Solution[] {
-  // The index breaks ties, because the sort in Hermes is not stable.
+  // Ties are broken explicitly, because the sort in Hermes 0.12 is not stable.
   return [...solutions].sort(
     (left, right) =>
       STATUS_ORDER.indexOf(left.status) - STATUS_ORDER.indexOf(right.status) ||
       getRankingScore(right) - getRankingScore(left) ||
+      SYSTEM_IDS.indexOf(left.systemId) - SYSTEM_IDS.indexOf(right.systemId) ||
       solutions.indexOf(left) - solutions.indexOf(right),
   );
 }

@@ -1,28 +1,36 @@
-import {FINE_AIM_STEP} from 'domain/systems/aim';
 import {clampToRange, isWithinRange} from 'domain/table/numbers';
 import type {Candidate, CandidatePool} from './candidates';
-import {listNeighbourSettings} from './searchLines';
+import {PriorityQueue} from './priorityQueue';
+import {listNeighbourSettings} from './settings';
 import type {SimulationMode, Steps} from './simulator';
 import {createStrokeErrors} from './strokeErrors';
 
-export const T: Record<string, number> = {
-  batch: 4,
-  expand: 24,
-  max: 96,
-  explore: 1,
-  crowd: 0.02,
-  radius: 0.09,
-  step: 0.03,
-  vstep: 1,
-  final: 0.2,
-  prior: 0.25,
-};
-const SEARCH_ERRORS = createStrokeErrors(1, 256);
+const SEARCH_ERRORS = createStrokeErrors(1, 96);
+/** Each batch doubles a candidate's trials, within these bounds. */
+const BATCH_SIZE_RANGE = {min: 2, max: 8};
+/** The trials that a candidate needs before its neighbours are tried. */
+const EXPANSION_TRIAL_COUNT = 16;
+/** How many standard deviations of optimism exploration allows. */
+const EXPLORATION_DEVIATION_COUNT = 1.7;
+/** Each expansion lowers its route's priority, so that other routes get a turn. */
+const CROWDING_PENALTY = 0.02;
+/** The share of the budget that goes into telling the best candidates apart. */
+const RACE_SHARE = 0.15;
+/** In thickness or diamonds. */
+const AIM_NUDGE = 0.02;
+/** How far half a step of speed or spin is expected to move the scoring window. */
+const RECENTRING_RADIUS = 0.08;
 
-/** Returns the ranking score, shrunk toward a poor shot while trials are few. */
-export function estimateScore(candidate: Candidate): number {
-  const {successCount, trialCount, adjustment} = candidate;
-  return (successCount + 2 * T.prior) / (trialCount + 2) + adjustment;
+/**
+ * Returns a bound on the candidate's ranking score: optimistic for a positive
+ * `deviationCount`, and cautious for a negative one.
+ */
+function getScoreBound(candidate: Candidate, deviationCount: number): number {
+  const {successCount, trialCount, bonus, penalty} = candidate;
+  // Two prior trials at 25% keep a lucky start from looking certain.
+  const probability = (successCount + 0.5) / (trialCount + 2);
+  const deviation = 0.5 / Math.sqrt(trialCount + 1);
+  return probability + deviationCount * deviation + bonus - penalty;
 }
 
 function runTrials(
@@ -31,12 +39,10 @@ function runTrials(
   mode: SimulationMode,
 ): void {
   const {stroke, trialCount} = candidate;
-  const errors = SEARCH_ERRORS.slice(trialCount, trialCount + T.batch);
+  const batchSize = clampToRange(trialCount, BATCH_SIZE_RANGE);
+  const errors = SEARCH_ERRORS.slice(trialCount, trialCount + batchSize);
   candidate.successCount += pool.simulator.countSuccesses(stroke, errors, mode);
   candidate.trialCount += errors.length;
-  candidate.priority =
-    estimateScore(candidate) +
-    (0.5 * T.explore) / Math.sqrt(candidate.trialCount);
 }
 
 /** Adds the candidate's neighbours in aim, and in stroke with the aim centred again. */
@@ -48,100 +54,143 @@ function expandCandidate(
   const {line, plan} = candidate;
   const {value} = plan.aim;
   candidate.isExpanded = true;
-  const easiestValue = line.reading
-    ? line.aim.value
-    : Math.round(value * 8) / 8;
   for (const other of [
-    value - 2 * FINE_AIM_STEP,
-    value + 2 * FINE_AIM_STEP,
-    easiestValue,
+    value - AIM_NUDGE,
+    value + AIM_NUDGE,
+    line.getEasiestAim(value),
   ]) {
     if (isWithinRange(other, line.range)) {
       pool.addPlan(line, plan.setting, other);
     }
   }
   const range = {
-    min: clampToRange(value - T.radius, line.range),
-    max: clampToRange(value + T.radius, line.range),
+    min: clampToRange(value - RECENTRING_RADIUS, line.range),
+    max: clampToRange(value + RECENTRING_RADIUS, line.range),
   };
   for (const setting of listNeighbourSettings(plan.setting)) {
     if (line.isSettingAllowed(setting)) {
-      pool.scanRange(line, setting, range, T.step, mode);
+      pool.runScan(line, {setting, range, step: RECENTRING_RADIUS}, mode);
     }
   }
 }
 
-function findBest(
-  candidates: readonly Candidate[],
-  getPriority: (candidate: Candidate) => number,
-): Candidate | null {
-  let best: Candidate | null = null;
-  let bestPriority = -Infinity;
-  for (let index = 0; index < candidates.length; index++) {
-    const priority = getPriority(candidates[index]);
-    if (priority > bestPriority) {
-      best = candidates[index];
-      bestPriority = priority;
-    }
-  }
-  return best;
-}
-
-export function* refinePool(
+/**
+ * Best-first search: the most promising candidate gets more trials and, once it
+ * has proved itself, its neighbours join the pool.
+ */
+function* explorePool(
   pool: CandidatePool,
   mode: SimulationMode,
   simulationCount: number,
+  minScore: number,
 ): Steps<void> {
   const {simulator} = pool;
   const candidates = pool.candidates[mode];
   const endCount = simulator.simulationCount + simulationCount;
-  const expansionCounts: Record<string, number> = {};
-  while (simulator.simulationCount < endCount - T.final * simulationCount) {
-    const best = findBest(candidates, c =>
-      c.isExpanded
-        ? -Infinity
-        : c.priority - T.crowd * (expansionCounts[c.routeKey] ?? 0),
-    );
-    if (!best) {
-      break;
+  const expansionCounts: Partial<Record<string, number>> = {};
+  const queue = new PriorityQueue<Candidate>();
+  const enqueue = (candidate: Candidate): void => {
+    const bound = getScoreBound(candidate, EXPLORATION_DEVIATION_COUNT);
+    const expansionCount = expansionCounts[candidate.routeKey] ?? 0;
+    if (!candidate.isExpanded && bound >= minScore) {
+      queue.insert(candidate, bound - CROWDING_PENALTY * expansionCount);
     }
-    if (best.trialCount < T.expand) {
-      runTrials(pool, best, mode);
-    } else {
-      expandCandidate(pool, best, mode);
-      expansionCounts[best.routeKey] =
-        (expansionCounts[best.routeKey] ?? 0) + 1;
-    }
-    yield null;
-  }
+  };
+
+  candidates.forEach(enqueue);
   while (simulator.simulationCount < endCount) {
-    const best = findBest(candidates, c =>
-      c.trialCount > 0 && c.trialCount < T.max ? c.priority : -Infinity,
-    );
-    if (!best) {
-      break;
+    const candidate = queue.removeHighest();
+    if (!candidate) {
+      return;
     }
-    runTrials(pool, best, mode);
-    yield null;
+    if (candidate.trialCount < EXPANSION_TRIAL_COUNT) {
+      runTrials(pool, candidate, mode);
+      enqueue(candidate);
+    } else {
+      const {routeKey} = candidate;
+      const knownCount = candidates.length;
+      expandCandidate(pool, candidate, mode);
+      expansionCounts[routeKey] = (expansionCounts[routeKey] ?? 0) + 1;
+      candidates.slice(knownCount).forEach(enqueue);
+    }
+    if (simulator.takeYieldRequest()) {
+      yield null;
+    }
   }
 }
 
-/** Returns the best candidate of each of the best `routeCount` routes. */
+/** Spends trials on the candidates that could still be the best. */
+function* racePool(
+  pool: CandidatePool,
+  mode: SimulationMode,
+  simulationCount: number,
+  minScore: number,
+): Steps<void> {
+  const {simulator} = pool;
+  const endCount = simulator.simulationCount + simulationCount;
+  const queue = new PriorityQueue<Candidate>();
+  const enqueue = (candidate: Candidate): void => {
+    const {trialCount} = candidate;
+    const bound = getScoreBound(candidate, 1);
+    if (
+      trialCount > 0 &&
+      trialCount < SEARCH_ERRORS.length &&
+      bound >= minScore
+    ) {
+      queue.insert(candidate, bound);
+    }
+  };
+
+  pool.candidates[mode].forEach(enqueue);
+  while (simulator.simulationCount < endCount) {
+    const candidate = queue.removeHighest();
+    if (!candidate) {
+      return;
+    }
+    runTrials(pool, candidate, mode);
+    enqueue(candidate);
+    if (simulator.takeYieldRequest()) {
+      yield null;
+    }
+  }
+}
+
+/**
+ * Improves the pool with about `simulationCount` simulations, or fewer once no
+ * candidate can reach `minScore`.
+ */
+export function* refinePool(
+  pool: CandidatePool,
+  mode: SimulationMode,
+  simulationCount: number,
+  minScore = -Infinity,
+): Steps<void> {
+  const raceCount = RACE_SHARE * simulationCount;
+  yield* explorePool(pool, mode, simulationCount - raceCount, minScore);
+  yield* racePool(pool, mode, raceCount, minScore);
+}
+
+/** Returns the best candidate of each of the best `routeCount` routes, if it may reach `minScore`. */
 export function selectRoutes(
   candidates: readonly Candidate[],
   routeCount: number,
+  minScore = -Infinity,
 ): Candidate[] {
-  const selected: Candidate[] = [];
-  while (selected.length < routeCount) {
-    const best = findBest(candidates, candidate =>
-      selected.some(({routeKey}) => routeKey === candidate.routeKey)
-        ? -Infinity
-        : estimateScore(candidate) - 0.5 / Math.sqrt(candidate.trialCount + 1),
+  const queue = new PriorityQueue<Candidate>();
+  candidates
+    .filter(candidate => getScoreBound(candidate, 1) >= minScore)
+    .forEach(candidate =>
+      queue.insert(candidate, getScoreBound(candidate, -1)),
     );
-    if (!best) {
+  const selected = new Map<string, Candidate>();
+  while (selected.size < routeCount) {
+    const candidate = queue.removeHighest();
+    if (!candidate) {
       break;
     }
-    selected.push(best);
+    if (!selected.has(candidate.routeKey)) {
+      selected.set(candidate.routeKey, candidate);
+    }
   }
-  return selected;
+  return Array.from(selected.values());
 }

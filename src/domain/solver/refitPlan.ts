@@ -5,24 +5,20 @@ import {
 import {readSystem} from 'domain/systems/readSystem';
 import type {RailAim, SystemReading} from 'domain/systems/types';
 import type {BallLayout} from 'domain/table/coordinates';
-import {CandidatePool, getRoute} from './candidates';
+import {createBallLines} from './ballLines';
+import {BUDGETS} from './budgets';
+import {CandidatePool, getRoute, ROUTE_PREFIX_LENGTH} from './candidates';
 import {createSolution} from './createSolution';
 import {playShot} from './playShot';
+import {createRailLine} from './railLine';
 import {refinePool, selectRoutes} from './refine';
-import {
-  createBallLines,
-  createRailLine,
-  listNeighbourSettings,
-  type SearchLine,
-} from './searchLines';
+import type {SearchLine} from './searchLine';
+import {createSearch} from './searchSystem';
+import {listNeighbourSettings} from './settings';
 import {runToCompletion} from './simulator';
-import {createSearch} from './solve';
 import type {ShotPlan, Solution, SolveRequest} from './types';
 
 const SCAN_STEP = 0.03;
-const REFINEMENT_SIMULATION_COUNT = 400;
-/** The first ball and three rails. */
-const ROUTE_PREFIX_LENGTH = 4;
 
 /** Returns the reading nearest to `aim` in its orientation, preferring one in range. */
 function findReading(balls: BallLayout, aim: RailAim): SystemReading | null {
@@ -40,7 +36,10 @@ function findReading(balls: BallLayout, aim: RailAim): SystemReading | null {
 
 function findLine(request: SolveRequest, {aim}: ShotPlan): SearchLine | null {
   if (aim.systemId === 'ballFirst') {
-    const lines = createBallLines(request, aim.ballIndex, 1);
+    const lines = createBallLines(request, aim.ballIndex, {
+      simulationCount: BUDGETS.refit,
+      maxStep: SCAN_STEP,
+    });
     return lines[aim.side === 'left' ? 0 : 1] ?? null;
   }
   const reading = findReading(request.balls, aim);
@@ -59,28 +58,30 @@ export function refitPlan(
   const {request, simulator} = createSearch({balls, table});
   const line = findLine(request, plan);
   const reading = line?.reading ?? null;
+  const describePlan = (chosenPlan: ShotPlan): Solution =>
+    runToCompletion(createSolution(request, simulator, chosenPlan, reading));
   const isStandardTable =
     JSON.stringify(table.constants) ===
     JSON.stringify(STANDARD_TABLE.constants);
   if (!line || isStandardTable) {
-    return createSolution(request, simulator, plan, reading);
+    return describePlan(plan);
   }
 
   const {recording} = playShot(request.balls, STANDARD_TABLE, plan);
   const pool = new CandidatePool(simulator, [
     {
       ...line,
-      scanStep: SCAN_STEP,
-      settings: [plan.setting, ...listNeighbourSettings(plan.setting)].filter(
-        line.isSettingAllowed,
-      ),
+      listScans: () =>
+        [plan.setting, ...listNeighbourSettings(plan.setting)]
+          .filter(line.isSettingAllowed)
+          .map(setting => ({setting, range: line.range, step: SCAN_STEP})),
       routePrefix: reading
         ? line.routePrefix
         : getRoute(recording).slice(0, ROUTE_PREFIX_LENGTH),
     },
   ]);
   runToCompletion(pool.scanLines());
-  runToCompletion(refinePool(pool, 'real', REFINEMENT_SIMULATION_COUNT));
+  runToCompletion(refinePool(pool, 'real', BUDGETS.refit));
   const [best] = selectRoutes(pool.candidates.real, 1);
-  return createSolution(request, simulator, best?.plan ?? plan, reading);
+  return describePlan(best?.plan ?? plan);
 }

@@ -13,7 +13,7 @@ type TakeSample = (value: number) => Sample;
 
 const MAX_BRACKET_ITERATION_COUNT = 2;
 /** Misses on either side that are further apart than this, in metres, are unrelated paths. */
-const MAX_BRACKET_WIDTH = 1.2;
+const MAX_BRACKET_WIDTH = 2;
 
 /** Returns the aim between two samples at which a leg crosses the second ball, or null. */
 function interpolateCrossing(low: Sample, high: Sample): number | null {

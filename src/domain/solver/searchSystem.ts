@@ -1,31 +1,22 @@
 import {readSystem} from 'domain/systems/readSystem';
+import {
+  SETTING_STEP,
+  snapTipPosition,
+  SPEED_LEVEL_RANGE,
+} from 'domain/systems/strokeSetting';
 import type {SystemId} from 'domain/systems/systemIds';
 import type {RailSystemId} from 'domain/systems/types';
+import {clampToRange, roundToStep} from 'domain/table/numbers';
+import {validateLayout} from 'domain/table/placement';
+import {createBallLines, EIGHTH} from './ballLines';
+import {BUDGETS} from './budgets';
 import {CandidatePool, type Candidate} from './candidates';
 import {createEmptySolution, createSolution} from './createSolution';
+import {createHeadlinePlan, createRailLine} from './railLine';
 import {sortSolutions} from './ranking';
 import {refinePool, selectRoutes} from './refine';
-import {
-  createBallLines,
-  createHeadlinePlan,
-  createRailLine,
-} from './searchLines';
-import type {Simulator, Steps} from './simulator';
+import {Simulator, type Steps} from './simulator';
 import type {Solution, SolveRequest} from './types';
-
-/** Simulations for each stage. Counts, unlike time limits, give the same result on every phone. */
-export const BUDGETS = {
-  ballScan: 1200,
-  firstRoute: 300,
-  ballRefinement: 3000,
-  railRefinement: 300,
-  naturalShot: 700,
-  swappedScan: 600,
-  swappedRefinement: 900,
-};
-/** A ball-first scan that finds no clean point is repeated this much larger. */
-const RESCAN_FACTOR = 4;
-const BALL_ROUTE_COUNT = 3;
 
 export interface Search {
   readonly request: SolveRequest;
@@ -34,37 +25,65 @@ export interface Search {
   readonly effort: number;
 }
 
-export interface SystemSearch {
+export interface SystemResult {
   /** The system's routes, best first. Never empty. */
   readonly solutions: readonly Solution[];
   readonly pool: CandidatePool;
 }
 
+/** Yields null, except for one provisional route if the player will see this system. */
+type SystemSteps = Generator<Solution | null, SystemResult, void>;
+
+const BALL_ROUTE_COUNT = 3;
+const RESCAN_THICKNESS_STEP = 0.04;
+
+/** Validates the position and rounds the constraints to displayable values. */
+export function createSearch(request: SolveRequest, effort = 1): Search {
+  const {spin, speedLevel} = request;
+  const balls = validateLayout(request.balls);
+  return {
+    request: {
+      ...request,
+      balls,
+      spin: spin && snapTipPosition(spin),
+      speedLevel:
+        speedLevel &&
+        clampToRange(roundToStep(speedLevel, SETTING_STEP), SPEED_LEVEL_RANGE),
+    },
+    simulator: new Simulator(balls, request.table.constants),
+    effort,
+  };
+}
+
 export function describeCandidate(
   {request, simulator}: Search,
   {plan, line}: Candidate,
-): Solution {
+): Steps<Solution> {
   return createSolution(request, simulator, plan, line.reading);
 }
 
+/** Scans ball-first shots, and again more finely if `canRescan` and no clean point is found. */
 export function* scanBall(
   {request, simulator, effort}: Search,
   ballIndex: 1 | 2,
-  simulationCount: number,
+  budget: number,
+  canRescan: boolean,
 ): Steps<CandidatePool> {
-  const createPool = (factor: number): CandidatePool =>
-    new CandidatePool(
+  const createPool = (count: number, maxStep: number): CandidatePool => {
+    const size = {simulationCount: count * effort, maxStep};
+    return new CandidatePool(
       simulator,
-      createBallLines(request, ballIndex, simulationCount * effort * factor),
+      createBallLines(request, ballIndex, size),
     );
-  const pool = createPool(1);
+  };
+  const pool = createPool(budget, EIGHTH);
   yield* pool.scanLines();
-  if (pool.candidates.real.length > 0) {
+  if (pool.candidates.real.length > 0 || !canRescan) {
     return pool;
   }
-  const largerPool = createPool(RESCAN_FACTOR);
-  yield* largerPool.scanLines();
-  return largerPool;
+  const finePool = createPool(BUDGETS.ballRescan, RESCAN_THICKNESS_STEP);
+  yield* finePool.scanLines();
+  return finePool;
 }
 
 /** Returns the pool's best clean routes or, if it has none, its best shot with a kiss. */
@@ -73,45 +92,43 @@ function* describePool(
   pool: CandidatePool,
   routeCount: number,
 ): Steps<Solution[]> {
-  let candidates = selectRoutes(pool.candidates.real, routeCount);
-  if (candidates.length === 0) {
-    yield* refinePool(pool, 'kissFree', BUDGETS.railRefinement * search.effort);
-    // Refining a kiss can uncover a clean neighbour.
-    const {real, kissFree} = pool.candidates;
-    candidates = selectRoutes(real.length > 0 ? real : kissFree, 1);
+  const {real, kissFree} = pool.candidates;
+  if (real.length === 0) {
+    // This can also uncover a clean neighbour.
+    yield* refinePool(pool, 'kissFree', BUDGETS.kissRefinement * search.effort);
   }
+  const candidates =
+    real.length > 0
+      ? selectRoutes(real, routeCount)
+      : selectRoutes(kissFree, 1);
   const solutions: Solution[] = [];
   for (const candidate of candidates) {
-    solutions.push(describeCandidate(search, candidate));
-    yield null;
+    solutions.push(yield* describeCandidate(search, candidate));
   }
-  return solutions;
+  return sortSolutions(solutions);
 }
 
-/** Yields a provisional route early, and null at every other step. */
-function* searchBallFirst(
-  search: Search,
-): Generator<Solution | null, SystemSearch, void> {
-  const pool = yield* scanBall(search, 1, BUDGETS.ballScan);
+function* searchBallFirst(search: Search): SystemSteps {
+  const pool = yield* scanBall(search, 1, BUDGETS.ballScan, true);
   yield* refinePool(pool, 'real', BUDGETS.firstRoute);
   const [firstRoute] = selectRoutes(pool.candidates.real, 1);
-  yield firstRoute ? describeCandidate(search, firstRoute) : null;
+  if (firstRoute && (search.request.systemId ?? 'ballFirst') === 'ballFirst') {
+    yield yield* describeCandidate(search, firstRoute);
+  }
   yield* refinePool(pool, 'real', BUDGETS.ballRefinement * search.effort);
   const solutions = yield* describePool(search, pool, BALL_ROUTE_COUNT);
-  return {
-    solutions:
-      solutions.length > 0
-        ? sortSolutions(solutions)
-        : [createEmptySolution('ballFirst')],
-    pool,
-  };
+  if (solutions.length === 0) {
+    solutions.push(createEmptySolution('ballFirst'));
+  }
+  return {solutions, pool};
 }
 
 function* searchRailSystem(
   search: Search,
   systemId: RailSystemId,
-): Steps<SystemSearch> {
+): SystemSteps {
   const {request, simulator, effort} = search;
+  yield null;
   const readings = readSystem(request.balls, systemId);
   yield null;
   const lines = readings
@@ -120,27 +137,18 @@ function* searchRailSystem(
   const pool = new CandidatePool(simulator, lines);
   yield* pool.scanLines();
   yield* refinePool(pool, 'real', BUDGETS.railRefinement * effort);
-  const solutions = yield* describePool(search, pool, 1);
-  if (solutions.length === 0) {
-    const [reading] = readings;
-    solutions.push(
-      reading
-        ? createSolution(
-            request,
-            simulator,
-            createHeadlinePlan(request, reading),
-            reading,
-          )
-        : createEmptySolution(systemId),
-    );
+  let [solution] = yield* describePool(search, pool, 1);
+  if (!solution && readings.length > 0) {
+    const plan = createHeadlinePlan(request, readings[0]);
+    solution = yield* createSolution(request, simulator, plan, readings[0]);
   }
-  return {solutions, pool};
+  if (request.systemId === systemId && solution?.status === 'scores') {
+    yield solution;
+  }
+  return {solutions: [solution ?? createEmptySolution(systemId)], pool};
 }
 
-export function searchSystem(
-  search: Search,
-  systemId: SystemId,
-): Generator<Solution | null, SystemSearch, void> {
+export function searchSystem(search: Search, systemId: SystemId): SystemSteps {
   return systemId === 'ballFirst'
     ? searchBallFirst(search)
     : searchRailSystem(search, systemId);

@@ -20,9 +20,13 @@ const MODE_OPTIONS: Readonly<Record<SimulationMode, ShotOptions>> = {
   kissFree: {ignoresKisses: true},
 };
 
+/** About 2 ms under Hermes. */
+const SIMULATIONS_PER_STEP = 50;
+
 /** Simulates strokes on one position and counts them, since budgets are counts. */
 export class Simulator {
   simulationCount = 0;
+  private yieldedCount = 0;
 
   constructor(
     readonly balls: BallLayout,
@@ -32,6 +36,15 @@ export class Simulator {
   simulate(stroke: Stroke, mode: SimulationMode): ShotResult {
     this.simulationCount += 1;
     return simulateShot(this.balls, stroke, this.constants, MODE_OPTIONS[mode]);
+  }
+
+  /** Returns true once for each step's worth of simulations. */
+  takeYieldRequest(): boolean {
+    if (this.simulationCount - this.yieldedCount < SIMULATIONS_PER_STEP) {
+      return false;
+    }
+    this.yieldedCount = this.simulationCount;
+    return true;
   }
 
   /** Returns how many of `errors`, applied to `stroke`, still give a clean point. */
