@@ -1,5 +1,5 @@
 import {solveInSteps} from './solve';
-import type {Solution, SolveRequest, SolveResult} from './types';
+import type {Solution, SolveRequest, SolveResult, SolveSteps} from './types';
 
 export interface SolveCallbacks {
   readonly getTimeMs: () => number;
@@ -8,12 +8,15 @@ export interface SolveCallbacks {
   readonly onResult: (result: SolveResult) => void;
 }
 
-/** Leaves half of a 60 Hz frame to the interface. */
-const SLICE_DURATION_MS = 8;
+/**
+ * A phone runs one timer callback per frame, so short slices lengthen the solve.
+ * With its last step, a slice still fits in a 60 Hz frame.
+ */
+const SLICE_DURATION_MS = 10;
 
 /** Advances `steps` for one slice. Returns the result once the solve is complete. */
 export function runSlice(
-  steps: ReturnType<typeof solveInSteps>,
+  steps: SolveSteps,
   {getTimeMs, onFirstRoute}: Omit<SolveCallbacks, 'onResult'>,
 ): SolveResult | null {
   const startMs = getTimeMs();
@@ -26,7 +29,7 @@ export function runSlice(
       onFirstRoute(step.value);
       return null;
     }
-  } while (Math.abs(getTimeMs() - startMs) < SLICE_DURATION_MS);
+  } while (getTimeMs() - startMs < SLICE_DURATION_MS);
   return null;
 }
 

@@ -1,7 +1,14 @@
 import type {PhysicsConstants} from 'domain/physics/constants';
-import {simulateShot} from 'domain/physics/simulateShot';
+import {recordShot} from 'domain/physics/simulateShot';
+import {getPositionAt} from 'domain/physics/trajectory';
 import type {Stroke} from 'domain/physics/types';
-import {DIAMOND_SPACING, TABLE_WIDTH} from 'domain/table/dimensions';
+import {
+  BALL_DIAMETER,
+  BALL_RADIUS,
+  DIAMOND_SPACING,
+  TABLE_LENGTH,
+  TABLE_WIDTH,
+} from 'domain/table/dimensions';
 import {roundToStep, type Range} from 'domain/table/numbers';
 import {isMirrored, type Orientation} from 'domain/table/orientation';
 
@@ -89,14 +96,21 @@ export function createStroke(
   };
 }
 
-/** Returns how many short rails a lag from the head string reaches at `speedLevel`. */
+/**
+ * Returns how far a lag from the head string runs at `speedLevel`, to 0.1: the
+ * short rails that it reaches, plus the fraction of the next table length.
+ */
 export function countLagRails(
   speedLevel: number,
   constants: PhysicsConstants,
 ): number {
   const cue = {x: 2 * DIAMOND_SPACING, y: TABLE_WIDTH / 2};
   const setting = {speedLevel, sideTips: 0, verticalTips: LAG_VERTICAL_TIPS};
-  return simulateShot([cue], createStroke(0, setting), constants, {
+  const lag = recordShot([cue], createStroke(0, setting), constants, {
     until: 'rest',
-  }).events.length;
+  });
+  const lastRailX = lag.events[lag.events.length - 1]?.x ?? BALL_RADIUS;
+  const restX = getPositionAt(lag, 0, lag.duration).x;
+  const fraction = Math.abs(restX - lastRailX) / (TABLE_LENGTH - BALL_DIAMETER);
+  return roundToStep(lag.events.length + fraction, 0.1);
 }
