@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import {test as base, expect, type Page} from '@playwright/test';
 import type {Language} from 'i18n/languages';
 import {AppDriver} from './AppDriver';
+import {findClippedText} from './findClippedText';
 
 export interface AppOptions {
   language: Language;
@@ -63,6 +64,7 @@ export const test = base.extend<AppOptions & Fixtures>({
           finiteAnimations.map(({finished}) => finished),
         );
       });
+      expect.soft(await findClippedText(page), name).toEqual([]);
       if (screenshotDirectory === null) {
         expect.soft(await findSeriousViolations(page), name).toEqual([]);
       } else {

@@ -32,7 +32,7 @@ function BallAimDetails({
         hit={hit}
         cueColor={ballColors[0]}
         targetColor={ballColors[shot.plan.aim.ballIndex]}
-        height={46}
+        height={42}
       />
       <Stack gap="none" style={styles.headlineDetails}>
         <Text weight="extraBold">{`${formatEighths(hit)} · ${t(`shot.hitSides.${hit.side}`)}`}</Text>
@@ -78,7 +78,7 @@ export function AimHeadline(props: Props): ReactElement {
       <Text variant="caption" tone="secondary">
         {t(isBallFirst ? 'shot.thickness' : 'solution.aimCaption')}
       </Text>
-      <Row gap="sm" isWrapping style={styles.headline}>
+      <Row isWrapping style={styles.headline}>
         <Text variant="display" tone="gold" testID="aim-value">
           {formatAim(props.solution)}
         </Text>

@@ -1,8 +1,7 @@
-import {useRef, useState, type ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
-import {Button} from 'components/Button';
 import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
 import {Row} from 'components/Stack';
@@ -10,10 +9,9 @@ import {Text} from 'components/Text';
 import {useKeepAwake} from 'hooks/useKeepAwake';
 import type {StackSceneProps} from 'navigation/routes';
 import {AimHeadline} from './AimHeadline';
-import {LogAttemptSheet} from './LogAttemptSheet';
 import {RouteList} from './RouteList';
-import {SavePositionButton} from './SavePositionButton';
 import {ShotPanel} from './ShotPanel';
+import {SolutionActions} from './SolutionActions';
 import {SolutionDetails} from './SolutionDetails';
 import {SolutionNotices} from './SolutionNotices';
 import {styles} from './styles';
@@ -25,10 +23,9 @@ export function SolutionScene(
   const {t} = useTranslation();
   const {navigation} = props;
   const viewModel = useSolutionViewModel(props);
-  const {request, result, solution, ballColors} = viewModel;
+  const {result, solution, ballColors} = viewModel;
   const finalSolution = result && solution;
   const scrollRef = useRef<ScrollView>(null);
-  const [isLogging, setIsLogging] = useState(false);
   useKeepAwake();
 
   return (
@@ -53,33 +50,7 @@ export function SolutionScene(
         )
       }
       scrollRef={scrollRef}
-      footer={
-        <Row align="stretch">
-          <Button
-            isFlexible
-            variant="secondary"
-            label={t('solution.compare.title')}
-            isDisabled={!finalSolution}
-            onPress={() =>
-              finalSolution &&
-              navigation.navigate('Compare', {systemId: finalSolution.systemId})
-            }
-          />
-          <SavePositionButton
-            systemId={
-              finalSolution && finalSolution !== result.selected
-                ? finalSolution.systemId
-                : (request.systemId ?? null)
-            }
-          />
-          <Button
-            isFlexible
-            label={t('solution.log.title')}
-            isDisabled={!finalSolution}
-            onPress={() => setIsLogging(true)}
-          />
-        </Row>
-      }>
+      footer={<SolutionActions viewModel={viewModel} />}>
       {result && <SolutionNotices viewModel={viewModel} />}
       {!result && (
         <Row gap="sm" style={styles.solving}>
@@ -106,12 +77,6 @@ export function SolutionScene(
           scrollRef.current?.scrollTo({y: 0, animated: false});
         }}
       />
-      {isLogging && finalSolution && (
-        <LogAttemptSheet
-          systemId={finalSolution.systemId}
-          onDismiss={() => setIsLogging(false)}
-        />
-      )}
     </Screen>
   );
 }

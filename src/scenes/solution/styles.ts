@@ -5,7 +5,12 @@ export const MIN_TILE_WIDTH = 94;
 
 export const styles = StyleSheet.create({
   headline: {rowGap: 0},
-  headlineDetails: {flexGrow: 1, flexShrink: 1, flexBasis: 96},
+  headlineDetails: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 84,
+    paddingLeft: spacing.xxs,
+  },
   /** As high as the headline, so that the table stays in place when it appears. */
   solving: {minHeight: 73},
   playbackButton: {minHeight: sizes.touchTarget},

@@ -12,8 +12,7 @@ interface Props {
   onPress(): void;
 }
 
-const MAX_TEXT_SCALE = 1.1;
-
+/** Its text does not scale, so that the table keeps its height. The sheet that it opens does. */
 export function PickerButton({label, value, onPress}: Props): ReactElement {
   return (
     <Touchable
@@ -21,14 +20,10 @@ export function PickerButton({label, value, onPress}: Props): ReactElement {
       onPress={onPress}
       style={styles.picker}>
       <Stack gap="none" isFlexible>
-        <Text
-          variant="caption"
-          tone="secondary"
-          maxScale={MAX_TEXT_SCALE}
-          numberOfLines={1}>
+        <Text variant="caption" tone="secondary" maxScale={1} numberOfLines={1}>
           {label}
         </Text>
-        <Text weight="extraBold" maxScale={MAX_TEXT_SCALE} numberOfLines={1}>
+        <Text weight="extraBold" maxScale={1} numberOfLines={1}>
           {value}
         </Text>
       </Stack>
