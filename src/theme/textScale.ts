@@ -3,6 +3,7 @@ import {useWindowDimensions, type TextStyle} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {
   getFontFamily,
+  LIMITED_TEXT_SCALE,
   MAX_TEXT_SCALE,
   textVariants,
   type FontWeight,
@@ -12,10 +13,15 @@ import {
 /** The app's text size setting, which multiplies the system font scale. */
 export const TextScaleContext = createContext(1);
 
-/** Returns the combined text scale, for layouts that stack when text is large. */
+/** Returns the system font scale times the app's text size setting. */
 export function useTextScale(): number {
   const {fontScale} = useWindowDimensions();
   return Math.min(MAX_TEXT_SCALE, fontScale * useContext(TextScaleContext));
+}
+
+/** Returns true when rows should stack or drop their decoration to fit the text. */
+export function useIsTextLarge(): boolean {
+  return useTextScale() > LIMITED_TEXT_SCALE;
 }
 
 interface FontProps {

@@ -4,6 +4,7 @@ import {Icon, type IconName} from 'components/Icon';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {Touchable, type TouchableProps} from 'components/Touchable';
+import {useIsTextLarge} from 'theme/textScale';
 import {colors, radii, sizes, spacing} from 'theme/tokens';
 
 export interface ListRowProps extends Omit<
@@ -27,12 +28,13 @@ export function ListRow({
   style,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable
       {...touchableProps}
       accessibilityLabel={description ? `${title}, ${description}` : title}
       style={[styles.row, style]}>
-      {icon && (
+      {icon && !isTextLarge && (
         <Icon
           name={icon}
           color={isDestructive ? colors.accentText : colors.textSecondary}

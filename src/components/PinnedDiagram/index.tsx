@@ -1,8 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {useTextScale} from 'theme/textScale';
+import {useIsTextLarge} from 'theme/textScale';
 import {spacing} from 'theme/tokens';
-import {LIMITED_TEXT_SCALE} from 'theme/typography';
 
 interface Props {
   diagram: ReactNode;
@@ -14,7 +13,7 @@ interface Props {
  * large text the controls need the height, so the diagram scrolls with them.
  */
 export function PinnedDiagram({diagram, children}: Props): ReactElement {
-  const isPinned = useTextScale() <= LIMITED_TEXT_SCALE;
+  const isPinned = !useIsTextLarge();
   return (
     <>
       {isPinned && diagram}

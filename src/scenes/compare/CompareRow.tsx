@@ -6,13 +6,13 @@ import {StatusBadge, useStatusText} from 'components/StatusBadge';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import type {Solution} from 'domain/solver/types';
+import {NO_VALUE} from 'i18n/formatter';
 import {formatRailNumber} from 'i18n/railNumber';
 import {useFormatter} from 'i18n/useFormatter';
 import {useSystemText} from 'i18n/useSystemText';
 import {styles} from './styles';
 
 export const NUMBER_COLUMNS = ['aim', 'arrival', 'margin'] as const;
-const NO_VALUE = '—';
 
 interface Props {
   solution: Solution;

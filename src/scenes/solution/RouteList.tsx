@@ -8,6 +8,7 @@ import {TableThumbnail} from 'components/TableThumbnail';
 import {Text} from 'components/Text';
 import type {Solution} from 'domain/solver/types';
 import {useSystemText} from 'i18n/useSystemText';
+import {useIsTextLarge} from 'theme/textScale';
 import {styles} from './styles';
 import type {SolutionViewModel} from './useSolutionViewModel';
 
@@ -19,6 +20,7 @@ interface Props {
 export function RouteList({viewModel, onSelect}: Props): ReactElement | null {
   const {t} = useTranslation();
   const {formatAim, formatRouteName} = useSystemText();
+  const isTextLarge = useIsTextLarge();
   const formatStatus = useStatusText();
   const {otherSolutions, request, ballColors, view, kissWarning} = viewModel;
   if (otherSolutions.length === 0) {
@@ -39,12 +41,14 @@ export function RouteList({viewModel, onSelect}: Props): ReactElement | null {
             accessibilityLabel={`${name}, ${aimText}, ${formatStatus(solution)}`}
             onPress={() => onSelect(solution)}
             style={[styles.route, isAlternative && styles.alternativeRoute]}>
-            <TableThumbnail
-              balls={request.balls}
-              ballColors={ballColors}
-              shot={solution.shot}
-              view={{...view, isVertical: false}}
-            />
+            {!isTextLarge && (
+              <TableThumbnail
+                balls={request.balls}
+                ballColors={ballColors}
+                shot={solution.shot}
+                view={{...view, isVertical: false}}
+              />
+            )}
             <Stack gap="none" isFlexible>
               <Text variant="label">{name}</Text>
               <Row isWrapping justify="space-between">

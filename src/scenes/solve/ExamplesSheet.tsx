@@ -8,11 +8,13 @@ import {loadLayout} from 'data/editor/slice';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {EXAMPLE_LAYOUTS} from 'domain/solver/examples';
 import {SYSTEM_IDS} from 'domain/systems/systemIds';
+import {useIsTextLarge} from 'theme/textScale';
 
 const EXAMPLE_IDS = [...SYSTEM_IDS, 'kiss'] as const;
 
 export function ExamplesSheet({onDismiss}: {onDismiss(): void}): ReactElement {
   const {t} = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const dispatch = useAppDispatch();
   const ballColors = useAppSelector(selectEditorBallColors);
   return (
@@ -25,11 +27,13 @@ export function ExamplesSheet({onDismiss}: {onDismiss(): void}): ReactElement {
           )}
           description={t(`solve.summaries.${id}`)}
           trailing={
-            <TableThumbnail
-              balls={EXAMPLE_LAYOUTS[id]}
-              ballColors={ballColors}
-              width={84}
-            />
+            !isTextLarge && (
+              <TableThumbnail
+                balls={EXAMPLE_LAYOUTS[id]}
+                ballColors={ballColors}
+                width={84}
+              />
+            )
           }
           onPress={() => {
             dispatch(loadLayout(EXAMPLE_LAYOUTS[id]));
