@@ -11,7 +11,7 @@ import {
 } from 'domain/physics/motion';
 import type {BallState, Rail, Stroke} from 'domain/physics/types';
 import type {BallIndex, Point} from 'domain/table/coordinates';
-import {BALL_DIAMETER, BALL_RADIUS} from 'domain/table/dimensions';
+import {BALL_DIAMETER} from 'domain/table/dimensions';
 
 const TIME_STEP = 0.001;
 
@@ -48,9 +48,7 @@ function applyClothFriction(
     ball.rollX = ball.vx *= ratio;
     ball.rollY = ball.vy *= ratio;
   }
-  const spinLoss = constants.sideSpinDeceleration * BALL_RADIUS * duration;
-  ball.sideSpin -=
-    Math.sign(ball.sideSpin) * Math.min(Math.abs(ball.sideSpin), spinLoss);
+  ball.sideSpin *= 1 - constants.sideSpinDecayRate * duration;
 }
 
 /** Returns the cushion that the ball has entered, and how long ago. */

@@ -17,16 +17,31 @@ export interface LeastSquaresFit {
 
 const MIN_RELATIVE_IMPROVEMENT = 1e-5;
 const MAX_DAMPING = 1e4;
+/** Gives a column of zeros the coefficient zero. */
+const MIN_PIVOT = 1e-12;
 
-function getDotProduct(
+export function getDotProduct(
   left: readonly number[],
   right: readonly number[],
 ): number {
   return left.reduce((sum, value, index) => sum + value * right[index], 0);
 }
 
-/** Solves a positive definite system, given as augmented rows, by Gauss-Jordan elimination in place. */
-function solveLinearSystem(rows: number[][]): number[] {
+/**
+ * Returns the coefficients with which `columns` best add up to `values`.
+ * `damping` inflates the diagonal of the normal equations by that fraction.
+ */
+export function solveLinearLeastSquares(
+  columns: readonly (readonly number[])[],
+  values: readonly number[],
+  damping: number = 0,
+): number[] {
+  const rows = columns.map((column, index) => {
+    const row = [...columns, values].map(other => getDotProduct(column, other));
+    row[index] = row[index] * (1 + damping) + MIN_PIVOT;
+    return row;
+  });
+  // Gauss-Jordan elimination. The system is positive definite, so it needs no pivoting.
   rows.forEach((pivotRow, pivot) => {
     for (const row of rows.filter(candidate => candidate !== pivotRow)) {
       const factor = row[pivot] / pivotRow[pivot];
@@ -34,6 +49,21 @@ function solveLinearSystem(rows: number[][]): number[] {
     }
   });
   return rows.map((row, index) => row[rows.length] / row[index]);
+}
+
+/** Returns the forward-difference derivatives of `residuals`, one column per parameter. */
+export function getJacobian(
+  getResiduals: LeastSquaresProblem['getResiduals'],
+  {parameters, residuals}: Omit<LeastSquaresFit, 'cost'>,
+  steps: readonly number[],
+): number[][] {
+  return steps.map((step, index) => {
+    const moved = [...parameters];
+    moved[index] += step;
+    return getResiduals(moved).map(
+      (value, row) => (value - residuals[row]) / step,
+    );
+  });
 }
 
 /** Finds a local minimum by the Levenberg-Marquardt method, within `bounds`. Deterministic. */
@@ -52,30 +82,19 @@ export function fitLeastSquares(problem: LeastSquaresProblem): LeastSquaresFit {
   let damping = 1e-3;
   for (let iteration = 0; iteration < maxIterationCount; iteration++) {
     const {parameters, residuals, cost} = fit;
-    const columns = steps.map((step, index) => {
-      const moved = [...parameters];
-      moved[index] += step;
-      const column = getResiduals(moved).map(
-        (value, row) => (value - residuals[row]) / step,
-      );
-      // A parameter that its bound stops from descending is left out of this iteration.
-      const descent = -Math.sign(getDotProduct(column, residuals)) * step;
-      const isBlocked =
-        clamp(parameters[index] + descent, index) === parameters[index];
-      return isBlocked ? column.fill(0) : column;
-    });
-    const normalRows = columns.map(column =>
-      [...columns, residuals].map(other => getDotProduct(column, other)),
+    const columns = getJacobian(getResiduals, fit, steps).map(
+      (column, index) => {
+        // A parameter that its bound stops from descending is left out of this iteration.
+        const descent =
+          -Math.sign(getDotProduct(column, residuals)) * steps[index];
+        const isBlocked =
+          clamp(parameters[index] + descent, index) === parameters[index];
+        return isBlocked ? column.fill(0) : column;
+      },
     );
 
     while (fit.cost >= cost && damping <= MAX_DAMPING) {
-      const changes = solveLinearSystem(
-        normalRows.map((row, index) =>
-          row.map((value, column) =>
-            column === index ? value * (1 + damping) + 1e-12 : value,
-          ),
-        ),
-      );
+      const changes = solveLinearLeastSquares(columns, residuals, damping);
       const candidate = evaluate(
         parameters.map((value, index) => clamp(value - changes[index], index)),
       );

@@ -1,12 +1,8 @@
 import type {PhysicsConstants} from './constants';
 import type {BallState} from './types';
 
-const {exp, sqrt} = Math;
+const {sqrt} = Math;
 
-/** Friction of clean balls at slip speed s: BASE + PEAK * exp(-DECAY * s). */
-const FRICTION_BASE = 0.01;
-const FRICTION_PEAK = 0.108;
-const FRICTION_DECAY_PER_SPEED = 1.088;
 /**
  * In m/s. A ball that pushes another does so in a finite series of impacts
  * only if each impact separates them at a positive speed.
@@ -47,11 +43,7 @@ export function resolveBallImpact(
   const slipSpeed = sqrt(
     tangentSlip * tangentSlip + downwardSlip * downwardSlip,
   );
-  const friction =
-    constants.ballFrictionScale *
-    (FRICTION_BASE +
-      FRICTION_PEAK * exp(-FRICTION_DECAY_PER_SPEED * slipSpeed));
-  const slidingImpulse = friction * normalImpulse;
+  const slidingImpulse = constants.ballFriction * normalImpulse;
   // An impulse of 1/7 of the slip speed stops the slip.
   const impulsePerSlip =
     7 * slidingImpulse < slipSpeed ? slidingImpulse / slipSpeed : 1 / 7;

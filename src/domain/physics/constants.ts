@@ -5,36 +5,38 @@ export const GRAVITY = 9.81;
 export interface PhysicsConstants {
   readonly slidingFriction: number;
   readonly rollingFriction: number;
-  /** rad/s². */
-  readonly sideSpinDeceleration: number;
-  /** Cushion restitution extrapolated to a normal speed of zero. */
+  /** Exponential decay rate of side spin, in 1/s. */
+  readonly sideSpinDecayRate: number;
+  /** Cushion restitution at a normal speed near zero. */
   readonly cushionRestitution: number;
-  /** Loss of cushion restitution per m/s of normal speed. */
-  readonly cushionRestitutionSlope: number;
-  /** Cushion friction at an incidence of about 45°. */
+  /** Loss of cushion restitution at high speed. Half of it applies at 1 m/s. */
+  readonly cushionRestitutionLoss: number;
+  /** Friction along the cushion. */
   readonly cushionFriction: number;
-  /** Loss of cushion friction per unit cosine of the angle from the normal. */
-  readonly cushionFrictionSlope: number;
+  /** Friction across the cushion's nose, as a fraction of `cushionFriction`. */
+  readonly cushionVerticalFrictionRatio: number;
   /** Sine of the elevation of the cushion contact above the ball's centre. */
   readonly cushionContactSine: number;
-  /** Multiplier on the cap of the cushion's friction impulse, 2/7 of the slip speed. Below 2. */
+  /**
+   * Multiplier on the cap of the cushion's friction impulse, 2/7 of the slip
+   * speed. Above 1 the rubber springs back and reverses the slip.
+   */
   readonly cushionGrip: number;
   readonly ballRestitution: number;
-  /** Multiplier on the friction curve of clean balls. */
-  readonly ballFrictionScale: number;
+  readonly ballFriction: number;
 }
 
 /** The reference table. `npm run fit:constants` produces these values. */
 export const STANDARD_CONSTANTS: PhysicsConstants = {
-  slidingFriction: 0.196,
-  rollingFriction: 0.0045,
-  sideSpinDeceleration: 5.5,
-  cushionRestitution: 0.89,
-  cushionRestitutionSlope: 0.037,
-  cushionFriction: 0.264,
-  cushionFrictionSlope: 0.05,
-  cushionContactSine: 0.187,
-  cushionGrip: 1,
-  ballRestitution: 0.952,
-  ballFrictionScale: 1.7,
+  slidingFriction: 0.201,
+  rollingFriction: 0.00512,
+  sideSpinDecayRate: 0.0854,
+  cushionRestitution: 0.82,
+  cushionRestitutionLoss: 0.107,
+  cushionFriction: 0.308,
+  cushionVerticalFrictionRatio: 0.708,
+  cushionContactSine: 0.199,
+  cushionGrip: 1.05,
+  ballRestitution: 0.957,
+  ballFriction: 0.076,
 };

@@ -8,6 +8,8 @@ const SQUARED_DIAMETER = BALL_DIAMETER * BALL_DIAMETER;
 const CONTACT_TOLERANCE = 1e-8;
 /** Touching balls that close more slowly than this, in m/s, are moving in parallel. */
 const MIN_CLOSING_SPEED = 1e-9;
+/** A grazing contact, the slowest case, halves its distance in each iteration. */
+const MAX_ITERATION_COUNT = 100;
 
 /**
  * Returns when `ball` first touches `other` between `ball.time` and the end of
@@ -48,7 +50,7 @@ export function findContactTime(ball: MovingBall, other: MovingBall): number {
 
   // Conservative advancement: the balls cannot touch before their gap along the
   // current line of centres closes. Converges quadratically to the first contact.
-  for (;;) {
+  for (let count = 0; count < MAX_ITERATION_COUNT; count++) {
     const distance = sqrt(x * x + y * y);
     const gap = distance - BALL_DIAMETER;
     const closingSpeed = -(x * vx + y * vy) / distance;
@@ -70,4 +72,5 @@ export function findContactTime(ball: MovingBall, other: MovingBall): number {
     vx += ax * step;
     vy += ay * step;
   }
+  return NEVER;
 }

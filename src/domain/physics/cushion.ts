@@ -3,10 +3,8 @@ import type {BallState, Rail} from './types';
 
 const {sqrt} = Math;
 
-/** The cosine of the incidence at which the friction equals `cushionFriction`. */
-const REFERENCE_COSINE = 0.7;
-/** Lower bound of the linear restitution law, reached only far above playing speeds. */
-const MIN_RESTITUTION = 0.3;
+/** The normal speed in m/s at which half of `cushionRestitutionLoss` applies. */
+const HALF_LOSS_SPEED = 1;
 /** Below this speed in m/s, a rebound against follow spin is under 1 mm long. */
 const MIN_REBOUND_SPEED = 0.05;
 
@@ -34,31 +32,32 @@ export function resolveCushionImpact(
     const cosine = sqrt(1 - sine * sine);
     const tangentSlip = tangentSpeed + sideSpin * cosine + tangentRoll * sine;
     const downwardSlip = normalSpeed * sine + normalRoll;
+    // The friction limit is an ellipse that is narrower across the nose.
+    const scaledDownwardSlip =
+      downwardSlip / constants.cushionVerticalFrictionRatio;
     const slipSpeed = sqrt(
-      tangentSlip * tangentSlip + downwardSlip * downwardSlip,
+      tangentSlip * tangentSlip + scaledDownwardSlip * scaledDownwardSlip,
     );
 
-    const linearRestitution =
-      constants.cushionRestitution -
-      constants.cushionRestitutionSlope * normalSpeed;
     const restitution =
-      linearRestitution > MIN_RESTITUTION ? linearRestitution : MIN_RESTITUTION;
-    const incidenceCosine = normalSpeed / sqrt(vx * vx + vy * vy);
-    const friction =
-      constants.cushionFriction -
-      constants.cushionFrictionSlope * (incidenceCosine - REFERENCE_COSINE);
-    const slidingImpulse = friction * (1 + restitution) * normalSpeed;
+      constants.cushionRestitution -
+      (constants.cushionRestitutionLoss * normalSpeed) /
+        (HALF_LOSS_SPEED + normalSpeed);
+    const slidingImpulse =
+      constants.cushionFriction * (1 + restitution) * normalSpeed;
     const gripRatio = (2 / 7) * constants.cushionGrip;
     const impulsePerSlip =
       slidingImpulse < gripRatio * slipSpeed
         ? slidingImpulse / slipSpeed
         : gripRatio;
     const tangentImpulse = impulsePerSlip * tangentSlip;
+    const upwardImpulse = impulsePerSlip * downwardSlip;
 
-    reboundSpeed = restitution * normalSpeed;
+    // The contact is above the centre, so upward friction also pushes the ball away.
+    reboundSpeed = restitution * normalSpeed + sine * upwardImpulse;
     tangentSpeed -= tangentImpulse;
     tangentRoll -= 2.5 * sine * tangentImpulse;
-    normalRoll -= 2.5 * impulsePerSlip * downwardSlip;
+    normalRoll -= 2.5 * upwardImpulse;
     ball.sideSpin = sideSpin - 2.5 * cosine * tangentImpulse;
   }
 

@@ -3,7 +3,7 @@ import {BALL_RADIUS, TABLE_LENGTH, TABLE_WIDTH} from 'domain/table/dimensions';
 import {GRAVITY, type PhysicsConstants} from './constants';
 import type {BallState, Rail, Stroke} from './types';
 
-const {cos, sin, sqrt} = Math;
+const {cos, exp, sin, sqrt} = Math;
 /** A global such as `Infinity` costs an interpreter one lookup per use. */
 export const NEVER = Infinity;
 
@@ -158,7 +158,7 @@ export function advanceBall(
   constants: PhysicsConstants,
 ): void {
   const elapsed = time - ball.time;
-  const {vx, vy, sideSpin, isSliding} = ball;
+  const {vx, vy, isSliding} = ball;
   const changeX = ball.ax * elapsed;
   const changeY = ball.ay * elapsed;
   ball.time = time;
@@ -169,12 +169,5 @@ export function advanceBall(
 
   ball.rollX = isSliding ? ball.rollX - 2.5 * changeX : vx + changeX;
   ball.rollY = isSliding ? ball.rollY - 2.5 * changeY : vy + changeY;
-
-  const spinLoss = constants.sideSpinDeceleration * BALL_RADIUS * elapsed;
-  ball.sideSpin =
-    sideSpin > spinLoss
-      ? sideSpin - spinLoss
-      : sideSpin < -spinLoss
-        ? sideSpin + spinLoss
-        : 0;
+  ball.sideSpin *= exp(-constants.sideSpinDecayRate * elapsed);
 }

@@ -31,7 +31,7 @@ export interface ShotOptions {
    * every ball stops.
    */
   readonly until?: 'decided' | 'rest';
-  /** Also stops at this cushion contact of the cue ball. */
+  /** Also stops when `verdict.railCount` reaches this value. */
   readonly maxRailCount?: number;
   /** Takes the first ball out of play at its first contact: the natural shot. */
   readonly ignoresKisses?: boolean;

@@ -35,7 +35,7 @@ export const CORNER5: DiamondSystemDef = {
   arrivalRailIndex: 2,
   arrivalSight: 'opposite',
   hasFactorOperands: false,
-  standardSetting: {speedLevel: 2, sideTips: -2, verticalTips: 1.5},
+  standardSetting: {speedLevel: 2, sideTips: -2.5, verticalTips: 1.5},
   evidence: 'published',
   sources: [
     SOURCES.alciatoreCorner5,

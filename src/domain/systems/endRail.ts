@@ -25,7 +25,7 @@ export const END_RAIL: DiamondSystemDef = {
   arrivalRailIndex: 2,
   arrivalSight: 'opposite',
   hasFactorOperands: true,
-  standardSetting: {speedLevel: 3.5, sideTips: -0.5, verticalTips: 1.5},
+  standardSetting: {speedLevel: 2, sideTips: -0.5, verticalTips: 2.5},
   evidence: 'community',
   sources: [SOURCES.choeSystems],
 };
