@@ -2,10 +2,10 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {REHYDRATE} from 'redux-persist';
 
 /** `newerFormat` is a failed read of data that a later release wrote. */
-export type ReadFailure = 'readFailed' | 'newerFormat';
+type ReadFailure = 'readFailed' | 'newerFormat';
 
 /** The app is usable in `ready` and in `writeFailed`, which retries by itself. */
-export type StorageStatus = 'loading' | ReadFailure | 'ready' | 'writeFailed';
+type StorageStatus = 'loading' | ReadFailure | 'ready' | 'writeFailed';
 
 interface StorageState {
   isLoaded: boolean;

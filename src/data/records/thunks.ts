@@ -12,7 +12,7 @@ const STREAK_ID = 'streak';
 const ID_PATTERN = /^[\w.:-]{1,64}$/;
 
 /** A payload. With an `id` it replaces that record; without one it is new. */
-export type RecordInput<Type extends RecordType> = RecordData<Type> & {
+type RecordInput<Type extends RecordType> = RecordData<Type> & {
   id?: string;
 };
 
