@@ -176,7 +176,7 @@ function createGoals(
     const systemId = index % 2 === 0 ? null : sampler.pickItem(SYSTEM_IDS);
     const target = systemId
       ? SKILLS[systemId].rate + 0.2
-      : 0.45 + 0.22 * progress;
+      : 0.42 + 0.18 * progress;
     return createGoal(systemId, target, sampler.getInstant(progress));
   });
   return [

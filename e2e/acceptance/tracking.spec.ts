@@ -1,12 +1,8 @@
+import {openSettings} from '../support/account';
 import {AppDriver} from '../support/AppDriver';
 import {expect, test} from '../support/fixtures';
 import {getAimValue, openExample, solvePosition} from '../support/solveEditor';
-import {
-  chooseSetting,
-  expectAverage,
-  fillScore,
-  openSettings,
-} from '../support/tracking';
+import {chooseSetting, expectAverage, fillScore} from '../support/tracking';
 
 test('acceptance 1: offline without an account, History is empty and Solve works', async ({
   app,

@@ -1,5 +1,6 @@
+import {openSettings} from '../support/account';
 import {expect, test} from '../support/fixtures';
-import {openSettings, scrollToText} from '../support/tracking';
+import {scrollToText} from '../support/tracking';
 
 test('Settings', async ({app, inspectScreen}) => {
   await app.launch({environment: {reminderPermission: 'denied'}});

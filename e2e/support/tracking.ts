@@ -4,11 +4,6 @@ import type {AppDriver} from './AppDriver';
 /** The date on which tests with dated records run. */
 export const TODAY = '2027-01-11';
 
-export async function openSettings(app: AppDriver) {
-  await app.openTab('Home');
-  await app.press(app.t('settings.title'));
-}
-
 /** Opens a settings row and chooses the option whose name starts with `optionLabel`. */
 export async function chooseSetting(
   app: AppDriver,

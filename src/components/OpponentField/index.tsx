@@ -1,7 +1,7 @@
 import {useMemo, type ReactElement} from 'react';
 import {useField} from 'react-final-form';
 import {useTranslation} from 'react-i18next';
-import {Chip} from 'components/Chip';
+import {Button} from 'components/Button';
 import {Row, Stack} from 'components/Stack';
 import {FormTextField} from 'components/TextField';
 import {useAppSelector} from 'data/hooks';
@@ -18,7 +18,10 @@ export function OpponentField(): ReactElement {
   const foldedNames = useMemo(() => names.map(foldText), [names]);
   const query = foldText(input.value.trim());
   const suggestions = names
-    .filter((_name, index) => foldedNames[index].includes(query))
+    .filter(
+      (name, index) =>
+        name !== input.value && foldedNames[index].includes(query),
+    )
     .slice(0, SUGGESTION_COUNT);
   return (
     <Stack gap="xs">
@@ -32,13 +35,14 @@ export function OpponentField(): ReactElement {
       {suggestions.length > 0 && (
         <Row
           isWrapping
-          role="radiogroup"
+          role="group"
           aria-label={t('games.form.recentOpponents')}>
           {suggestions.map(name => (
-            <Chip
+            <Button
+              isCompact
+              variant="secondary"
               key={name}
               label={name}
-              isSelected={name === input.value}
               onPress={() => input.onChange(name)}
             />
           ))}

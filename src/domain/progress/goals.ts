@@ -1,6 +1,7 @@
 import {endOfDay} from 'date-fns/endOfDay';
 import {parseISO} from 'date-fns/parseISO';
 import {getCalendarDate} from 'domain/records/calendarDate';
+import {LIMITS} from 'domain/records/limits';
 import type {Attempt, DrillResult, Game, Goal} from 'domain/records/schemas';
 import {roundToStep} from 'domain/table/numbers';
 import {addToTally, getAccuracy} from './accuracy';
@@ -11,6 +12,10 @@ import {
 } from './attemptIndex';
 import {getRollingAverage} from './average';
 import {compareStrings, findPartitionIndex} from './ordering';
+
+const SUGGESTION_STEP = 0.05;
+/** Suggestions start from this average or accuracy when there is no data. */
+const BEGINNER_VALUE = 0.4;
 
 export type GoalStatus = 'active' | 'met' | 'expired';
 
@@ -133,4 +138,18 @@ export function evaluateGoals(
       return {goal, value, metDate, status, ratio};
     })
     .sort(compareGoals);
+}
+
+/** Returns up to three round targets above `value`, the metric's current value. */
+export function suggestTargets(
+  metric: Goal['metric'],
+  value: number | null,
+): number[] {
+  const maxTarget = metric === 'average' ? LIMITS.maxAverageTarget : 1;
+  const baseValue = roundToStep(value ?? BEGINNER_VALUE, SUGGESTION_STEP);
+  return [1, 2, 4]
+    .map(stepCount =>
+      roundToStep(baseValue + stepCount * SUGGESTION_STEP, SUGGESTION_STEP),
+    )
+    .filter(target => target <= maxTarget);
 }

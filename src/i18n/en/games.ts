@@ -46,7 +46,7 @@ export const games = {
     firstSide: 'Who breaks?',
     firstSideHint: 'The player who breaks has the white ball.',
     inning: 'Inning {{inning}}',
-    target: 'to {{target}}',
+    target: 'Target {{target}}',
     currentRun: 'Run {{run}}',
     waiting: 'Waiting',
     addPoint: 'Point for {{name}}',

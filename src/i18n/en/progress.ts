@@ -38,7 +38,7 @@ export const progress = {
     drill: 'Drill it',
     drillLabel: 'Drill it: {{drill}}',
     empty:
-      'No recurring miss so far. One shows here when it makes up {{share}} of a system’s misses, from {{min}} misses on.',
+      'No recurring miss so far. After {{min}} misses with a system, any kind that makes up {{share}} or more shows here.',
   },
   practice: {
     title: 'Does practice pay off?',
@@ -75,8 +75,9 @@ export const progress = {
       average: 'Target average',
       systemAccuracy: 'Target accuracy (%)',
     },
-    currentValue: 'You are at {{value}} now.',
-    example: 'For example {{value}}.',
+    current: 'Now',
+    target: 'Goal',
+    suggestions: 'Suggested targets',
     alreadyReached: 'You are already at {{value}}. Aim higher.',
     deadline: 'Deadline',
     deadlineHint: 'Reach the target by this day and the goal stays met.',

@@ -48,7 +48,7 @@ export const games: Translation<typeof source> = {
     firstSide: 'Açılış kimde?',
     firstSideHint: 'Açılışı yapan beyaz topla oynar.',
     inning: '{{inning}}. isteka',
-    target: 'hedef {{target}}',
+    target: 'Hedef {{target}}',
     currentRun: 'Seri {{run}}',
     waiting: 'Bekliyor',
     addPoint: 'Sayı: {{name}}',

@@ -49,7 +49,7 @@ export const games: Translation<typeof source> = {
     firstSide: 'Ai đề pa?',
     firstSideHint: 'Người đề pa đánh bi trắng.',
     inning: 'Lượt cơ {{inning}}',
-    target: 'đích {{target}}',
+    target: 'Đích {{target}}',
     currentRun: 'Sê-ri {{run}}',
     waiting: 'Đang chờ',
     addPoint: 'Cộng điểm cho {{name}}',

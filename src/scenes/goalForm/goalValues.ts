@@ -2,6 +2,7 @@ import {LIMITS} from 'domain/records/limits';
 import type {Goal} from 'domain/records/schemas';
 import type {SystemId} from 'domain/systems/systemIds';
 import {roundToStep} from 'domain/table/numbers';
+import type {Formatter} from 'i18n/formatter';
 import {parseDecimal} from 'i18n/parseDecimal';
 
 export interface GoalValues {
@@ -19,8 +20,17 @@ export const TARGET_RULES = {
 };
 
 /** Typed units per stored unit: an accuracy is typed as a percentage. */
-export const TARGET_SCALES = {average: 1, systemAccuracy: 100};
+const TARGET_SCALES = {average: 1, systemAccuracy: 100};
 
+export function formatTargetText(
+  formatter: Formatter,
+  metric: Goal['metric'],
+  target: number,
+): string {
+  return formatter.formatNumber(target * TARGET_SCALES[metric]);
+}
+
+/** Returns the typed target without a percent sign. */
 export function getTargetText({metric, targets}: GoalValues): string {
   const text = targets?.[metric] ?? '';
   return metric === 'systemAccuracy' ? text.replace(/[%％]/, '') : text;

@@ -7,10 +7,10 @@ import {Field} from 'components/Field';
 import {FormScreen} from 'components/FormScreen';
 import {SegmentedControl} from 'components/SegmentedControl';
 import {SystemChips} from 'components/SystemChips';
-import {FormTextField} from 'components/TextField';
 import {goalSchema, type Goal} from 'domain/records/schemas';
 import type {SystemId} from 'domain/systems/systemIds';
 import type {StackSceneProps} from 'navigation/routes';
+import {TargetField} from './TargetField';
 import {useGoalFormViewModel} from './useGoalFormViewModel';
 
 function MetricField(): ReactElement {
@@ -67,12 +67,10 @@ export function GoalFormScene({
           deletion={viewModel.deletion}>
           <MetricField />
           {values.metric === 'systemAccuracy' && <SystemField />}
-          <FormTextField
+          <TargetField
             key={values.metric}
-            name={`targets.${values.metric}`}
-            label={t(`progress.goalForm.targets.${values.metric}`)}
-            hint={viewModel.getTargetHint(values)}
-            inputMode={values.metric === 'average' ? 'decimal' : 'numeric'}
+            values={values}
+            currentValue={viewModel.getCurrentValue(values)}
           />
           <FormDateField
             name="deadline"

@@ -19,20 +19,19 @@ import {useAppNavigation} from 'navigation/routes';
 import {useServices} from 'services/ServicesContext';
 import {
   convertValuesToGoal,
+  formatTargetText,
   getTargetText,
   TARGET_RULES,
-  TARGET_SCALES,
   type GoalValues,
 } from './goalValues';
 
 const DEFAULT_DURATION_MONTHS = 3;
-const EXAMPLE_TARGETS = {average: 0.7, systemAccuracy: 60};
 
 interface GoalFormViewModel {
   initialValues: GoalValues;
   today: string;
   deletion: Deletion | undefined;
-  getTargetHint(values: GoalValues): string;
+  getCurrentValue(values: GoalValues): number | null;
   validateGoal(values: GoalValues): ValidationErrors;
   saveGoal(values: GoalValues): void;
 }
@@ -56,9 +55,7 @@ export function useGoalFormViewModel(goalId?: string): GoalFormViewModel {
     metric: goal?.metric ?? 'average',
     systemId: goal?.systemId ?? 'corner5',
     targets: goal && {
-      [goal.metric]: formatter.formatNumber(
-        goal.target * TARGET_SCALES[goal.metric],
-      ),
+      [goal.metric]: formatTargetText(formatter, goal.metric, goal.target),
     },
     deadline:
       goal?.deadline ??
@@ -67,10 +64,6 @@ export function useGoalFormViewModel(goalId?: string): GoalFormViewModel {
 
   function getCurrentValue({metric, systemId}: GoalValues): number | null {
     return metric === 'average' ? average : statistics[systemId].accuracy;
-  }
-
-  function formatCurrentValue(values: GoalValues): string {
-    return formatGoalValue(formatter, values.metric, getCurrentValue(values));
   }
 
   /** A different metric or system makes it a new goal, measured from now. */
@@ -87,9 +80,10 @@ export function useGoalFormViewModel(goalId?: string): GoalFormViewModel {
     if (error || findContinuedGoal(values)) {
       return error;
     }
-    return isTargetReached(convertValuesToGoal(values), getCurrentValue(values))
+    const value = getCurrentValue(values);
+    return isTargetReached(convertValuesToGoal(values), value)
       ? t('progress.goalForm.alreadyReached', {
-          value: formatCurrentValue(values),
+          value: formatGoalValue(formatter, values.metric, value),
         })
       : undefined;
   }
@@ -107,14 +101,7 @@ export function useGoalFormViewModel(goalId?: string): GoalFormViewModel {
         showToast('success', t('progress.goalForm.deleted'));
       },
     },
-    getTargetHint: values =>
-      getCurrentValue(values) === null
-        ? t('progress.goalForm.example', {
-            value: formatter.formatNumber(EXAMPLE_TARGETS[values.metric]),
-          })
-        : t('progress.goalForm.currentValue', {
-            value: formatCurrentValue(values),
-          }),
+    getCurrentValue,
     validateGoal: values => ({
       targets: {[values.metric]: validateTarget(values)},
       deadline:

@@ -36,11 +36,13 @@ export const PositionCard = memo(function PositionCard({
   const isTextLarge = useTextScale() > LIMITED_TEXT_SCALE;
   const Layout = isTextLarge ? Stack : Row;
   const title = position.note || t('history.untitledPosition');
+  const date = formatDate(position.createdAt, 'dayMonth');
   const details = [
-    formatDate(position.createdAt, 'dayMonth'),
-    position.systemId && t(`common.systems.${position.systemId}`),
-    tally && t('history.madeCount', {...tally}),
-  ].filter(Boolean);
+    position.systemId
+      ? `${date} · ${t(`common.systems.${position.systemId}`)}`
+      : date,
+    ...(tally ? [t('history.madeCount', {...tally})] : []),
+  ];
 
   function openInSolve(): void {
     dispatch(loadPosition(position));
@@ -66,7 +68,7 @@ export const PositionCard = memo(function PositionCard({
               {title}
             </Text>
             <Text variant="caption" tone="secondary">
-              {details.join(' · ')}
+              {details.join('\n')}
             </Text>
           </Stack>
         </Layout>

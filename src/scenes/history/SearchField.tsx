@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput} from 'react-native';
 import {Icon} from 'components/Icon';
@@ -16,10 +16,11 @@ interface Props {
 
 export function SearchField({value, onChange}: Props): ReactElement {
   const {t} = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
   const font = useFontProps('label', 'regular', LIMITED_TEXT_SCALE);
   const {fontFamily, fontSize} = font.style;
   return (
-    <Row style={styles.search}>
+    <Row style={[styles.search, isFocused && styles.focusedSearch]}>
       <Icon name="magnify" color={colors.textSecondary} />
       <TextInput
         aria-label={t('history.search')}
@@ -30,6 +31,8 @@ export function SearchField({value, onChange}: Props): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         maxFontSizeMultiplier={font.maxFontSizeMultiplier}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         value={value}
         onChangeText={onChange}
         style={[styles.searchInput, {fontFamily, fontSize}]}

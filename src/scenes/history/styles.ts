@@ -32,5 +32,14 @@ export const styles = StyleSheet.create({
     borderColor: colors.fieldBorder,
     backgroundColor: colors.raised,
   },
-  searchInput: {flex: 1, minWidth: 0, alignSelf: 'stretch', color: colors.text},
+  focusedSearch: {borderColor: colors.text},
+  searchInput: {
+    // The enclosing row shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    color: colors.text,
+  },
 });

@@ -11,7 +11,8 @@ import {
   type Side,
 } from 'domain/liveGame/liveGame';
 import {LIMITED_TEXT_SCALE} from 'theme/typography';
-import {getBallColor, styles} from './styles';
+import {getBallColor} from './sides';
+import {styles} from './styles';
 
 const COLUMN_COUNT = 8;
 

@@ -11,8 +11,9 @@ import {Touchable} from 'components/Touchable';
 import {SIDES, type LiveGame} from 'domain/liveGame/liveGame';
 import {LIMITED_TEXT_SCALE} from 'theme/typography';
 import {ScoreSheet} from './ScoreSheet';
-import {SidePanel} from './SidePanel';
-import {getBallColor, styles} from './styles';
+import {SidePanels} from './SidePanels';
+import {getBallColor} from './sides';
+import {styles} from './styles';
 import {useScoreboardViewModel} from './useScoreboardViewModel';
 
 /** The scoring buttons' height as a fraction of the screen's. */
@@ -108,18 +109,7 @@ export function ScoreboardScreen({game}: {game: LiveGame}): ReactElement {
           )}
         </Stack>
       )}
-      <Row align="stretch" style={styles.panels}>
-        {SIDES.map(side => (
-          <SidePanel
-            key={side}
-            name={names[side]}
-            ballColor={getBallColor(game, side)}
-            score={board.scores[side]}
-            target={game.targets[side]}
-            currentRun={side === board.activeSide ? board.currentRun : null}
-          />
-        ))}
-      </Row>
+      <SidePanels game={game} />
       <ScoreSheet game={game} inning={board.inning} names={names} />
       {isDiscarding && (
         <ConfirmSheet

@@ -10,11 +10,17 @@ import {SegmentedControl} from 'components/SegmentedControl';
 import {FormTextField} from 'components/TextField';
 import {useAppDispatch} from 'data/hooks';
 import {startLiveGame} from 'data/liveGame/slice';
-import {createLiveGame, SIDES, type Side} from 'domain/liveGame/liveGame';
+import {
+  createLiveGame,
+  SIDES,
+  type LiveGame,
+  type Side,
+} from 'domain/liveGame/liveGame';
 import {LIMITS} from 'domain/records/limits';
 import {useToday} from 'hooks/useToday';
 import {parseDecimal} from 'i18n/parseDecimal';
 import {useValidators} from 'i18n/useValidators';
+import {SidePanels} from './SidePanels';
 
 /** final-form removes the key of an emptied text field. */
 interface SetupValues {
@@ -67,7 +73,7 @@ export function SetupScreen(): ReactElement {
     };
   }
 
-  function startGame(values: SetupValues): void {
+  function createGame(values: SetupValues): LiveGame {
     const setup = {
       opponent: (values.opponent ?? '').trim(),
       firstSide: values.firstSide,
@@ -76,15 +82,17 @@ export function SetupScreen(): ReactElement {
         opponent: parseDecimal(values.opponentTarget ?? ''),
       },
     };
-    dispatch(startLiveGame(createLiveGame(setup, today)));
+    return createLiveGame(setup, today);
   }
 
   return (
     <Form
       initialValues={INITIAL_VALUES}
       validate={validateSetup}
-      onSubmit={startGame}>
-      {() => (
+      onSubmit={values => {
+        dispatch(startLiveGame(createGame(values)));
+      }}>
+      {({values, valid}) => (
         <FormScreen
           title={t('games.live.title')}
           submitLabel={t('games.live.start')}>
@@ -104,6 +112,9 @@ export function SetupScreen(): ReactElement {
             />
           </FieldPair>
           <FirstSideField />
+          <SidePanels
+            game={createGame(valid ? values : {firstSide: values.firstSide})}
+          />
         </FormScreen>
       )}
     </Form>

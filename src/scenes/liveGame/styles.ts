@@ -1,10 +1,5 @@
 import {StyleSheet} from 'react-native';
-import type {LiveGame, Side} from 'domain/liveGame/liveGame';
-import {ballColors, colors, radii, spacing} from 'theme/tokens';
-
-export function getBallColor(game: LiveGame, side: Side): string {
-  return side === game.firstSide ? ballColors.white : ballColors.yellow;
-}
+import {colors, radii, spacing} from 'theme/tokens';
 
 export const styles = StyleSheet.create({
   panels: {flexGrow: 1, maxHeight: 460},

@@ -18,6 +18,7 @@ import {
 import {useKeepAwake} from 'hooks/useKeepAwake';
 import {useAppNavigation} from 'navigation/routes';
 import {useServices} from 'services/ServicesContext';
+import {getSideNames} from './sides';
 
 interface ScoreboardViewModel {
   board: Scoreboard;
@@ -37,10 +38,7 @@ export function useScoreboardViewModel(game: LiveGame): ScoreboardViewModel {
   useKeepAwake();
 
   const board = getScoreboard(game);
-  const names = {
-    player: t('games.you'),
-    opponent: game.opponent || t('games.opponent'),
-  };
+  const names = getSideNames(game, t);
   const announcement = [
     names[board.activeSide],
     t('games.pointCount', {count: board.scores[board.activeSide].points}),

@@ -28,7 +28,7 @@ export function PositionFormScene({
   const storedPosition = useAppSelector(state =>
     selectEntityById(state, 'position', route.params.positionId),
   );
-  // The screen stays mounted while it closes after a delete.
+  // A sync during the edit must not reset the note.
   const [position] = useState(storedPosition!);
 
   function saveNote({note = ''}: NoteValues): void {

@@ -1,6 +1,7 @@
 import {Fragment, useId, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Svg, {
   Circle,
   Defs,
@@ -21,11 +22,13 @@ import {
   LIMITED_TEXT_SCALE,
   textVariants,
 } from 'theme/typography';
-import {createChartLayout} from './chartLayout';
+import {createChartLayout, findNearestIndex} from './chartLayout';
 
-const CHART_HEIGHT = 168;
+const CHART_HEIGHT = 180;
 /** The room that a date label needs, in font sizes. */
 const DATE_LABEL_WIDTH = 7;
+/** Finger travel in points that decides between reading the chart and scrolling. */
+const PAN_THRESHOLD = 8;
 
 interface Props {
   accessibilityLabel: string;
@@ -45,7 +48,11 @@ function ChartDrawing({
   points,
   target,
   width,
-}: Omit<Props, 'accessibilityLabel'> & {width: number}): ReactElement {
+  touchX,
+}: Omit<Props, 'accessibilityLabel'> & {
+  width: number;
+  touchX: number | null;
+}): ReactElement {
   const {t} = useTranslation();
   const {formatAverage, formatDate, formatNumber, language} = useFormatter();
   const gradientId = useId();
@@ -56,7 +63,7 @@ function ChartDrawing({
   const plot = {
     left: 3 * fontSize,
     right: width - spacing.xs,
-    top: 1.4 * fontSize,
+    top: 2 * fontSize,
     bottom: CHART_HEIGHT - 2 * fontSize,
   };
   const maxDateTickCount = Math.floor(
@@ -65,6 +72,8 @@ function ChartDrawing({
   const {valueTicks, dateTicks, positions, isLongerThanYear, getY} =
     createChartLayout(points, target, plot, Math.max(2, maxDateTickCount));
   const last = positions[positions.length - 1];
+  const markedIndex = findNearestIndex(positions, touchX ?? last.x);
+  const marked = positions[markedIndex];
   const line = positions.map(({x, y}) => `${x},${y}`).join(' ');
   const getSpan = (
     value: number,
@@ -134,27 +143,58 @@ function ChartDrawing({
           </SvgText>
         </>
       )}
-      <Circle cx={last.x} cy={last.y} r={4.5} fill={colors.text} />
+      {touchX !== null && (
+        <>
+          <Line
+            x1={marked.x}
+            x2={marked.x}
+            y1={plot.top}
+            y2={plot.bottom}
+            stroke={colors.textSecondary}
+          />
+          <SvgText
+            {...font}
+            x={width / 2}
+            y={fontSize}
+            textAnchor="middle"
+            fill={colors.text}>
+            {`${formatDate(points[markedIndex].date)} · ${formatAverage(points[markedIndex].average)}`}
+          </SvgText>
+        </>
+      )}
+      <Circle cx={marked.x} cy={marked.y} r={4.5} fill={colors.text} />
     </Svg>
   );
 }
 
+/** While a finger is on the chart, it shows the nearest point's date and value. */
 export function TrendChart({
   accessibilityLabel,
   ...props
 }: Props): ReactElement {
   const [width, setWidth] = useState(0);
+  const [touchX, setTouchX] = useState<number | null>(null);
+  const pan = usePanGesture({
+    disableReanimated: true,
+    activeOffsetX: [-PAN_THRESHOLD, PAN_THRESHOLD],
+    failOffsetY: [-PAN_THRESHOLD, PAN_THRESHOLD],
+    onBegin: ({x}) => setTouchX(x),
+    onUpdate: ({x}) => setTouchX(x),
+    onFinalize: () => setTouchX(null),
+  });
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={accessibilityLabel}
-      style={{height: CHART_HEIGHT}}
-      onLayout={({nativeEvent}) =>
-        // A hidden tab reports a width of 0.
-        setWidth(previousWidth => nativeEvent.layout.width || previousWidth)
-      }>
-      {width > 0 && <ChartDrawing {...props} width={width} />}
-    </View>
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View
+        accessible
+        role="img"
+        aria-label={accessibilityLabel}
+        style={{height: CHART_HEIGHT}}
+        onLayout={({nativeEvent}) =>
+          // A hidden tab reports a width of 0.
+          setWidth(previousWidth => nativeEvent.layout.width || previousWidth)
+        }>
+        {width > 0 && <ChartDrawing {...props} width={width} touchX={touchX} />}
+      </View>
+    </GestureDetector>
   );
 }

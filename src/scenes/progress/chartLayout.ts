@@ -72,3 +72,8 @@ export function createChartLayout(
     getY,
   };
 }
+
+export function findNearestIndex(positions: {x: number}[], x: number): number {
+  const distances = positions.map(position => Math.abs(position.x - x));
+  return distances.indexOf(Math.min(...distances));
+}
