@@ -3,7 +3,12 @@ import {
   type PhysicsConstants,
 } from 'domain/physics/constants';
 import type {TableProfile} from 'domain/records/schemas';
+import {addOffset, FORMULA_STEP} from 'domain/systems/aim';
 import {SYSTEM_IDS, type SystemId} from 'domain/systems/systemIds';
+import {roundToStep} from 'domain/table/numbers';
+import {findInconsistentShot} from './guidedShots';
+import {computeSystemOffset} from './systemOffset';
+import {fitTable} from './tableFit';
 
 export type TableSettings = Pick<
   TableProfile,
@@ -23,6 +28,10 @@ export interface ResolvedTable {
 }
 
 const REFERENCE_LEVEL = 3;
+/** Relative changes per level of cloth speed or cushion response. */
+const SLIDING_FRICTION_PER_LEVEL = -0.05;
+const ROLLING_FRICTION_PER_LEVEL = -0.15;
+const RESTITUTION_PER_LEVEL = 0.025;
 
 function createOffsets(getOffset: (id: SystemId) => number): SystemOffsets {
   return Object.fromEntries(
@@ -30,26 +39,46 @@ function createOffsets(getOffset: (id: SystemId) => number): SystemOffsets {
   ) as SystemOffsets;
 }
 
-/** Derives the physics and the aim offsets of a table profile. Deterministic. */
-export function resolveTable(settings: TableSettings): ResolvedTable {
+function scaleConstants(settings: TableSettings): PhysicsConstants {
   const clothStep = settings.clothSpeed - REFERENCE_LEVEL;
   const cushionStep = settings.cushionResponse - REFERENCE_LEVEL;
-  const standard = STANDARD_CONSTANTS;
+  const {slidingFriction, rollingFriction, cushionRestitution} =
+    STANDARD_CONSTANTS;
   return {
-    constants: {
-      ...standard,
-      slidingFriction: standard.slidingFriction * (1 - 0.05 * clothStep),
-      rollingFriction: standard.rollingFriction * (1 - 0.15 * clothStep),
-      cushionRestitution: standard.cushionRestitution + 0.02 * cushionStep,
-    },
-    calibratedOffsets: createOffsets(() => 0),
-    manualOffsets: createOffsets(id => settings.offsets[id] ?? 0),
+    ...STANDARD_CONSTANTS,
+    slidingFriction:
+      slidingFriction * (1 + SLIDING_FRICTION_PER_LEVEL * clothStep),
+    rollingFriction:
+      rollingFriction * (1 + ROLLING_FRICTION_PER_LEVEL * clothStep),
+    cushionRestitution:
+      cushionRestitution * (1 + RESTITUTION_PER_LEVEL * cushionStep),
   };
 }
 
-export const STANDARD_TABLE = resolveTable({
-  clothSpeed: REFERENCE_LEVEL,
-  cushionResponse: REFERENCE_LEVEL,
-  observedArrivals: null,
-  offsets: {},
-});
+/**
+ * Derives the physics and the aim offsets of a table profile. Inconsistent
+ * arrivals are ignored. It runs a few hundred shots, so memoise it per profile.
+ */
+export function resolveTable(settings: TableSettings): ResolvedTable {
+  const {observedArrivals, offsets} = settings;
+  const baseConstants = scaleConstants(settings);
+  const {constants, remainder} =
+    observedArrivals !== null && findInconsistentShot(settings) === null
+      ? fitTable(baseConstants, observedArrivals)
+      : {constants: baseConstants, remainder: 0};
+  // A larger Corner-5 aim shortens the arrival by the same amount.
+  const corner5Remainder = roundToStep(remainder, FORMULA_STEP);
+  return {
+    constants,
+    calibratedOffsets: createOffsets(id => computeSystemOffset(id, constants)),
+    manualOffsets: createOffsets(id =>
+      addOffset(offsets[id] ?? 0, id === 'corner5' ? corner5Remainder : 0),
+    ),
+  };
+}
+
+export const STANDARD_TABLE: ResolvedTable = {
+  constants: STANDARD_CONSTANTS,
+  calibratedOffsets: createOffsets(() => 0),
+  manualOffsets: createOffsets(() => 0),
+};
