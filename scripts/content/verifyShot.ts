@@ -4,8 +4,8 @@ import {isCleanPoint} from 'domain/physics/verdict';
 import {getRoute} from 'domain/solver/candidates';
 import {measureSuccessProbability} from 'domain/solver/createSolution';
 import {convertPlanToStroke} from 'domain/solver/playShot';
-import {getRoutePrefix} from 'domain/solver/searchLines';
-import {Simulator} from 'domain/solver/simulator';
+import {getRoutePrefix} from 'domain/solver/railLine';
+import {runToCompletion, Simulator} from 'domain/solver/simulator';
 import type {ShotPlan} from 'domain/solver/types';
 import {setAimValue} from 'domain/systems/aim';
 import type {BallLayout} from 'domain/table/coordinates';
@@ -32,7 +32,8 @@ export function getSuccessProbability(
   plan: ShotPlan,
 ): number {
   const simulator = new Simulator(balls, STANDARD_CONSTANTS);
-  return measureSuccessProbability(simulator, plan, 'real');
+  const stroke = convertPlanToStroke(balls, plan);
+  return runToCompletion(measureSuccessProbability(simulator, stroke, 'real'));
 }
 
 /** Returns true if the aim is near the best of its window, so the position sets the difficulty. */

@@ -20,7 +20,7 @@ const MAX_SETTING_CHANGE: StrokeSetting = {
 };
 const SETTING_NAMES = ['speedLevel', 'sideTips', 'verticalTips'] as const;
 
-export function getRoutePrefix({aim}: SystemReading): string {
+export function getRoutePrefix({aim}: Pick<SystemReading, 'aim'>): string {
   const system = SYSTEMS[aim.systemId];
   const rails = system.rails.map(rail => orientRail(rail, aim.orientation));
   if (system.family === 'ticky') {
