@@ -20,7 +20,7 @@ import type {
 
 /** Disjoint from the errors that choose the shot, which would flatter it. */
 const DISPLAY_ERRORS = createStrokeErrors(1000, 120);
-const DISPLAY_BATCH_SIZE = 40;
+const DISPLAY_BATCH_SIZE = 30;
 const MAX_MARGIN_STEP_COUNT = 50;
 const THICKNESS_RANGE = {min: 0, max: 1};
 const STATUSES: Readonly<Record<Shot['outcome'], SolutionStatus>> = {

@@ -98,6 +98,7 @@ function* explorePool(
   };
 
   candidates.forEach(enqueue);
+  yield null;
   while (simulator.simulationCount < endCount) {
     const candidate = queue.removeHighest();
     if (!candidate) {
@@ -142,6 +143,7 @@ function* racePool(
   };
 
   pool.candidates[mode].forEach(enqueue);
+  yield null;
   while (simulator.simulationCount < endCount) {
     const candidate = queue.removeHighest();
     if (!candidate) {

@@ -1,12 +1,13 @@
-import {readSystem} from 'domain/systems/readSystem';
+import {readOrientation} from 'domain/systems/readSystem';
 import {
   SETTING_STEP,
   snapTipPosition,
   SPEED_LEVEL_RANGE,
 } from 'domain/systems/strokeSetting';
 import type {SystemId} from 'domain/systems/systemIds';
-import type {RailSystemId} from 'domain/systems/types';
+import type {RailSystemId, SystemReading} from 'domain/systems/types';
 import {clampToRange, roundToStep} from 'domain/table/numbers';
+import {ORIENTATIONS} from 'domain/table/orientation';
 import {validateLayout} from 'domain/table/placement';
 import {createBallLines, EIGHTH} from './ballLines';
 import {BUDGETS} from './budgets';
@@ -128,19 +129,23 @@ function* searchRailSystem(
   systemId: RailSystemId,
 ): SystemSteps {
   const {request, simulator, effort} = search;
-  yield null;
-  const readings = readSystem(request.balls, systemId);
-  yield null;
-  const lines = readings
-    .filter(reading => reading.isInRange)
-    .map(reading => createRailLine(request, reading));
+  const readings: SystemReading[] = [];
+  for (const orientation of ORIENTATIONS) {
+    readings.push(...readOrientation(request.balls, systemId, orientation));
+    yield null;
+  }
+  const inRangeReadings = readings.filter(reading => reading.isInRange);
+  const lines = inRangeReadings.map(reading =>
+    createRailLine(request, reading),
+  );
   const pool = new CandidatePool(simulator, lines);
   yield* pool.scanLines();
   yield* refinePool(pool, 'real', BUDGETS.railRefinement * effort);
   let [solution] = yield* describePool(search, pool, 1);
-  if (!solution && readings.length > 0) {
-    const plan = createHeadlinePlan(request, readings[0]);
-    solution = yield* createSolution(request, simulator, plan, readings[0]);
+  const reading = inRangeReadings[0] ?? readings[0];
+  if (!solution && reading) {
+    const plan = createHeadlinePlan(request, reading);
+    solution = yield* createSolution(request, simulator, plan, reading);
   }
   if (request.systemId === systemId && solution?.status === 'scores') {
     yield solution;

@@ -20,8 +20,8 @@ const MODE_OPTIONS: Readonly<Record<SimulationMode, ShotOptions>> = {
   kissFree: {ignoresKisses: true},
 };
 
-/** About 2 ms under Hermes. */
-const SIMULATIONS_PER_STEP = 50;
+/** About 1 ms under Hermes. */
+const SIMULATIONS_PER_STEP = 30;
 
 /** Simulates strokes on one position and counts them, since budgets are counts. */
 export class Simulator {

@@ -1,9 +1,20 @@
 import type {BallLayout} from 'domain/table/coordinates';
-import {ORIENTATIONS} from 'domain/table/orientation';
+import {ORIENTATIONS, type Orientation} from 'domain/table/orientation';
 import {readDiamondSystem} from './diamondReading';
 import {readMirrorSystem} from './mirrorReading';
 import {SYSTEMS} from './registry';
 import type {RailSystemId, SystemReading} from './types';
+
+export function readOrientation(
+  balls: BallLayout,
+  systemId: RailSystemId,
+  orientation: Orientation,
+): SystemReading[] {
+  const system = SYSTEMS[systemId];
+  return system.family === 'railFirst'
+    ? readDiamondSystem(balls, system, orientation)
+    : readMirrorSystem(balls, system, orientation);
+}
 
 /**
  * Returns a system's numbers for a position in all four orientations, in-range
@@ -13,11 +24,8 @@ export function readSystem(
   balls: BallLayout,
   systemId: RailSystemId,
 ): SystemReading[] {
-  const system = SYSTEMS[systemId];
-  const readings = ORIENTATIONS.flatMap<SystemReading>(orientation =>
-    system.family === 'railFirst'
-      ? readDiamondSystem(balls, system, orientation)
-      : readMirrorSystem(balls, system, orientation),
+  const readings = ORIENTATIONS.flatMap(orientation =>
+    readOrientation(balls, systemId, orientation),
   );
   return [
     ...readings.filter(reading => reading.isInRange),

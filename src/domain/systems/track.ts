@@ -134,3 +134,16 @@ export function getArrivalDistance(
     ) / DIAMOND_SPACING
   );
 }
+
+/** Returns by how many diamonds the formula's aim misses the track's arrival, or Infinity on other rails. */
+export function measureArrivalError(
+  system: DiamondSystemDef,
+  {start, arrival}: Track,
+  constants: PhysicsConstants,
+): number {
+  const aim = system.computeAim(start, arrival);
+  const simulatedArrival = simulateArrival(system, start, aim, constants);
+  return simulatedArrival === null
+    ? Infinity
+    : getArrivalDistance(system, arrival, simulatedArrival);
+}
