@@ -23,7 +23,8 @@ import type {DiamondReading, DiamondSystemDef} from './types';
 /** The balls may lie on the leg after the third rail or after the fourth. */
 const LEG_RAIL_COUNTS = [3, 4];
 const SHOT_OPTIONS = {maxRailCount: 5};
-const SCAN_DIRECTION_COUNT = 7;
+const SCAN_DIRECTION_COUNT = 6;
+const BOUNDARY_BISECTION_COUNT = 4;
 const MAX_ITERATION_COUNT = 6;
 /** A path this close to the target, in metres, passes through it. */
 const TARGET_TOLERANCE = 0.002;
@@ -31,6 +32,8 @@ const TARGET_TOLERANCE = 0.002;
 interface Path {
   readonly directionRad: number;
   readonly contacts: readonly CushionEvent[];
+  /** The first three rails, such as `NWS`. */
+  readonly route: string;
   readonly segments: readonly MotionSegment[];
 }
 
@@ -92,6 +95,23 @@ function listScanDirections(system: DiamondSystemDef, cue: Point): number[] {
   return divideRange(range, SCAN_DIRECTION_COUNT);
 }
 
+/** Returns the paths from `low` up to `high`, closing in on where the rail order changes. */
+function subdivide(
+  low: Path,
+  high: Path,
+  simulatePath: (directionRad: number) => Path,
+  depth: number,
+): Path[] {
+  if (depth === 0 || low.route === high.route) {
+    return [low];
+  }
+  const middle = simulatePath((low.directionRad + high.directionRad) / 2);
+  return [
+    ...subdivide(low, middle, simulatePath, depth - 1),
+    ...subdivide(middle, high, simulatePath, depth - 1),
+  ];
+}
+
 function createReading(
   system: DiamondSystemDef,
   orientation: Orientation,
@@ -140,13 +160,28 @@ export function readDiamondSystem(
   const simulatePath = (directionRad: number): Path => {
     const stroke = createStroke(directionRad, system.standardSetting);
     const shot = recordShot([cue], stroke, STANDARD_CONSTANTS, SHOT_OPTIONS);
+    const contacts = getCushionEvents(shot.events);
     return {
       directionRad,
-      contacts: getCushionEvents(shot.events),
+      contacts,
+      route: contacts
+        .slice(0, system.rails.length)
+        .map(({rail}) => rail)
+        .join(''),
       segments: shot.segments[0],
     };
   };
-  const paths = listScanDirections(system, cue).map(simulatePath);
+  const paths = listScanDirections(system, cue)
+    .map(simulatePath)
+    .flatMap((path, index, scanned) =>
+      subdivide(
+        path,
+        scanned[index + 1] ?? path,
+        simulatePath,
+        BOUNDARY_BISECTION_COUNT,
+      ),
+    )
+    .filter(path => path.route === system.rails.join(''));
   const readings: DiamondReading[] = [];
   for (const railCount of LEG_RAIL_COUNTS) {
     const getOffset = (path: Path): number =>

@@ -141,7 +141,7 @@ export function measureArrivalError(
   {start, arrival}: Track,
   constants: PhysicsConstants,
 ): number {
-  const aim = system.computeAim(start, arrival);
+  const aim = roundToStep(system.computeAim(start, arrival), FORMULA_STEP);
   const simulatedArrival = simulateArrival(system, start, aim, constants);
   return simulatedArrival === null
     ? Infinity
