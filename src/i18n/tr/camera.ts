@@ -67,5 +67,5 @@ export const camera: Translation<typeof source> = {
     white: 'Topum beyaz',
     yellow: 'Topum sarı',
   },
-  apply: 'Pozisyonu aktar',
+  apply: 'Aktar',
 };
