@@ -206,7 +206,7 @@ export const lessons = {
     whenToUse:
       'The balls lie near the short rail behind you, where a Plus shot would meet the long rail too early.',
     stroke:
-      'The ball travels the table twice, so stroke firmly, above centre. A trace of reverse spin keeps the angle honest.',
+      'The ball travels the table twice, so hit above centre and follow through. A trace of reverse spin keeps the angle honest.',
     steps: {
       arrival:
         'Pick the spot on the short rail behind you. Its middle is 7, the corner on your side is 10, and the other corner is 4.',

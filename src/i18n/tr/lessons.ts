@@ -22,7 +22,7 @@ export const lessons: Translation<typeof source> = {
   example: 'Bu örnekte',
   mirrorResult: 'Yarım top çizgisi elmasları {{aim}} noktasında keser',
   fineAim:
-    'Formül sizi toplara götürür. Burada en yüksek şansı {{aim}} ince ayarı verir; çizilen yol odur.',
+    'Formül sizi toplara götürür. Burada en yüksek şansı {{aim}} ince hedefi verir; çizilen yol odur.',
   standardStroke: 'Sayılar şu vuruşa göredir: {{tip}}, hız {{speed}}.',
   range: 'Geçerli aralık',
   stepTitles: {
@@ -205,7 +205,7 @@ export const lessons: Translation<typeof source> = {
     whenToUse:
       'Toplar arkanızdaki kısa bandın yakınındaysa ve artı sistemi uzun banda çok erken geliyorsa.',
     stroke:
-      'Top masayı iki kez geçer; merkezin üstüne, kararlı vurun. Çok az ters falso açıyı korur.',
+      'Top masayı iki kez geçer; merkezin üstüne vurun ve ıstakayı takip ettirin. Çok az ters falso açıyı korur.',
     steps: {
       arrival:
         'Arkanızdaki kısa bantta noktayı seçin. Ortası 7, sizin tarafınızdaki köşe 10, öbür köşe 4 sayılır.',
@@ -277,7 +277,7 @@ export const lessons: Translation<typeof source> = {
       first: {
         title: 'Aynaya körü körüne güvenmek',
         remedy:
-          'Gerçek bantlar, topun yanlış tarafına gidecek kadar sapar. Çöz ekranındaki ince ayarı kullanın.',
+          'Gerçek bantlar, topun yanlış tarafına gidecek kadar sapar. Çöz ekranındaki ince hedefi kullanın.',
       },
       second: {
         title: 'Falso eklemek',

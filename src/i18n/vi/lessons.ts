@@ -204,7 +204,7 @@ export const lessons: Translation<typeof source> = {
     whenToUse:
       'Khi hai bi gần băng ngắn sau lưng bạn, nơi bộ Plus sẽ chạm băng dài quá sớm.',
     stroke:
-      'Bi chạy hai lượt chiều dài bàn, nên hãy đánh chắc tay, trên tâm. Một chút ép phê nghịch giúp giữ đúng góc.',
+      'Bi chạy hai lượt chiều dài bàn, nên hãy đánh trên tâm và đẩy cơ hết đà. Một chút ép phê nghịch giúp giữ đúng góc.',
     steps: {
       arrival:
         'Chọn điểm trên băng ngắn sau lưng. Chính giữa là 7, góc phía bạn là 10, góc còn lại là 4.',

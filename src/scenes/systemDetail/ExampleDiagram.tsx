@@ -19,7 +19,7 @@ function LegendItem({
   color: string;
 }): ReactElement {
   return (
-    <Row gap="xxs">
+    <Row gap="xxs" style={styles.legendItem}>
       <View style={[styles.swatch, {backgroundColor: color}]} />
       <Text variant="caption" tone="secondary">
         {label}
@@ -48,13 +48,21 @@ export function ExampleDiagram({
           shot={shot}
           markers={markers}
           playback={playback}
-          overlay={image && <MirrorImage image={image} ball={balls[1]} />}
+          overlay={
+            image && (
+              <MirrorImage
+                image={image}
+                ball={balls[1]}
+                aimPoint={shot.aimPoint!}
+              />
+            )
+          }
         />
       </View>
       <Row>
         <Stack gap="none" isFlexible>
           <Text weight="extraBold">{t(`lessons.${systemId}.route`)}</Text>
-          <Row isWrapping gap="none" style={styles.legend}>
+          <Row isWrapping gap="none">
             {markers.map(({role}) => (
               <LegendItem
                 key={role}
@@ -79,6 +87,6 @@ export function ExampleDiagram({
 }
 
 const styles = StyleSheet.create({
-  legend: {columnGap: spacing.sm},
+  legendItem: {marginRight: spacing.sm},
   swatch: {width: spacing.xs, height: spacing.xs, borderRadius: radii.pill},
 });

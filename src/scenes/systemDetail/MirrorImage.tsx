@@ -3,7 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, G, Line} from 'react-native-svg';
 import {FRAME_WIDTH, projectPoint} from 'components/TableDiagram/projection';
 import {useProjection} from 'components/TableDiagram/ProjectionContext';
-import type {Point} from 'domain/table/coordinates';
+import {
+  getDistance,
+  interpolatePoint,
+  type Point,
+} from 'domain/table/coordinates';
 import {
   BALL_DIAMETER,
   TABLE_LENGTH,
@@ -12,6 +16,7 @@ import {
 import {colors} from 'theme/tokens';
 
 export const IMAGE_COLOR = colors.success;
+const TAG_CLEARANCE = 13;
 
 /** Returns the metres of room that `image` needs above the diagram's frame. */
 function getOverhang(image: Point): number {
@@ -30,18 +35,27 @@ export function MirrorImageSpacer({
   ) : null;
 }
 
-/** An overlay that joins the first ball to its image behind the N rail. */
+/** An overlay that joins the first ball, and the aim, to the ball's image behind the N rail. */
 export function MirrorImage({
   image,
   ball,
+  aimPoint,
 }: {
   image: Point;
   ball: Point;
+  aimPoint: Point;
 }): ReactElement {
   const projection = useProjection();
   const overhang = getOverhang(image) * projection.scale;
   const from = projectPoint(projection, ball);
   const to = projectPoint(projection, image);
+  // The line starts clear of the aim's tag.
+  const tagCentre = projectPoint(projection, aimPoint);
+  const aim = interpolatePoint(
+    tagCentre,
+    to,
+    Math.min(1, TAG_CLEARANCE / getDistance(tagCentre, to)),
+  );
   return (
     <View aria-hidden style={[styles.overlay, {top: -overhang}]}>
       <Svg width={projection.width} height={projection.height + overhang}>
@@ -52,6 +66,14 @@ export function MirrorImage({
             x2={to.x}
             y2={to.y}
             strokeDasharray={[1.5, 3]}
+          />
+          <Line
+            x1={aim.x}
+            y1={aim.y}
+            x2={to.x}
+            y2={to.y}
+            stroke={colors.gold}
+            strokeDasharray={[3, 3]}
           />
           <Circle
             cx={to.x}

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
+import {DrillCard} from 'components/DrillCard';
 import {Icon} from 'components/Icon';
 import {Screen} from 'components/Screen';
 import {Row, Stack} from 'components/Stack';
@@ -9,6 +10,7 @@ import {StrokeTiles} from 'components/StrokeTiles';
 import {SystemSources} from 'components/SystemSources';
 import {Text} from 'components/Text';
 import {STANDARD_TABLE} from 'domain/calibration/resolveTable';
+import {listSetDrills} from 'domain/drills/catalogue';
 import {formatRailNumber} from 'i18n/railNumber';
 import {useFormatter} from 'i18n/useFormatter';
 import {useSystemText} from 'i18n/useSystemText';
@@ -18,6 +20,9 @@ import {ExampleDiagram} from './ExampleDiagram';
 import {StepList} from './StepList';
 import {useLessonText} from './useLessonText';
 import {useSystemDetailViewModel} from './useSystemDetailViewModel';
+
+/** The lesson offers the easiest drills of its system's set. */
+const DRILL_COUNT = 2;
 
 export function SystemDetailScene({
   route,
@@ -64,6 +69,10 @@ export function SystemDetailScene({
         )}
       </Card>
 
+      <Card title={t('lessons.sections.steps')}>
+        <StepList steps={lesson.steps} />
+      </Card>
+
       <Card title={t('lessons.sections.whenToUse')}>
         <Text tone="secondary">{t(`lessons.${systemId}.whenToUse`)}</Text>
         <Stack gap="none">
@@ -72,10 +81,6 @@ export function SystemDetailScene({
           </Text>
           <Text weight="bold">{formatRange(systemId)}</Text>
         </Stack>
-      </Card>
-
-      <Card title={t('lessons.sections.steps')}>
-        <StepList steps={lesson.steps} />
       </Card>
 
       <Card title={t('lessons.sections.stroke')}>
@@ -110,6 +115,17 @@ export function SystemDetailScene({
           </Row>
         ))}
       </Card>
+
+      <Stack gap="xs">
+        <Text variant="title" role="heading">
+          {t('lessons.sections.drills')}
+        </Text>
+        {listSetDrills(systemId)
+          .slice(0, DRILL_COUNT)
+          .map(drill => (
+            <DrillCard key={drill.id} drill={drill} />
+          ))}
+      </Stack>
 
       <Card title={t('lessons.sections.source')}>
         <SystemSources systemId={systemId} />
