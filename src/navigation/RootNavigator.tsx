@@ -6,6 +6,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 import {AboutScene} from 'scenes/about';
+import {CalibrationScene} from 'scenes/calibration';
 import {CameraAlignScene} from 'scenes/cameraAlign';
 import {DailyPositionScene} from 'scenes/dailyPosition';
 import {DrillScene} from 'scenes/drill';
@@ -17,6 +18,8 @@ import {PositionFormScene} from 'scenes/positionForm';
 import {SettingsScene} from 'scenes/settings';
 import {SignInScene} from 'scenes/signIn';
 import {SystemDetailScene} from 'scenes/systemDetail';
+import {TableOffsetScene} from 'scenes/tableOffset';
+import {TableProfileFormScene} from 'scenes/tableProfileForm';
 import {TableProfilesScene} from 'scenes/tableProfiles';
 import {CompareScene} from 'scenes/compare';
 import {SolutionScene} from 'scenes/solution';
@@ -62,6 +65,12 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="DrillSet" component={DrillSetScene} />
         <Stack.Screen name="SignIn" component={SignInScene} />
         <Stack.Screen name="TableProfiles" component={TableProfilesScene} />
+        <Stack.Screen
+          name="TableProfileForm"
+          component={TableProfileFormScene}
+        />
+        <Stack.Screen name="TableOffset" component={TableOffsetScene} />
+        <Stack.Screen name="Calibration" component={CalibrationScene} />
         <Stack.Screen name="SystemDetail" component={SystemDetailScene} />
         <Stack.Screen name="About" component={AboutScene} />
         <Stack.Screen name="Settings" component={SettingsScene} />

@@ -30,6 +30,10 @@ export type StackParams = {
   DrillSet: {systemId: SystemId};
   SignIn: undefined;
   TableProfiles: undefined;
+  TableProfileForm: {profileId: string} | undefined;
+  /** These two change the chosen table profile. */
+  TableOffset: {systemId: SystemId};
+  Calibration: undefined;
   About: undefined;
   Settings: undefined;
   LiveGame: undefined;

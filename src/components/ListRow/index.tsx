@@ -16,6 +16,8 @@ export interface ListRowProps extends Omit<
   icon?: IconName;
   /** Defaults to a chevron. It must not be a control of its own. */
   trailing?: ReactNode;
+  /** What `trailing` shows, for screen readers. */
+  valueText?: string;
   isDestructive?: boolean;
 }
 
@@ -24,6 +26,7 @@ export function ListRow({
   description,
   icon,
   trailing = <Icon name="chevron-right" color={colors.textSecondary} />,
+  valueText,
   isDestructive,
   style,
   ...touchableProps
@@ -32,7 +35,9 @@ export function ListRow({
   return (
     <Touchable
       {...touchableProps}
-      accessibilityLabel={description ? `${title}, ${description}` : title}
+      accessibilityLabel={[title, valueText, description]
+        .filter(Boolean)
+        .join(', ')}
       style={[styles.row, style]}>
       {icon && !isTextLarge && (
         <Icon

@@ -9,12 +9,13 @@ export function TableGestures({
   onTap,
   onDrag,
   onDrop,
-  onCancel,
+  ...surfaceProps
 }: TouchSurfaceProps): ReactElement {
   const projection = useProjection();
   const unproject = (point: Point): Point => unprojectPoint(projection, point);
   return (
     <TouchSurface
+      {...surfaceProps}
       onTap={point => onTap(unproject(point))}
       onDrag={(point, startPoint) =>
         onDrag(unproject(point), unproject(startPoint))
@@ -22,7 +23,6 @@ export function TableGestures({
       onDrop={(point, startPoint) =>
         onDrop?.(unproject(point), unproject(startPoint))
       }
-      onCancel={onCancel}
     />
   );
 }

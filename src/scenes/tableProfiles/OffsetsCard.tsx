@@ -1,0 +1,61 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card} from 'components/Card';
+import {Icon} from 'components/Icon';
+import {ListRow} from 'components/ListRow';
+import {OffsetValue} from 'components/OffsetValue';
+import {Text} from 'components/Text';
+import {getTotalOffset} from 'domain/calibration/profileEdits';
+import type {
+  ResolvedTable,
+  TableSettings,
+} from 'domain/calibration/resolveTable';
+import {SYSTEM_IDS} from 'domain/systems/systemIds';
+import {useFormatter} from 'i18n/useFormatter';
+import {useSystemText} from 'i18n/useSystemText';
+import {useAppNavigation} from 'navigation/routes';
+import {colors} from 'theme/tokens';
+
+interface Props {
+  table: ResolvedTable;
+  manualOffsets: TableSettings['offsets'];
+}
+
+export function OffsetsCard({table, manualOffsets}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {notation} = useFormatter();
+  const {formatOffset} = useSystemText();
+  const navigation = useAppNavigation();
+  return (
+    <Card title={t('tables.offsets.title')}>
+      <Text tone="secondary">
+        {t(`tables.offsets.description.${notation}`)}
+      </Text>
+      <View>
+        {SYSTEM_IDS.map(systemId => {
+          const offset = getTotalOffset(table, systemId);
+          return (
+            <ListRow
+              key={systemId}
+              title={t(`common.systems.${systemId}`)}
+              description={
+                manualOffsets[systemId]
+                  ? t('tables.offsets.setByHand')
+                  : undefined
+              }
+              valueText={formatOffset(systemId, offset)}
+              onPress={() => navigation.navigate('TableOffset', {systemId})}
+              trailing={
+                <>
+                  <OffsetValue systemId={systemId} offset={offset} />
+                  <Icon name="chevron-right" color={colors.textSecondary} />
+                </>
+              }
+            />
+          );
+        })}
+      </View>
+    </Card>
+  );
+}
