@@ -26,14 +26,16 @@ const centreArbitrary = fc.record({
   y: createUniformArbitrary(MIN_Y, MAX_Y),
 });
 
+function hasNoOverlap(balls: BallLayout): boolean {
+  return balls.every(
+    (ball, index) =>
+      getDistance(ball, balls[(index + 1) % 3]) > BALL_DIAMETER - 1e-12,
+  );
+}
+
 export const layoutArbitrary: fc.Arbitrary<BallLayout> = fc
   .tuple(centreArbitrary, centreArbitrary, centreArbitrary)
-  .filter(balls =>
-    balls.every(
-      (ball, index) =>
-        getDistance(ball, balls[(index + 1) % 3]) > BALL_DIAMETER,
-    ),
-  );
+  .filter(hasNoOverlap);
 
 /** A playing stroke that hits the first ball, at any thickness. */
 export const shotArbitrary: fc.Arbitrary<Shot> = fc
@@ -51,3 +53,27 @@ export const shotArbitrary: fc.Arbitrary<Shot> = fc
       Math.asin(aimOffset / getDistance(cue, first));
     return {balls, stroke: {...stroke, directionRad}};
   });
+
+const gridCoordinateArbitrary = fc
+  .constantFrom(0, 1, 2, 2.01)
+  .map(diameters => MIN_X + diameters * BALL_DIAMETER);
+const gridCentreArbitrary = fc.record({
+  x: gridCoordinateArbitrary,
+  y: gridCoordinateArbitrary,
+});
+
+/** Balls that touch each other and the cushions of a corner, often struck exactly along an axis. */
+export const crowdedShotArbitrary: fc.Arbitrary<Shot> = fc.record({
+  balls: fc
+    .tuple(gridCentreArbitrary, gridCentreArbitrary, gridCentreArbitrary)
+    .filter(hasNoOverlap),
+  stroke: fc.record({
+    speed: fc.constantFrom(1.5, 2.8, 4.6),
+    directionRad: fc.oneof(
+      fc.integer({min: -4, max: 4}).map(step => (step * Math.PI) / 4),
+      createUniformArbitrary(-Math.PI, Math.PI),
+    ),
+    sideOffset: fc.constantFrom(-0.3, 0, 0.3),
+    verticalOffset: fc.constantFrom(-0.4, 0, 0.4),
+  }),
+});

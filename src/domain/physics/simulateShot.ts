@@ -3,20 +3,17 @@ import {resolveBallImpact} from './collision';
 import type {PhysicsConstants} from './constants';
 import {findContactTime} from './contactTime';
 import {resolveCushionImpact} from './cushion';
+import {createBallEvent, createCushionEvent} from './events';
 import {getChordOffset, getHeadingOffset} from './missDistance';
 import {
   advanceBall,
   applyStroke,
   createRestingBall,
-  MAX_X,
-  MAX_Y,
-  MIN_X,
-  MIN_Y,
   NEVER,
   planSegment,
   type MovingBall,
 } from './motion';
-import type {MotionSegment, Rail, ShotEvent, ShotMotion, Stroke} from './types';
+import type {MotionSegment, ShotEvent, ShotMotion, Stroke} from './types';
 import {
   createVerdict,
   REQUIRED_RAIL_COUNT,
@@ -57,35 +54,6 @@ export interface RecordedShot extends ShotResult, ShotMotion {}
 
 /** Bounds the run time. Real shots have fewer than 100 steps. */
 const MAX_STEP_COUNT = 5000;
-/** A ball with a smaller gap to a cushion than this, in metres, is frozen to it. */
-const FROZEN_TOLERANCE = 0.0002;
-
-function isFrozenToRail(centre: Point, rail: Rail): boolean {
-  const gap =
-    rail === 'W'
-      ? centre.x - MIN_X
-      : rail === 'E'
-        ? MAX_X - centre.x
-        : rail === 'S'
-          ? centre.y - MIN_Y
-          : MAX_Y - centre.y;
-  return gap < FROZEN_TOLERANCE;
-}
-
-function createContactEvent(ball: MovingBall, other: MovingBall): ShotEvent {
-  return {
-    type: 'ball',
-    time: ball.time,
-    ball: ball.index,
-    otherBall: other.index,
-    x: ball.x,
-    y: ball.y,
-    vx: ball.vx,
-    vy: ball.vy,
-    otherX: other.x,
-    otherY: other.y,
-  };
-}
 
 function copySegment(ball: MovingBall): MotionSegment {
   const {time, x, y, vx, vy, rollX, rollY, sideSpin, ax, ay} = ball;
@@ -194,16 +162,15 @@ function runShot(
     let event: ShotEvent | null = null;
     if (other !== null) {
       advanceBall(other, time, constants);
-      event = createContactEvent(ball, other);
+      event = createBallEvent(ball, other);
       resolveBallImpact(ball, other, constants);
     } else if (rail !== null) {
-      // Playing into a cushion on which the cue ball is frozen earns no contact.
-      if (
-        ball === cue &&
-        (events.length > 0 || !isFrozenToRail(centres[0], rail))
-      ) {
-        const {x, y, vx, vy} = cue;
-        event = {type: 'cushion', time, rail, x, y, vx, vy};
+      if (ball === cue) {
+        event = createCushionEvent(
+          cue,
+          rail,
+          events.length === 0 ? centres[0] : null,
+        );
       }
       resolveCushionImpact(ball, rail, constants);
     }
