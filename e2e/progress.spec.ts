@@ -1,7 +1,7 @@
 import {suggestDrill} from 'domain/drills/catalogue';
 import {ATTEMPT, GAME} from 'testing/recordFixtures';
 import {expect, test} from './support/fixtures';
-import {fillScore, pickDate, TODAY} from './support/tracking';
+import {chooseOption, fillScore, pickDate, TODAY} from './support/tracking';
 
 const GOAL = {
   metric: 'average',
@@ -109,7 +109,7 @@ test.describe('a goal', () => {
     await launchOnProgress(app, {});
     await app.press('Add a goal');
     await app.getControl('radio', 'Accuracy').click();
-    await app.getControl('radio', 'Ticky').click();
+    await chooseOption(app, 'System, ', 'Ticky');
     await app.fill('Target accuracy (%)', '%57');
     await app.press('Save');
     await app.pressRow('Ticky accuracy 57%, Active');

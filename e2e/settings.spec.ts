@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 import {openSettings} from './support/account';
 import {expect, test} from './support/fixtures';
 import {getAimValue, openExample, solvePosition} from './support/solveEditor';
-import {chooseSetting, pickDate} from './support/tracking';
+import {chooseOption, pickDate} from './support/tracking';
 
 /** Collects the first argument of each call that the stand-in `name` logs. */
 function recordCalls(page: Page, name: string): unknown[] {
@@ -40,7 +40,7 @@ test.describe('reminders', () => {
   });
 
   test('follow the language', async ({app}) => {
-    await chooseSetting(app, 'Language', 'Türkçe');
+    await chooseOption(app, 'Language', 'Türkçe');
     await expect
       .poll(() => schedules.at(-1))
       .toMatchObject({title: 'Masaya geçme zamanı'});
@@ -74,7 +74,7 @@ test('a denied notification permission offers the system settings until it is gr
 test('the notation setting changes the aim of a solution', async ({app}) => {
   await app.launch();
   await openSettings(app);
-  await chooseSetting(app, 'Diamond numbers', 'In tens');
+  await chooseOption(app, 'Diamond numbers', 'In tens');
   await app.goBack();
   await app.openTab('Solve');
   await openExample(app, 'corner5');
@@ -85,7 +85,7 @@ test('the notation setting changes the aim of a solution', async ({app}) => {
 test('the text size applies at once and after a restart', async ({app}) => {
   await app.launch();
   await openSettings(app);
-  await chooseSetting(app, 'Text size', '200%');
+  await chooseOption(app, 'Text size', '200%');
   await expect(app.getText('Language')).toHaveCSS('font-size', '32px');
   await app.restart();
   await openSettings(app);

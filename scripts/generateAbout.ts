@@ -28,6 +28,7 @@ function readManifest(directory: string): Manifest {
 /** Joins hard-wrapped lines, so that paragraphs reflow on a phone. */
 function readLicenseText(path: string): string {
   return readFileSync(path, 'utf8')
+    .replace(/^#+ /gm, '')
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.replace(/\s+/g, ' ').trim())
     .filter(Boolean)

@@ -2,7 +2,7 @@ import {openSettings} from '../support/account';
 import {AppDriver} from '../support/AppDriver';
 import {expect, test} from '../support/fixtures';
 import {getAimValue, openExample, solvePosition} from '../support/solveEditor';
-import {chooseSetting, expectAverage, fillScore} from '../support/tracking';
+import {chooseOption, expectAverage, fillScore} from '../support/tracking';
 
 test('acceptance 1: offline without an account, History is empty and Solve works', async ({
   app,
@@ -49,7 +49,7 @@ test('acceptance 12: after switching to Korean, all tabs and labels are Korean',
 
   await app.launch();
   await openSettings(app);
-  await chooseSetting(app, 'Language', '한국어');
+  await chooseOption(app, 'Language', '한국어');
   const koreanApp = new AppDriver(page, 'ko');
   await expect(koreanApp.getControl('heading', '설정')).toBeVisible();
   await expectOnlyKoreanText();

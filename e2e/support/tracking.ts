@@ -4,8 +4,8 @@ import type {AppDriver} from './AppDriver';
 /** The date on which tests with dated records run. */
 export const TODAY = '2027-01-11';
 
-/** Opens a settings row and chooses the option whose name starts with `optionLabel`. */
-export async function chooseSetting(
+/** Opens an option row and chooses the option whose name starts with `optionLabel`. */
+export async function chooseOption(
   app: AppDriver,
   title: string,
   optionLabel: string,

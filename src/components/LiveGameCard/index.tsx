@@ -9,15 +9,14 @@ import {useAppSelector} from 'data/hooks';
 import {selectLiveGame} from 'data/liveGame/slice';
 import {getScoreboard} from 'domain/liveGame/liveGame';
 import {useAppNavigation} from 'navigation/routes';
-import {useTextScale} from 'theme/textScale';
+import {useIsTextLarge} from 'theme/textScale';
 import {colors, radii, spacing} from 'theme/tokens';
-import {LIMITED_TEXT_SCALE} from 'theme/typography';
 
 /** Starts a live game, or shows the score of the one in progress and resumes it. */
 export function LiveGameCard(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const isTextLarge = useTextScale() > LIMITED_TEXT_SCALE;
+  const isTextLarge = useIsTextLarge();
   const game = useAppSelector(selectLiveGame);
   const board = game && getScoreboard(game);
   const title = t(board ? 'games.live.resume' : 'games.live.startTitle');
@@ -45,7 +44,7 @@ export function LiveGameCard(): ReactElement {
           <Text variant="label" weight="extraBold">
             {title}
           </Text>
-          <Text tone="secondary" numberOfLines={2}>
+          <Text tone="secondary" numberOfLines={3}>
             {description}
           </Text>
         </Stack>

@@ -9,6 +9,7 @@ import {showToast} from 'components/Toast';
 import {SYSTEMS} from 'domain/systems/registry';
 import type {Source} from 'domain/systems/sources';
 import type {SystemId} from 'domain/systems/systemIds';
+import {addBreakPoints} from 'i18n/addBreakPoints';
 import {colors, sizes} from 'theme/tokens';
 
 export function SourceLink({source}: {source: Source}): ReactElement {
@@ -16,7 +17,7 @@ export function SourceLink({source}: {source: Source}): ReactElement {
   return (
     <ListRow
       role="link"
-      title={source.author}
+      title={addBreakPoints(source.author)}
       description={source.title}
       onPress={() =>
         Linking.openURL(source.url).catch(() =>

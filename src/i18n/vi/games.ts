@@ -8,7 +8,7 @@ export const games: Translation<typeof source> = {
   highRun: 'Sê-ri cao nhất',
   opponent: 'Đối thủ',
   opponentPoints: 'Điểm đối thủ',
-  optional: 'Không bắt buộc',
+  optional: 'Tùy chọn',
   you: 'Bạn',
   logFirst: 'Ghi trận đầu tiên',
   log: 'Ghi trận đấu',
@@ -41,7 +41,7 @@ export const games: Translation<typeof source> = {
   live: {
     title: 'Trận trực tiếp',
     startTitle: 'Tính điểm trận đấu',
-    startMessage: 'Bảng điểm cho hai người chơi',
+    startMessage: 'Bảng điểm hai người',
     resume: 'Tiếp tục trận đấu',
     start: 'Bắt đầu trận',
     playerTarget: 'Điểm đích của bạn',

@@ -1,9 +1,9 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
+import {Chip} from 'components/Chip';
 import {Sheet} from 'components/Sheet';
-import {Stack} from 'components/Stack';
-import {SystemChips} from 'components/SystemChips';
+import {Row, Stack} from 'components/Stack';
 import {listSystemDrills} from 'domain/drills/catalogue';
 import {SYSTEM_IDS, type SystemId} from 'domain/systems/systemIds';
 import {DrillCheckbox} from './DrillCheckbox';
@@ -26,11 +26,19 @@ export function DrillPickerSheet({
       title={t('games.form.chooseDrills')}
       onDismiss={onDismiss}
       footer={<Button label={t('common.done')} onPress={onDismiss} />}>
-      <SystemChips
-        accessibilityLabel={t('progress.goalForm.system')}
-        value={systemId}
-        onChange={setSystemId}
-      />
+      <Row
+        isWrapping
+        role="radiogroup"
+        aria-label={t('progress.goalForm.system')}>
+        {SYSTEM_IDS.map(id => (
+          <Chip
+            key={id}
+            label={t(`common.systems.${id}`)}
+            isSelected={id === systemId}
+            onPress={() => setSystemId(id)}
+          />
+        ))}
+      </Row>
       <Stack gap="none">
         {listSystemDrills(systemId).map(drill => (
           <DrillCheckbox

@@ -2,13 +2,14 @@ import {parseISO} from 'date-fns/parseISO';
 import type {ReactElement} from 'react';
 import {Form, useField} from 'react-final-form';
 import {useTranslation} from 'react-i18next';
+import {Card} from 'components/Card';
 import {FormDateField} from 'components/DateField';
 import {Field} from 'components/Field';
 import {FormScreen} from 'components/FormScreen';
+import {OptionRow} from 'components/OptionRow';
 import {SegmentedControl} from 'components/SegmentedControl';
-import {SystemChips} from 'components/SystemChips';
 import {goalSchema, type Goal} from 'domain/records/schemas';
-import type {SystemId} from 'domain/systems/systemIds';
+import {SYSTEM_IDS, type SystemId} from 'domain/systems/systemIds';
 import type {StackSceneProps} from 'navigation/routes';
 import {TargetField} from './TargetField';
 import {useGoalFormViewModel} from './useGoalFormViewModel';
@@ -35,15 +36,19 @@ function MetricField(): ReactElement {
 function SystemField(): ReactElement {
   const {t} = useTranslation();
   const {input} = useField<SystemId>('systemId');
-  const label = t('progress.goalForm.system');
   return (
-    <Field label={label}>
-      <SystemChips
-        accessibilityLabel={label}
+    <Card>
+      <OptionRow
+        icon="rhombus-outline"
+        title={t('progress.goalForm.system')}
+        options={SYSTEM_IDS.map(value => ({
+          value,
+          label: t(`common.systems.${value}`),
+        }))}
         value={input.value}
         onChange={input.onChange}
       />
-    </Field>
+    </Card>
   );
 }
 

@@ -8,9 +8,8 @@ import {getAverage} from 'domain/progress/average';
 import type {Game} from 'domain/records/schemas';
 import {useFormatter} from 'i18n/useFormatter';
 import {useAppNavigation} from 'navigation/routes';
-import {useTextScale} from 'theme/textScale';
+import {useIsTextLarge} from 'theme/textScale';
 import {colors, sizes} from 'theme/tokens';
-import {LIMITED_TEXT_SCALE} from 'theme/typography';
 import {listDrillNames} from './search';
 import {styles} from './styles';
 
@@ -22,7 +21,7 @@ export const GameCard = memo(function GameCard({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {formatAverage, formatDate} = useFormatter();
-  const isTextLarge = useTextScale() > LIMITED_TEXT_SCALE;
+  const isTextLarge = useIsTextLarge();
   const {opponent, points, opponentPoints, innings, highRun} = game;
   const title = opponent
     ? t('history.versus', {opponent})

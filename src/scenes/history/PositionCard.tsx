@@ -14,9 +14,8 @@ import {getBallColors} from 'domain/table/ballColors';
 import {convertFromStoredLayout} from 'domain/table/coordinates';
 import {useFormatter} from 'i18n/useFormatter';
 import {useAppNavigation} from 'navigation/routes';
-import {useTextScale} from 'theme/textScale';
+import {useIsTextLarge} from 'theme/textScale';
 import {colors} from 'theme/tokens';
-import {LIMITED_TEXT_SCALE} from 'theme/typography';
 import {styles} from './styles';
 
 interface Props {
@@ -33,7 +32,7 @@ export const PositionCard = memo(function PositionCard({
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const {formatDate} = useFormatter();
-  const isTextLarge = useTextScale() > LIMITED_TEXT_SCALE;
+  const isTextLarge = useIsTextLarge();
   const Layout = isTextLarge ? Stack : Row;
   const title = position.note || t('history.untitledPosition');
   const date = formatDate(position.createdAt, 'dayMonth');

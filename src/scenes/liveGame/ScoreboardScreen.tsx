@@ -56,7 +56,7 @@ export function ScoreboardScreen({game}: {game: LiveGame}): ReactElement {
             weight="extraBold"
             tone="inverse"
             numberOfLines={1}
-            maxScale={LIMITED_TEXT_SCALE}>
+            maxScale={1}>
             {activeName}
           </Text>
         </Touchable>

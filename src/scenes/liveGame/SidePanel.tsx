@@ -12,7 +12,11 @@ import {styles} from './styles';
 /** Fractions of the screen width at which two and three digits fit a panel. */
 const TWO_DIGIT_FONT_RATIO = 0.26;
 const THREE_DIGIT_FONT_RATIO = 0.18;
-const MAX_FONT_HEIGHT_RATIO = 0.125;
+/** The screen height that the header, footer and labels take. */
+const RESERVED_HEIGHT = 300;
+const MAX_FONT_HEIGHT_RATIO = 0.24;
+/** Points up to this size get no extra space below them. */
+const COMPACT_FONT_SIZE = 70;
 
 interface Props {
   name: string;
@@ -42,7 +46,7 @@ export function SidePanel({
   const fontSize = Math.min(
     Math.min(width, sizes.maxContentWidth) *
       (score.points < 100 ? TWO_DIGIT_FONT_RATIO : THREE_DIGIT_FONT_RATIO),
-    height * MAX_FONT_HEIGHT_RATIO,
+    (height - RESERVED_HEIGHT) * MAX_FONT_HEIGHT_RATIO,
   );
   const status = isActive
     ? t('games.live.currentRun', {run: currentRun})
@@ -73,13 +77,25 @@ export function SidePanel({
           ? {backgroundColor: ballColor, borderColor: ballColor}
           : {borderColor: colors.controlBorder},
       ]}>
-      <Text {...textProps} variant="title" align="center" numberOfLines={1}>
+      <Text
+        {...textProps}
+        variant="label"
+        weight="black"
+        align="center"
+        numberOfLines={2}>
         {name}
       </Text>
       <Text {...textProps} weight="bold" align="center">
         {status}
       </Text>
-      <Stack gap="none" justify="center" style={styles.pointsArea}>
+      {/* Anchored at the bottom, so that a wrapped name does not shift the points. */}
+      <Stack
+        gap="none"
+        justify="flex-end"
+        style={[
+          styles.pointsArea,
+          {paddingBottom: Math.max(0, fontSize - COMPACT_FONT_SIZE) * 1.5},
+        ]}>
         <Text
           variant="display"
           align="center"

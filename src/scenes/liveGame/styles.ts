@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {colors, radii, spacing} from 'theme/tokens';
 
 export const styles = StyleSheet.create({
-  panels: {flexGrow: 1, maxHeight: 460},
+  panels: {flexGrow: 1},
   panel: {
     padding: spacing.sm,
     borderRadius: radii.header,

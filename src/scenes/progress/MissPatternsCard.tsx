@@ -12,14 +12,13 @@ import {
 } from 'domain/progress/missPatterns';
 import {useFormatter} from 'i18n/useFormatter';
 import {useAppNavigation} from 'navigation/routes';
-import {useTextScale} from 'theme/textScale';
-import {LIMITED_TEXT_SCALE} from 'theme/typography';
+import {useIsTextLarge} from 'theme/textScale';
 
 function PatternRow({pattern}: {pattern: MissPattern}): ReactElement {
   const {t} = useTranslation();
   const {formatNumber} = useFormatter();
   const navigation = useAppNavigation();
-  const isTextLarge = useTextScale() > LIMITED_TEXT_SCALE;
+  const isTextLarge = useIsTextLarge();
   const Layout = isTextLarge ? Stack : Row;
   const drill = suggestDrill(pattern.systemId, pattern.missType);
   const drillName = t(`drills.${drill.id}.name`);

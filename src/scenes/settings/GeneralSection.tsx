@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {ListRow} from 'components/ListRow';
+import {OptionRow} from 'components/OptionRow';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {selectSettings, updateSettings} from 'data/settings/slice';
 import {getDefaultNotation, type Notation} from 'i18n/formatter';
@@ -9,7 +10,6 @@ import {findSupportedLanguage, LANGUAGE_NAMES, LANGUAGES} from 'i18n/languages';
 import {useFormatter} from 'i18n/useFormatter';
 import {useAppNavigation} from 'navigation/routes';
 import {useServices} from 'services/ServicesContext';
-import {OptionRow} from './OptionRow';
 
 const NOTATIONS = [null, 'diamonds', 'tens'] as const;
 

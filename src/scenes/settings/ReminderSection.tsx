@@ -1,26 +1,21 @@
 import {set} from 'date-fns/set';
-import {setDay} from 'date-fns/setDay';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
-import {Chip} from 'components/Chip';
 import {DateField} from 'components/DateField';
 import {Field} from 'components/Field';
-import {Row} from 'components/Stack';
 import {SwitchRow} from 'components/SwitchRow';
 import {Text} from 'components/Text';
-import {useFormatter} from 'i18n/useFormatter';
 import {useServices} from 'services/ServicesContext';
 import {useReminderViewModel} from './useReminderViewModel';
+import {WeekdayPicker} from './WeekdayPicker';
 
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
-/** Any date without a daylight-saving change serves to format a time or weekday. */
+/** Any date without a daylight-saving change serves to format a time. */
 const REFERENCE_DATE = new Date(2024, 0, 10);
 
 export function ReminderSection(): ReactElement {
   const {t} = useTranslation();
-  const {formatDate} = useFormatter();
   const {device} = useServices();
   const {reminder, isDenied, ...actions} = useReminderViewModel();
   const daysLabel = t('settings.reminders.days');
@@ -52,17 +47,11 @@ export function ReminderSection(): ReactElement {
           <Field
             label={daysLabel}
             error={hasWeekday ? undefined : t('settings.reminders.noDays')}>
-            <Row isWrapping role="group" aria-label={daysLabel}>
-              {WEEKDAYS_FROM_MONDAY.map(weekday => (
-                <Chip
-                  key={weekday}
-                  role="checkbox"
-                  label={formatDate(setDay(REFERENCE_DATE, weekday), 'weekday')}
-                  isSelected={reminder.weekdays.includes(weekday)}
-                  onPress={() => actions.toggleWeekday(weekday)}
-                />
-              ))}
-            </Row>
+            <WeekdayPicker
+              accessibilityLabel={daysLabel}
+              weekdays={reminder.weekdays}
+              onToggle={actions.toggleWeekday}
+            />
           </Field>
           <DateField
             mode="time"

@@ -1,0 +1,4 @@
+/** Lets a domain or package name wrap after a dot or slash, by adding zero-width spaces. */
+export function addBreakPoints(name: string): string {
+  return name.replace(/[./](?=\w)/g, '$&\u200B');
+}
