@@ -7,7 +7,7 @@ export const BUDGETS = {
   /** Replaces a ball-first scan that finds no clean point. */
   ballRescan: 5000,
   firstRoute: 300,
-  ballRefinement: 2200,
+  ballRefinement: 2100,
   /** For each rail system. */
   railRefinement: 250,
   /** For a system whose every shot has a kiss. */

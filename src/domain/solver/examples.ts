@@ -10,17 +10,17 @@ function createLayout(cue: Centre, first: Centre, second: Centre): BallLayout {
 
 /**
  * On the standard table each system ranks first in its own example, and `kiss`
- * has a kiss warning, even when a ball is placed 3 mm off.
+ * has a kiss warning.
  */
 export const EXAMPLE_LAYOUTS: Readonly<Record<SystemId | 'kiss', BallLayout>> =
   {
-    ballFirst: createLayout([2.1, 0.15], [1.05, 0.5], [1.65, 0.55]),
-    corner5: createLayout([2.695, 0.09], [1.185, 0.285], [1.125, 0.365]),
-    plus: createLayout([0.7, 0.155], [2.325, 0.32], [2.295, 0.415]),
-    reverse: createLayout([1.7, 0.18], [0.16, 0.78], [0.08, 0.835]),
-    crossTable: createLayout([2.37, 0.21], [0.83, 0.89], [0.905, 0.825]),
-    endRail: createLayout([0.82, 0.095], [2.59, 0.315], [2.67, 0.255]),
+    ballFirst: createLayout([1.615, 0.48], [0.875, 0.835], [2.24, 1.12]),
+    corner5: createLayout([2.695, 0.09], [1.18, 0.285], [1.13, 0.37]),
+    plus: createLayout([0.64, 0.22], [2.315, 0.3], [2.29, 0.395]),
+    reverse: createLayout([1.2, 0.425], [0.175, 1.045], [0.09, 1.09]),
+    crossTable: createLayout([1.575, 1.095], [0.16, 0.315], [0.05, 0.315]),
+    endRail: createLayout([1.025, 0.1], [2.7, 0.185], [2.785, 0.135]),
     ticky: createLayout([2.075, 0.49], [0.82, 1.305], [0.415, 1.05]),
-    umbrella: createLayout([1.485, 0.28], [0.13, 0.86], [0.285, 0.25]),
-    kiss: createLayout([2.535, 0.34], [2.38, 0.785], [2.425, 0.885]),
+    umbrella: createLayout([1.26, 0.185], [0.18, 0.97], [0.425, 0.43]),
+    kiss: createLayout([2.535, 0.215], [2.36, 0.735], [2.365, 0.895]),
   };

@@ -1,7 +1,7 @@
 import {clampToRange, isWithinRange} from 'domain/table/numbers';
 import type {Candidate, CandidatePool} from './candidates';
 import {PriorityQueue} from './priorityQueue';
-import {listNeighbourSettings} from './settings';
+import {isSameSetting, listNeighbourSettings} from './settings';
 import type {SimulationMode, Steps} from './simulator';
 import {createStrokeErrors} from './strokeErrors';
 
@@ -195,4 +195,32 @@ export function selectRoutes(
     }
   }
   return Array.from(selected.values());
+}
+
+/** Gives `candidate` and the easiest aim near it all their trials, and returns the better one. */
+export function* compareWithEasiestAim(
+  pool: CandidatePool,
+  candidate: Candidate,
+): Steps<Candidate> {
+  const {line, plan} = candidate;
+  const value = line.getEasiestAim(plan.aim.value);
+  pool.addPlan(line, plan.setting, value);
+  const rival = pool.candidates.real.find(
+    other =>
+      other.line === line &&
+      other.plan.aim.value === value &&
+      isSameSetting(other.plan.setting, plan.setting),
+  );
+  if (!rival || rival === candidate) {
+    return candidate;
+  }
+  for (const contender of [candidate, rival]) {
+    while (contender.trialCount < SEARCH_ERRORS.length) {
+      runTrials(pool, contender, 'real');
+      yield null;
+    }
+  }
+  return getScoreBound(rival, 0) > getScoreBound(candidate, 0)
+    ? rival
+    : candidate;
 }

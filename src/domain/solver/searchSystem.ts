@@ -15,7 +15,7 @@ import {CandidatePool, type Candidate} from './candidates';
 import {createEmptySolution, createSolution} from './createSolution';
 import {createHeadlinePlan, createRailLine} from './railLine';
 import {sortSolutions} from './ranking';
-import {refinePool, selectRoutes} from './refine';
+import {compareWithEasiestAim, refinePool, selectRoutes} from './refine';
 import {Simulator, type Steps} from './simulator';
 import type {Solution, SolveRequest} from './types';
 
@@ -102,6 +102,9 @@ function* describePool(
     real.length > 0
       ? selectRoutes(real, routeCount)
       : selectRoutes(kissFree, 1);
+  if (real.length > 0) {
+    candidates[0] = yield* compareWithEasiestAim(pool, candidates[0]);
+  }
   const solutions: Solution[] = [];
   for (const candidate of candidates) {
     solutions.push(yield* describeCandidate(search, candidate));
