@@ -60,6 +60,7 @@ function copySegment(ball: MovingBall): MotionSegment {
   return {time, x, y, vx, vy, rollX, rollY, sideSpin, ax, ay};
 }
 
+/** The event loop. Its state is in local variables, which an interpreter reads fastest. */
 function runShot(
   centres: readonly Point[],
   stroke: Stroke,
