@@ -17,7 +17,7 @@ import {fitPhotoView, locateBall, type PhotoView} from './photoView';
 /** Four corners, then three balls. */
 export const TAP_COUNT = CORNER_COUNT + BALL_INDICES.length;
 
-export interface TapProblem {
+interface TapProblem {
   readonly type: CornerProblem['type'] | 'ballOffTable' | 'repeatedBall';
   /** The index of the tap to correct. */
   readonly tapIndex: number;

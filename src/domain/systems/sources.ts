@@ -32,7 +32,7 @@ export const SOURCES = {
     url: 'https://github.com/DaeseopChoe/3cushion-ai',
   },
   caromBooksPlus: {
-    author: 'carombooks.com',
+    author: 'Carom Books',
     title: 'Systems in Three-Cushion: The Plus System, Zone 1',
     url: 'https://www.en.carombooks.com/content/online-books/systems-in-three-cushion-online-demo/the-plus-system/zone-1.html',
   },
@@ -52,7 +52,7 @@ export const SOURCES = {
     url: 'https://3ball.app/blog/ticky-shot-guide',
   },
   billiardsVaultUmbrella: {
-    author: 'billiardsvault.com',
+    author: 'Billiards Vault',
     title: 'Definition of umbrella shot',
     url: 'http://billiardsvault.com/definition-of-umbrella-shot',
   },

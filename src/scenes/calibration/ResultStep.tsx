@@ -58,8 +58,8 @@ export function ResultStep({settings, model}: Props): ReactElement {
         </Text>
         <Stack gap="xxs">
           {SYSTEM_IDS.map(systemId => (
-            <Row key={systemId} accessible>
-              <Stack gap="none" isFlexible>
+            <Row key={systemId} accessible isWrapping justify="space-between">
+              <Stack gap="none">
                 <Text variant="label">{t(`common.systems.${systemId}`)}</Text>
                 {settings.offsets[systemId] !== undefined && (
                   <Text tone="secondary">{t('tables.offsets.setByHand')}</Text>

@@ -9,7 +9,7 @@ import {replaceObservations} from 'domain/calibration/profileEdits';
 import type {TableSettings} from 'domain/calibration/resolveTable';
 import {useActiveProfileSave} from 'hooks/useActiveProfileSave';
 
-export type CalibrationStep =
+type CalibrationStep =
   | {name: 'shot' | 'inconsistent'; shotIndex: number}
   | {name: 'result'; settings: TableSettings};
 

@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import {useServices} from 'services/ServicesContext';
 import type {PermissionStatus} from 'services/types';
 
-export interface CameraPermission {
+interface CameraPermission {
   /** Null until the first check completes. */
   status: PermissionStatus | null;
   requestPermission(): Promise<void>;

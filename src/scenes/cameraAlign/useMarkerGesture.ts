@@ -11,7 +11,7 @@ const DRAG_THRESHOLD = 4;
 const DRAG_RATIO = 0.5;
 const GRAB_RADIUS = sizes.touchTarget / 2;
 
-export interface HeldMarker {
+interface HeldMarker {
   tapIndex: number;
   point: Point;
 }

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Row, Stack} from 'components/Stack';
 import {ROLE_COLORS} from 'components/TableDiagram/SystemNumbers';
 import {Text} from 'components/Text';
+import {useIsTextLarge} from 'theme/textScale';
 import {colors, radii, spacing} from 'theme/tokens';
 import type {LessonStep} from './useLessonText';
 
@@ -14,17 +15,20 @@ export function StepList({
 }: {
   steps: readonly LessonStep[];
 }): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <Stack gap="md">
       {steps.map(({title, text, valueText, role}, index) => (
         <Stack key={title} gap="xxs">
-          <Row>
+          <Row isWrapping={isTextLarge}>
             <View style={styles.number}>
               <Text weight="black" tone="accent" maxScale={1}>
                 {index + 1}
               </Text>
             </View>
-            <Text variant="label" style={styles.title}>
+            <Text
+              variant="label"
+              style={isTextLarge ? styles.wrappingTitle : styles.title}>
               {title}
             </Text>
             {valueText !== undefined && (
@@ -39,7 +43,7 @@ export function StepList({
               </View>
             )}
           </Row>
-          <Text tone="secondary" style={styles.text}>
+          <Text tone="secondary" style={!isTextLarge && styles.text}>
             {text}
           </Text>
         </Stack>
@@ -58,6 +62,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentTint,
   },
   title: {flex: 1},
+  wrappingTitle: {maxWidth: '100%'},
   tag: {
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,

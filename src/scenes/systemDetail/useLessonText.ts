@@ -27,7 +27,7 @@ export interface LessonStep {
   role?: RailNumber['role'];
 }
 
-export interface LessonText {
+interface LessonText {
   /** The formula with the example's numbers. */
   workedExample: string;
   steps: LessonStep[];

@@ -9,7 +9,7 @@ import {Slider} from 'components/Slider';
 import {Row, Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {FormTextField} from 'components/TextField';
-import {FINE_AIM_STEP, FORMULA_STEP} from 'domain/systems/aim';
+import {FINE_AIM_STEP} from 'domain/systems/aim';
 import type {SystemId} from 'domain/systems/systemIds';
 import {roundToStep} from 'domain/table/numbers';
 import {formatRailNumber} from 'i18n/railNumber';
@@ -21,6 +21,9 @@ import type {
 } from './useTableOffsetViewModel';
 
 const EXAMPLE_AIM = 3;
+/** Calibrated offsets are multiples of this, so the slider reaches every round total. */
+const DIAMOND_STEP = 0.05;
+const DEGREE_STEP = 0.1;
 /** The iOS number pads have no minus sign. */
 const SIGNED_KEYBOARD =
   Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
@@ -67,7 +70,7 @@ export function OffsetFields({systemId, model}: Props): ReactElement {
           valueText={formatOffset(systemId, offset)}
           value={offset}
           {...model.range}
-          step={FORMULA_STEP}
+          step={systemId === 'ballFirst' ? DEGREE_STEP : DIAMOND_STEP}
           onChange={setOffset}
         />
       </Card>

@@ -15,6 +15,7 @@ import {SYSTEM_IDS} from 'domain/systems/systemIds';
 import {useFormatter} from 'i18n/useFormatter';
 import {useSystemText} from 'i18n/useSystemText';
 import {useAppNavigation} from 'navigation/routes';
+import {useIsTextLarge} from 'theme/textScale';
 import {colors} from 'theme/tokens';
 
 interface Props {
@@ -26,6 +27,7 @@ export function OffsetsCard({table, manualOffsets}: Props): ReactElement {
   const {t} = useTranslation();
   const {notation} = useFormatter();
   const {formatOffset} = useSystemText();
+  const isTextLarge = useIsTextLarge();
   const navigation = useAppNavigation();
   return (
     <Card title={t('tables.offsets.title')}>
@@ -35,17 +37,27 @@ export function OffsetsCard({table, manualOffsets}: Props): ReactElement {
       <View>
         {SYSTEM_IDS.map(systemId => {
           const offset = getTotalOffset(table, systemId);
-          return (
+          const offsetText = formatOffset(systemId, offset);
+          const note = manualOffsets[systemId]
+            ? t('tables.offsets.setByHand')
+            : undefined;
+          const rowProps = {
+            title: t(`common.systems.${systemId}`),
+            onPress: () => navigation.navigate('TableOffset', {systemId}),
+          };
+          // A large name needs the row's width, so its offset goes below it.
+          return isTextLarge ? (
             <ListRow
               key={systemId}
-              title={t(`common.systems.${systemId}`)}
-              description={
-                manualOffsets[systemId]
-                  ? t('tables.offsets.setByHand')
-                  : undefined
-              }
-              valueText={formatOffset(systemId, offset)}
-              onPress={() => navigation.navigate('TableOffset', {systemId})}
+              {...rowProps}
+              description={[offsetText, note].filter(Boolean).join(', ')}
+            />
+          ) : (
+            <ListRow
+              key={systemId}
+              {...rowProps}
+              description={note}
+              valueText={offsetText}
               trailing={
                 <>
                   <OffsetValue systemId={systemId} offset={offset} />
