@@ -3,18 +3,16 @@ import {isCleanPoint, judgeShot} from './verdict';
 /** Parses rails (`N`) and ball pairs (`01`) separated by spaces. Times are indices. */
 function judge(text) {
   return judgeShot(
-    text
-      .split(' ')
-      .map((name, time) =>
-        name.length === 1
-          ? {type: 'cushion', time, rail: name}
-          : {
-              type: 'ball',
-              time,
-              ball: Number(name[0]),
-              otherBall: Number(name[1]),
-            },
-      ),
+    text.split(' ').map((name, time) =>
+      name.length === 1
+        ? {type: 'cushion', time, rail: name}
+        : {
+            type: 'ball',
+            time,
+            ball: Number(name[0]),
+            otherBall: Number(name[1]),
+          },
+    ),
   );
 }
 
