@@ -7,8 +7,8 @@ import type {SystemId} from 'domain/systems/systemIds';
 
 /** The solver's own choice. A full ball-first search would delay the lesson. */
 const BALL_FIRST_PLAN: ShotPlan = {
-  aim: {systemId: 'ballFirst', ballIndex: 1, side: 'left', value: 0.5},
-  setting: {speedLevel: 3, sideTips: -2.5, verticalTips: 1.5},
+  aim: {systemId: 'ballFirst', ballIndex: 1, side: 'right', value: 0.5},
+  setting: {speedLevel: 3, sideTips: -2.5, verticalTips: 1},
 };
 
 /** Solves a system's example on the standard table, where its formula needs no offset. */
