@@ -119,6 +119,25 @@ test.describe('History', () => {
     await expect(app.getControl('button', 'Log your first game')).toBeVisible();
   });
 
+  test('a long list keeps its scroll position while a game is open', async ({
+    app,
+    page,
+  }) => {
+    const games = Array.from({length: 300}, () => GAME);
+    await launchOnHistory(app, {
+      game: [...games, {...GAME, date: '2026-01-01', opponent: 'Dani'}],
+    });
+    const oldestGame = page.getByRole('button', {name: 'vs Dani'});
+    await app.getText('January 2027').hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 100_000);
+      await expect(oldestGame).toBeInViewport({timeout: 500});
+    }).toPass();
+    await oldestGame.click();
+    await app.goBack();
+    await expect(oldestGame).toBeInViewport();
+  });
+
   test('search ignores case and diacritics', async ({app, page}) => {
     await launchOnHistory(app, {game: [GAME, {...GAME, opponent: 'Işıl'}]});
     await app.getControl('textbox', 'Search history').pressSequentially('ISIL');
