@@ -1,17 +1,11 @@
 import {defineConfig} from '@playwright/test';
-import which from 'which';
+import {LAUNCH_OPTIONS, VIEWPORTS} from './e2e/support/browser';
 import type {AppOptions} from './e2e/support/fixtures';
 
 const previewPort = (process.env.PREVIEW_PORT ??= '5273');
 // The preview proxies /api to this port, where e2e/sync.spec.ts starts the server.
 process.env.API_PORT = String(Number(previewPort) + 1);
 const previewUrl = `http://127.0.0.1:${previewPort}`;
-
-export const VIEWPORTS = {
-  small: {width: 320, height: 568},
-  phone: {width: 390, height: 844},
-  tablet: {width: 820, height: 1180},
-};
 
 export default defineConfig<AppOptions>({
   testDir: 'e2e',
@@ -26,14 +20,7 @@ export default defineConfig<AppOptions>({
     timezoneId: 'UTC',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      args: [
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-sync',
-      ],
-    },
+    launchOptions: LAUNCH_OPTIONS,
   },
   webServer: [
     {

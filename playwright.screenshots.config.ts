@@ -1,7 +1,8 @@
 import {defineConfig} from '@playwright/test';
 import {LANGUAGES} from 'i18n/languages';
+import {VIEWPORTS} from './e2e/support/browser';
 import type {AppOptions} from './e2e/support/fixtures';
-import baseConfig, {VIEWPORTS} from './playwright.config';
+import baseConfig from './playwright.config';
 
 /** Runs the screen tests at each size, language and text scale, and saves PNG files. */
 export default defineConfig<AppOptions>({
