@@ -45,7 +45,11 @@ export function findClippedText(page: Page): Promise<string[]> {
       const isShortened =
         getComputedStyle(element).textOverflow === 'ellipsis' &&
         text.length > maxWordLength;
-      if (!bounds || isShortened || !element.checkVisibility()) {
+      if (
+        !bounds ||
+        isShortened ||
+        !element.checkVisibility({visibilityProperty: true})
+      ) {
         continue;
       }
       for (const {0: word, index} of text.matchAll(
