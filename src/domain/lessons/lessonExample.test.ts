@@ -23,3 +23,7 @@ test.each(['ticky', 'umbrella'] as const)(
     );
   },
 );
+
+test('the Corner-5 example is played with the formula’s own number', () => {
+  expect(solveLessonExample('corner5')).toMatchObject({aim: 3, fineAim: null});
+});

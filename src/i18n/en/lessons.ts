@@ -185,12 +185,12 @@ export const lessons = {
       first: {
         title: 'Accidental side spin',
         remedy:
-          'One tip moves the arrival by about a whole diamond. Check that the tip is on the centre line.',
+          'One tip moves the arrival by a whole diamond or more. Check that the tip is on the centre line.',
       },
       second: {
-        title: 'Changing the speed',
+        title: 'Meeting a ball too early',
         remedy:
-          'A soft stroke runs long and a hard one runs short. Settle on one speed.',
+          'The way into the third rail passes close to the balls. Trace all three crossings before you shoot.',
       },
       third: {
         title: 'Rounding the aim',

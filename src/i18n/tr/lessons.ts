@@ -185,11 +185,12 @@ export const lessons: Translation<typeof source> = {
       first: {
         title: 'İstemeden falso vermek',
         remedy:
-          'Bir falso, varışı yaklaşık bir elmas kaydırır. Ucun tam orta çizgide olduğuna bakın.',
+          'Bir falso, varışı en az bir elmas kaydırır. Ucun tam orta çizgide olduğuna bakın.',
       },
       second: {
-        title: 'Hızı değiştirmek',
-        remedy: 'Yavaş vuruş uzun, sert vuruş kısa gider. Tek bir hıza alışın.',
+        title: 'Toplara erken değmek',
+        remedy:
+          'Üçüncü banda giden top, topların çok yakınından geçer. Vurmadan önce üç geçişi de izleyin.',
       },
       third: {
         title: 'Hedefi yuvarlamak',

@@ -183,12 +183,12 @@ export const lessons: Translation<typeof source> = {
       first: {
         title: 'Vô tình có ép phê',
         remedy:
-          'Một ép phê làm điểm về lệch khoảng cả một nút. Hãy kiểm tra đầu cơ nằm đúng trục giữa.',
+          'Một ép phê làm điểm về lệch từ một nút trở lên. Hãy kiểm tra đầu cơ nằm đúng trục giữa.',
       },
       second: {
-        title: 'Lực không đều',
+        title: 'Chạm bi quá sớm',
         remedy:
-          'Đánh nhẹ thì đi dài, đánh mạnh thì đi ngắn. Hãy giữ một mức lực.',
+          'Đường vào băng 3 đi sát hai bi. Hãy dò cả ba lượt ngang trước khi đánh.',
       },
       third: {
         title: 'Làm tròn điểm ngắm',
