@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {ProgressBar} from 'components/ProgressBar';
@@ -57,7 +57,7 @@ function AccuracyRow({system}: {system: SystemStatistics}): ReactElement {
   );
 }
 
-export function AccuracyCard({
+export const AccuracyCard = memo(function AccuracyCard({
   statistics,
 }: {
   statistics: StatisticsBySystem;
@@ -76,4 +76,4 @@ export function AccuracyCard({
       </Text>
     </Card>
   );
-}
+});

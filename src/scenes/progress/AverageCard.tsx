@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from 'components/Badge';
 import {Button} from 'components/Button';
@@ -80,7 +80,7 @@ function TrendSection({trend, target}: TrendProps): ReactElement {
   );
 }
 
-export function AverageCard({
+export const AverageCard = memo(function AverageCard({
   average,
   period,
   onPeriodChange,
@@ -139,4 +139,4 @@ export function AverageCard({
       )}
     </Card>
   );
-}
+});

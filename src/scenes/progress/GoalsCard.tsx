@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from 'components/Badge';
 import {Button} from 'components/Button';
@@ -70,7 +70,11 @@ function GoalRow({
   );
 }
 
-export function GoalsCard({goals}: {goals: GoalProgress[]}): ReactElement {
+export const GoalsCard = memo(function GoalsCard({
+  goals,
+}: {
+  goals: GoalProgress[];
+}): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const [endedCount, setEndedCount] = useState(INITIAL_ENDED_COUNT);
@@ -106,4 +110,4 @@ export function GoalsCard({goals}: {goals: GoalProgress[]}): ReactElement {
       )}
     </Card>
   );
-}
+});

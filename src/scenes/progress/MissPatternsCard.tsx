@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
@@ -13,6 +13,8 @@ import {
 import {useFormatter} from 'i18n/useFormatter';
 import {useAppNavigation} from 'navigation/routes';
 import {useIsTextLarge} from 'theme/textScale';
+
+const SHOWN_PATTERN_COUNT = 3;
 
 function PatternRow({pattern}: {pattern: MissPattern}): ReactElement {
   const {t} = useTranslation();
@@ -53,7 +55,7 @@ function PatternRow({pattern}: {pattern: MissPattern}): ReactElement {
   );
 }
 
-export function MissPatternsCard({
+export const MissPatternsCard = memo(function MissPatternsCard({
   patterns,
 }: {
   patterns: MissPattern[];
@@ -62,7 +64,7 @@ export function MissPatternsCard({
   const {formatPercent} = useFormatter();
   return (
     <Card title={t('progress.patterns.title')}>
-      {patterns.map(pattern => (
+      {patterns.slice(0, SHOWN_PATTERN_COUNT).map(pattern => (
         <PatternRow
           key={`${pattern.systemId}:${pattern.missType}`}
           pattern={pattern}
@@ -78,4 +80,4 @@ export function MissPatternsCard({
       )}
     </Card>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {ProgressBar} from 'components/ProgressBar';
@@ -11,7 +11,7 @@ import {colors} from 'theme/tokens';
 const GROUP_COLORS = {linked: colors.info, unlinked: colors.textSecondary};
 const GROUPS = ['linked', 'unlinked'] as const;
 
-export function PracticeComparisonCard({
+export const PracticeComparisonCard = memo(function PracticeComparisonCard({
   comparison,
 }: {
   comparison: PracticeComparison;
@@ -58,4 +58,4 @@ export function PracticeComparisonCard({
       )}
     </Card>
   );
-}
+});

@@ -15,8 +15,6 @@ import type {Period, Trend} from 'domain/progress/trend';
 import {useFocusedSelector} from 'hooks/useFocusedSelector';
 import {useToday} from 'hooks/useToday';
 
-const SHOWN_PATTERN_COUNT = 3;
-
 interface ProgressViewModel {
   isEmpty: boolean;
   average: number | null;
@@ -54,7 +52,7 @@ export function useProgressViewModel(): ProgressViewModel {
     setPeriod,
     goals,
     statistics,
-    patterns: patterns.slice(0, SHOWN_PATTERN_COUNT),
+    patterns,
     comparison,
   };
 }
