@@ -29,7 +29,7 @@ function selectDrillResults(state: RootState): readonly DrillResult[] {
 }
 
 /** Oldest first. */
-export const selectSortedGames = createSelector([selectGames], sortGames);
+const selectSortedGames = createSelector([selectGames], sortGames);
 
 /** The average of the last 10 games, or null without a game. */
 export const selectAverage = createSelector([selectSortedGames], games =>

@@ -4,7 +4,7 @@ import {LIMITS} from 'domain/records/limits';
 export const SIDES = ['player', 'opponent'] as const;
 export type Side = (typeof SIDES)[number];
 
-export interface LiveGameSetup {
+interface LiveGameSetup {
   opponent: string;
   /** Points to reach. Null is an open-ended game. */
   targets: Record<Side, number | null>;
@@ -39,7 +39,7 @@ export interface Scoreboard {
   canUndo: boolean;
 }
 
-export function getOtherSide(side: Side): Side {
+function getOtherSide(side: Side): Side {
   return side === 'player' ? 'opponent' : 'player';
 }
 

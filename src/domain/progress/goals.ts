@@ -17,7 +17,7 @@ const SUGGESTION_STEP = 0.05;
 /** Suggestions start from this average or accuracy when there is no data. */
 const BEGINNER_VALUE = 0.4;
 
-export type GoalStatus = 'active' | 'met' | 'expired';
+type GoalStatus = 'active' | 'met' | 'expired';
 
 interface Measurement {
   /** The value when the goal was met, at its deadline, or now. Null without data. */

@@ -10,7 +10,7 @@ import {createSearch} from './search';
 export const FILTERS = ['all', 'game', 'position'] as const;
 export type Filter = (typeof FILTERS)[number];
 
-interface HistoryViewModel {
+export interface HistoryViewModel {
   hasEntries: boolean;
   rows: HistoryRow[];
   positionTallies: Map<string, Tally>;
@@ -26,6 +26,11 @@ export function useHistoryViewModel(): HistoryViewModel {
   const positionTallies = useFocusedSelector(selectPositionTallies);
   const [filter, setFilter] = useState<Filter>('all');
   const [query, setQuery] = useState('');
+  if (entries.length === 0 && (filter !== 'all' || query !== '')) {
+    // The controls are hidden now, and must not hide the next entry.
+    setFilter('all');
+    setQuery('');
+  }
   const deferredQuery = useDeferredValue(query);
   const searchEntries = useMemo(() => createSearch(t), [t]);
   const rows = useMemo(

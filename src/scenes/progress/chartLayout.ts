@@ -6,7 +6,7 @@ import {divideRange, roundToStep, type Range} from 'domain/table/numbers';
 const TICK_STEPS = [0.02, 0.05, 0.1, 0.2, 0.5, 1, 2, 5, 10, 50, 250];
 const MAX_INTERVAL_COUNT = 4;
 
-export interface ChartLayout {
+interface ChartLayout {
   valueTicks: number[];
   dateTicks: {x: number; date: Date}[];
   /** The screen position of each trend point. */
