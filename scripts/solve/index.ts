@@ -9,11 +9,13 @@ runCommand(() => {
     throw new Error('Usage: npm run -s solve -- FILE');
   }
   const absolutePath = path.resolve(process.env.INIT_CWD ?? '', filePath);
-  readFileSync(absolutePath, 'utf8')
-    .split(/\r\n|\r|\n/)
-    .forEach((line, index) => {
-      if (line.trim() !== '') {
-        console.log(JSON.stringify(solveLine(line, index + 1)));
-      }
-    });
+  const text = readFileSync(absolutePath, 'utf8');
+  if (text.trim() === '') {
+    throw new Error(`${filePath} has no positions`);
+  }
+  text.split(/\r\n|\r|\n/).forEach((line, index) => {
+    if (line.trim() !== '') {
+      console.log(JSON.stringify(solveLine(line, index + 1)));
+    }
+  });
 });

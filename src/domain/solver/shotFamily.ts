@@ -5,24 +5,22 @@ import {
   OPPOSITE_RAILS,
 } from 'domain/table/rails';
 
-export const SHOT_FAMILIES = [
-  'threeRailBank',
-  'twoRailBank',
-  'ticky',
-  'oneRailBank',
-  'doubleRail',
-  'bounding',
-  'reverse',
-  'crossTable',
-  'doubleCushion',
-  'twiceAround',
-  'thinOutsideAngle',
-  'insideAngle',
-  'longInsideAngle',
-  'sideAngle',
-  'outsideAngle',
-] as const;
-export type ShotFamily = (typeof SHOT_FAMILIES)[number];
+export type ShotFamily =
+  | 'threeRailBank'
+  | 'twoRailBank'
+  | 'ticky'
+  | 'oneRailBank'
+  | 'doubleRail'
+  | 'bounding'
+  | 'reverse'
+  | 'crossTable'
+  | 'doubleCushion'
+  | 'twiceAround'
+  | 'thinOutsideAngle'
+  | 'insideAngle'
+  | 'longInsideAngle'
+  | 'sideAngle'
+  | 'outsideAngle';
 
 export interface Route {
   /** The cue ball's cushion contacts before the second ball. */

@@ -2,7 +2,7 @@ import type {Stroke} from 'domain/physics/types';
 import {convertToRadians} from 'domain/table/numbers';
 
 /** The standard deviations of an accurate player's stroke. */
-export const STROKE_DEVIATIONS = {
+const STROKE_DEVIATIONS = {
   directionRad: convertToRadians(0.2),
   speedRatio: 0.06,
   /** In ball radii, on each axis. */

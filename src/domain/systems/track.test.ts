@@ -1,6 +1,6 @@
 import {STANDARD_CONSTANTS} from 'domain/physics/constants';
 import {DIAMOND_SYSTEMS, SYSTEMS} from './registry';
-import {isTrackInRange, listTracks, measureArrivalError} from './track';
+import {isTrackInRange, listAllTracks, measureArrivalError} from './track';
 
 test.each([
   ['corner5', 5, 2, 3],
@@ -15,7 +15,7 @@ test.each([
 test.each(DIAMOND_SYSTEMS)(
   '$id arrives within tolerance across its range',
   system => {
-    const errors = listTracks(system, 41).map(track =>
+    const errors = listAllTracks(system).map(track =>
       measureArrivalError(system, track, STANDARD_CONSTANTS),
     );
     expect(errors.length).toBeGreaterThan(100);

@@ -8,7 +8,12 @@ import {
   type Point,
 } from 'domain/table/coordinates';
 import {DIAMOND_SPACING} from 'domain/table/dimensions';
-import {divideRange, isWithinRange, roundToStep} from 'domain/table/numbers';
+import {
+  divideRange,
+  isWithinRange,
+  roundToStep,
+  type Range,
+} from 'domain/table/numbers';
 import {clampToTable} from 'domain/table/placement';
 import {FINE_AIM_STEP, FORMULA_STEP} from './aim';
 import {getScalePoint, readScale} from './scale';
@@ -68,19 +73,35 @@ export function isTrackInRange(
   );
 }
 
+function combineTracks(
+  system: DiamondSystemDef,
+  countValues: (range: Range) => number,
+): Track[] {
+  const listValues = (range: Range): number[] =>
+    divideRange(range, countValues(range)).map(value =>
+      roundToStep(value, FORMULA_STEP),
+    );
+  return listValues(system.startRange)
+    .flatMap(start =>
+      listValues(system.arrivalRange).map(arrival => ({start, arrival})),
+    )
+    .filter(track => isTrackInRange(system, track));
+}
+
 /** Returns the in-range tracks of a `gridSize` by `gridSize` grid over the system's range. */
 export function listTracks(
   system: DiamondSystemDef,
   gridSize: number,
 ): Track[] {
-  return divideRange(system.startRange, gridSize)
-    .flatMap(start =>
-      divideRange(system.arrivalRange, gridSize).map(arrival => ({
-        start: roundToStep(start, FORMULA_STEP),
-        arrival: roundToStep(arrival, FORMULA_STEP),
-      })),
-    )
-    .filter(track => isTrackInRange(system, track));
+  return combineTracks(system, () => gridSize);
+}
+
+/** Returns every in-range track that the app can display. */
+export function listAllTracks(system: DiamondSystemDef): Track[] {
+  return combineTracks(
+    system,
+    ({min, max}) => Math.round((max - min) / FORMULA_STEP) + 1,
+  );
 }
 
 /** Returns the cue ball and direction of the line from `start` through `aim`. */
