@@ -14,6 +14,8 @@ const SPEED_LEVEL_COUNT = 9;
 const TIP_POSITION_COUNT = 137;
 /** About one sample in five is a repeat or beyond the miscue limit. */
 const SAMPLES_PER_SETTING = 1.25;
+/** Sampling ends once it has drawn each playable setting this often on average. */
+const MAX_REPEAT_COUNT = 8;
 
 /** Returns an integer that is different for each displayable setting. */
 export function getSettingKey(setting: StrokeSetting): number {
@@ -86,7 +88,11 @@ export function* sampleSettings(
   count: number,
 ): Generator<StrokeSetting, void, void> {
   const visitedKeys = new Set<number>();
-  for (let index = 1; index <= SAMPLES_PER_SETTING * count; index++) {
+  const sampleCount = Math.min(
+    SAMPLES_PER_SETTING * count,
+    MAX_REPEAT_COUNT * countPlayableSettings(request),
+  );
+  for (let index = 1; index <= sampleCount; index++) {
     const setting = applyConstraints(request, createSampleSetting(index));
     const key = getSettingKey(setting);
     if (!visitedKeys.has(key) && isPlayable(request, setting)) {
