@@ -46,7 +46,11 @@ test('Home and Practice with records', async ({app, inspectScreen}) => {
   await inspectScreen('practice-library');
   await app.pressRow(app.t('practice.filters.allLevels'));
   await inspectScreen('practice-filter');
-  await app.getControl('radio', app.t('practice.levels.advanced')).click();
+  await app.getControl('radio', app.t('practice.levels.easy')).click();
+  await app.pressRow(app.t('practice.filters.allSystems'));
+  await app.getControl('radio', app.t('common.systems.crossTable')).click();
+  await expect(app.getText(app.t('practice.filters.emptyTitle'))).toBeVisible();
+  await inspectScreen('practice-library-empty');
   await openPracticeSection(app, 'sets');
   await inspectScreen('practice-sets');
   await app.pressRow(app.t('common.systems.ballFirst'));

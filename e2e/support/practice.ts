@@ -84,7 +84,7 @@ export function findPuzzleDate(firstDate: string, systemId: SystemId) {
 export async function startDailyAnswer(app: AppDriver, systemId: SystemId) {
   await app.press(app.t('home.findShot'));
   await app.pressRow(
-    `${app.t(`common.systems.${systemId}`)}, ${app.t(`daily.routes.${systemId}`)}`,
+    `${app.t(`common.systems.${systemId}`)}, ${app.t(`solve.summaries.${systemId}`)}`,
   );
 }
 
@@ -97,9 +97,4 @@ export async function submitAnyAnswer(app: AppDriver) {
 
 export function getStreakCount(app: AppDriver, count: number) {
   return app.getControl('group', `${count} ${app.t('daily.streak.unit')}`);
-}
-
-/** The diagram's accessible name gives the coordinates of all three balls. */
-export function getDiagram(app: AppDriver) {
-  return app.page.getByRole('img', {name: app.t('shot.balls.cue')}).last();
 }

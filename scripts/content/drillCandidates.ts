@@ -30,6 +30,7 @@ import {DIAMOND_SPACING} from 'domain/table/dimensions';
 import {BASE_ORIENTATION} from 'domain/table/orientation';
 import type {LayoutSketch, TrackSketch} from './drillSketches';
 import {getDiamondDistance, listGridPoints} from './setupGrid';
+import {listFormulaAims} from './verifyShot';
 
 export interface Candidate {
   readonly balls: BallLayout;
@@ -39,8 +40,10 @@ export interface Candidate {
 }
 
 const DEFAULT_CUE_DISTANCE = 1;
-const SPEED_CHANGES = [0, 0.5, 1];
-const HEIGHT_CHANGES = [0, -0.5, 0.5];
+/** Changes of speed level and of tip height. */
+const STROKE_CHANGES = [0, 0.5, 1].flatMap(speedChange =>
+  [0, -0.5, 0.5].map(heightChange => [speedChange, heightChange]),
+);
 const MIN_BALL_DISTANCE = 0.24 * DIAMOND_SPACING;
 
 function isSeparated([cue, first, second]: BallLayout): boolean {
@@ -51,15 +54,15 @@ function isSeparated([cue, first, second]: BallLayout): boolean {
   );
 }
 
-/** Returns the formula's own aim with the standard stroke and with small changes of it. */
+/** Returns the formula's aim with the standard stroke and with small changes of it. */
 function listFormulaCandidates(
   {standardSetting}: RailSystemDef,
   balls: BallLayout,
-  {aim, isInRange}: SystemReading,
+  reading: SystemReading,
   cost: number,
 ): Candidate[] {
-  return (isInRange ? SPEED_CHANGES : []).flatMap(speedChange =>
-    HEIGHT_CHANGES.map(heightChange => ({
+  return (reading.isInRange ? listFormulaAims(reading.aim) : []).flatMap(aim =>
+    STROKE_CHANGES.map(([speedChange, heightChange]) => ({
       balls,
       plan: {
         aim,
@@ -69,7 +72,7 @@ function listFormulaCandidates(
           verticalTips: standardSetting.verticalTips + heightChange,
         },
       },
-      cost: cost + Math.abs(speedChange) + Math.abs(heightChange),
+      cost: cost + speedChange + Math.abs(heightChange),
     })),
   );
 }
@@ -98,7 +101,13 @@ function listCuePoints(system: DiamondSystemDef, sketch: TrackSketch): Point[] {
 }
 
 function getPathPoint(system: DiamondSystemDef, sketch: TrackSketch): Point {
-  const {start, arrival, pathPosition} = sketch;
+  const {standardSetting} = system;
+  const {
+    start,
+    arrival,
+    pathPosition,
+    speedLevel = standardSetting.speedLevel,
+  } = sketch;
   const {cue, directionRad} = getTrackLine(
     system,
     start,
@@ -107,14 +116,14 @@ function getPathPoint(system: DiamondSystemDef, sketch: TrackSketch): Point {
   const railCount = Math.floor(pathPosition);
   const shot = recordShot(
     [cue],
-    createStroke(directionRad, system.standardSetting),
+    createStroke(directionRad, {...standardSetting, speedLevel}),
     STANDARD_CONSTANTS,
     {until: 'rest'},
   );
   const vertices = [...shot.events, getPositionAt(shot, 0, shot.duration)];
   return interpolatePoint(
     vertices[railCount - 1],
-    vertices[railCount] ?? vertices[railCount - 1],
+    vertices[railCount],
     pathPosition - railCount,
   );
 }

@@ -17,6 +17,7 @@ import {getSuccessProbability, isAimCentred, isSystemPoint} from './verifyShot';
 
 /** A candidate's cost for each unit of difference from the target probability. */
 const PROBABILITY_ERROR_COST = 4;
+const MIN_TARGET_RATIO = 0.7;
 
 export type DrillShot = Omit<StoredDrill, 'id' | 'missType'>;
 
@@ -92,6 +93,7 @@ export function findDrillShot(
       PROBABILITY_ERROR_COST * Math.abs(probability - targetProbability);
     if (
       cost < bestCost &&
+      probability >= MIN_TARGET_RATIO * targetProbability &&
       probability <= maxProbability &&
       getShotLevel(probability) === getShotLevel(targetProbability) &&
       isAimCentred(shot.balls, shot.plan)

@@ -5,16 +5,13 @@ import {
 } from 'domain/drills/catalogue';
 import {SYSTEM_IDS, type SystemId} from 'domain/systems/systemIds';
 import {runCommand} from '../../benchmarks/harness/report';
-import {DRILL_SKETCHES} from './drillSketches';
+import {DRILL_SKETCHES, getTargetProbabilities} from './drillSketches';
 import {findDrillShot} from './findDrillShot';
 import {writeContent} from './writeContent';
 
-/** The success probabilities to aim for in drills 1 to 8 of each system. */
-const TARGET_PROBABILITIES = [0.85, 0.68, 0.52, 0.42, 0.3, 0.72, 0.47, 0.28];
-
 function generateSystemDrills(systemId: SystemId): StoredDrill[] {
   const drills: StoredDrill[] = [];
-  TARGET_PROBABILITIES.forEach((targetProbability, index) => {
+  getTargetProbabilities(systemId).forEach((targetProbability, index) => {
     const id = `${systemId}-${index + 1}` as DrillId;
     const sketch = DRILL_SKETCHES[id];
     const previousInSet = index < SET_SIZE ? drills[index - 1] : undefined;

@@ -1,5 +1,6 @@
 import {STANDARD_TABLE} from 'domain/calibration/resolveTable';
 import {listAimGroups} from 'domain/daily/aimOptions';
+import {DIAMOND_TOLERANCE, getAimDifference} from 'domain/daily/answer';
 import {
   createPuzzlePlan,
   type Puzzle,
@@ -19,7 +20,11 @@ import {BALL_DIAMETER, DIAMOND_SPACING} from 'domain/table/dimensions';
 import {isWithinRange} from 'domain/table/numbers';
 import {clampToTable} from 'domain/table/placement';
 import {createRandom, generateGamePositions} from './gamePositions';
-import {getSuccessProbability, isSystemPoint} from './verifyShot';
+import {
+  getSuccessProbability,
+  isSystemPoint,
+  listFormulaAims,
+} from './verifyShot';
 import {writeContent} from './writeContent';
 
 const SEED = 20270111;
@@ -28,12 +33,13 @@ const ROUND_SYSTEM_IDS: readonly SystemId[] = [...SYSTEM_IDS, 'ballFirst'];
 const ROUND_COUNT = 42;
 const MIN_BALL_FIRST_PROBABILITY = 0.55;
 const MIN_RAIL_PROBABILITY = 0.3;
+const MIN_CROSS_TABLE_PROBABILITY = 0.15;
 const NATURAL_EIGHTHS = {min: 2, max: 5};
 const MAX_RAIL_COUNT = 4;
 /** A player reads the arrival from two balls that are at most this far apart. */
 const MAX_PAIR_DISTANCE = DIAMOND_SPACING;
-/** A window of one aim step is an accident, not a route. */
-const MIN_WINDOW_SIZE = 2;
+/** A scoring window below this success probability is an accident, not an answer. */
+const MIN_ANSWER_PROBABILITY = 0.1;
 
 type PuzzleSetup = Omit<Puzzle, 'answers'>;
 
@@ -70,7 +76,13 @@ function findBallFirstAim(balls: BallLayout): Aim | null {
   return isNatural ? shot.plan.aim : null;
 }
 
-/** Returns the formula's own number, if it is in range and scores with the standard stroke. */
+function isSelectable(balls: BallLayout, aim: Aim): boolean {
+  return listAimGroups(balls, aim.systemId).some(({aims}) =>
+    aims.some(option => getAimDifference(option, aim) === 0),
+  );
+}
+
+/** Returns the formula's result, if it is in range and scores with the standard stroke. */
 function findFormulaAim(balls: BallLayout, systemId: RailSystemId): Aim | null {
   const {family, rails, standardSetting} = SYSTEMS[systemId];
   if (
@@ -79,19 +91,27 @@ function findFormulaAim(balls: BallLayout, systemId: RailSystemId): Aim | null {
   ) {
     return null;
   }
-  const reading = readSystem(balls, systemId).find(({aim, isInRange}) => {
+  const minProbability =
+    systemId === 'crossTable'
+      ? MIN_CROSS_TABLE_PROBABILITY
+      : MIN_RAIL_PROBABILITY;
+  const isAnswer = (aim: Aim): boolean => {
     const plan = createPuzzlePlan({ballFirstSetting: standardSetting}, aim);
-    if (!isInRange || !isSystemPoint(balls, plan)) {
+    if (!isSystemPoint(balls, plan) || !isSelectable(balls, aim)) {
       return false;
     }
     const shot = playShot(balls, STANDARD_TABLE, plan);
     return (
       shot.leadingRailCount === rails.length &&
       shot.rails.length <= MAX_RAIL_COUNT &&
-      getSuccessProbability(balls, plan) >= MIN_RAIL_PROBABILITY
+      getSuccessProbability(balls, plan) >= minProbability
     );
-  });
-  return reading?.aim ?? null;
+  };
+  return (
+    readSystem(balls, systemId)
+      .flatMap(({aim, isInRange}) => (isInRange ? listFormulaAims(aim) : []))
+      .find(isAnswer) ?? null
+  );
 }
 
 /** Returns the runs of consecutive aims that score by `systemId`. */
@@ -107,28 +127,50 @@ function listScoringWindows(setup: PuzzleSetup, systemId: SystemId): Aim[][] {
       }
     }
   }
-  return windows.filter(aims => aims.length >= MIN_WINDOW_SIZE);
+  return windows.filter(aims => aims.length > 0);
+}
+
+/** Returns true for ball-first, and for a rail aim that an in-range formula leads to. */
+function isAimInRange(balls: BallLayout, aim: Aim): boolean {
+  return (
+    aim.systemId === 'ballFirst' ||
+    readSystem(balls, aim.systemId).some(
+      reading =>
+        reading.isInRange &&
+        (getAimDifference(aim, reading.aim) ?? Infinity) <= DIAMOND_TOLERANCE,
+    )
+  );
+}
+
+/** Returns the middle of every scoring window except that of `featuredAim`. */
+function listOtherAnswers(setup: PuzzleSetup, featuredAim: Aim): Aim[] {
+  return SYSTEM_IDS.flatMap(id => listScoringWindows(setup, id))
+    .filter(aims => aims.every(aim => getAimDifference(aim, featuredAim) !== 0))
+    .map(aims => aims[Math.floor(aims.length / 2)])
+    .filter(aim => isAimInRange(setup.balls, aim))
+    .map(aim => ({
+      aim,
+      probability: getSuccessProbability(
+        setup.balls,
+        createPuzzlePlan(setup, aim),
+      ),
+    }))
+    .filter(({probability}) => probability >= MIN_ANSWER_PROBABILITY)
+    .sort((first, second) => second.probability - first.probability)
+    .map(({aim}) => aim);
 }
 
 function createStoredPuzzle(balls: BallLayout, featuredAim: Aim): StoredPuzzle {
   const ballFirstSetting =
     solveBallFirst(balls)?.plan.setting ?? BALL_FIRST.standardSetting;
-  const getDirection = (aim: Aim): number => convertAimToDirection(balls, aim);
-  const isFeatured = (aim: Aim): boolean =>
-    aim.systemId === featuredAim.systemId &&
-    getDirection(aim) === getDirection(featuredAim);
-  const otherAims = SYSTEM_IDS.flatMap(id =>
-    listScoringWindows({balls, ballFirstSetting}, id),
-  )
-    .filter(aims => !aims.some(isFeatured))
-    .map(aims => aims[Math.floor(aims.length / 2)]);
+  const aims = [
+    featuredAim,
+    ...listOtherAnswers({balls, ballFirstSetting}, featuredAim),
+  ];
   return {
     balls,
     ballFirstSetting,
-    answers: [featuredAim, ...otherAims].map(aim => [
-      aim.systemId,
-      getDirection(aim),
-    ]),
+    answers: aims.map(aim => [aim.systemId, convertAimToDirection(balls, aim)]),
   };
 }
 

@@ -8,6 +8,7 @@ import {getRoutePrefix} from 'domain/solver/railLine';
 import {runToCompletion, Simulator} from 'domain/solver/simulator';
 import type {ShotPlan} from 'domain/solver/types';
 import {setAimValue} from 'domain/systems/aim';
+import type {RailAim} from 'domain/systems/types';
 import type {BallLayout} from 'domain/table/coordinates';
 
 /** Changes of aim, in diamonds or thickness, that must not be clearly better. */
@@ -44,4 +45,16 @@ export function isAimCentred(balls: BallLayout, plan: ShotPlan): boolean {
     const aim = setAimValue(plan.aim, plan.aim.value + change);
     return getSuccessProbability(balls, {...plan, aim}) <= maxProbability;
   });
+}
+
+/** Cross-Table arrives up to 0.4 diamond short of its formula, so its own number seldom scores. */
+const CROSS_TABLE_CORRECTIONS = [0, -0.05, -0.1, -0.15];
+
+/** Returns the aims that count as playing a formula's result. */
+export function listFormulaAims(aim: RailAim): RailAim[] {
+  return aim.systemId === 'crossTable'
+    ? CROSS_TABLE_CORRECTIONS.map(change =>
+        setAimValue(aim, aim.value + change),
+      )
+    : [aim];
 }

@@ -61,7 +61,7 @@ export function usePracticeText(): PracticeText {
           });
         case 'averageGoal':
           return t('practice.reasons.averageGoal', {
-            target: formatNumber(reason.target, 3),
+            target: formatter.formatAverage(reason.target),
           });
         default:
           return t(`practice.reasons.${reason.type}`);

@@ -9,11 +9,11 @@ import {STANDARD_TABLE} from 'domain/calibration/resolveTable';
 import type {Drill} from 'domain/drills/catalogue';
 import {playShot} from 'domain/solver/playShot';
 import {clampToRange} from 'domain/table/numbers';
-import {useTextScale} from 'theme/textScale';
+import {useIsTextLarge} from 'theme/textScale';
 import {colors, spacing} from 'theme/tokens';
-import {LIMITED_TEXT_SCALE} from 'theme/typography';
 
-const THUMBNAIL_WINDOW_RATIO = 0.3;
+/** The thumbnail's share of the window width, beside the text and above it. */
+const THUMBNAIL_WINDOW_RATIOS = {beside: 0.3, above: 0.55};
 const THUMBNAIL_WIDTH_RANGE = {min: 88, max: 168};
 
 export interface ShotCardProps {
@@ -47,13 +47,14 @@ export function ShotCard({
     [drill],
   );
   const {width} = useWindowDimensions();
-  const isStacked = useTextScale() > LIMITED_TEXT_SCALE;
+  const isStacked = useIsTextLarge();
+  const windowRatio = THUMBNAIL_WINDOW_RATIOS[isStacked ? 'above' : 'beside'];
   const thumbnail = (
     <TableThumbnail
       balls={drill.balls}
       shot={shot}
       width={Math.round(
-        clampToRange(width * THUMBNAIL_WINDOW_RATIO, THUMBNAIL_WIDTH_RANGE),
+        clampToRange(width * windowRatio, THUMBNAIL_WIDTH_RANGE),
       )}
     />
   );

@@ -26,6 +26,7 @@ import {
 
 /** A touch this far beside the line through the first ball, in metres, is the thinnest hit. */
 const THINNEST_TOUCH_OFFSET = DIAMOND_SPACING;
+const NEUTRAL_RAIL_AIM_RATIO = 0.9;
 /** The corner that the cue ball travels toward in the base orientation. */
 const BASE_CORNER: Point = {x: 0, y: TABLE_WIDTH};
 
@@ -86,19 +87,22 @@ function listRailAims(
   orientation: Orientation,
   step: number,
 ): RailAim[] {
-  // The short rail's numbers rise toward the corner and the long rail's away from it.
+  // Reversing puts Umbrella's short rail first, so its aims run around the corner.
+  // A scale's two ends are left out, because a rounded direction can miss them.
   return [...SYSTEMS[systemId].aimScales]
     .reverse()
     .flatMap(scale =>
       listValues(
         {min: scale[0].value, max: scale[scale.length - 1].value},
         step,
-      ).map(value => ({
-        systemId,
-        orientation,
-        rail: orientRail(scale[0].rail, orientation),
-        value,
-      })),
+      )
+        .slice(1, -1)
+        .map(value => ({
+          systemId,
+          orientation,
+          rail: orientRail(scale[0].rail, orientation),
+          value,
+        })),
     )
     .filter(aim => isReachable(cue, aim));
 }
@@ -118,11 +122,14 @@ export function listAimGroups(
   })).filter(({aims}) => aims.length > 1);
 }
 
-export function selectMiddleAim(
+/** Returns a full hit, or a rail aim near the end of its slider, where few answers lie. */
+export function selectNeutralAim(
   groups: readonly AimGroup[],
   groupIndex: number,
 ): AimSelection {
-  return {groupIndex, aimIndex: Math.floor(groups[groupIndex].aims.length / 2)};
+  const {orientation, aims} = groups[groupIndex];
+  const ratio = orientation ? NEUTRAL_RAIL_AIM_RATIO : 0.5;
+  return {groupIndex, aimIndex: Math.floor(aims.length * ratio)};
 }
 
 /** Aims toward the far corner. That depends on the cue ball alone, so it gives no answer away. */
@@ -133,7 +140,7 @@ export function selectInitialAim(
   const cornerDistances = groups.map(({orientation}) =>
     orientation ? getDistance(orientPoint(cue, orientation), BASE_CORNER) : 0,
   );
-  return selectMiddleAim(
+  return selectNeutralAim(
     groups,
     cornerDistances.indexOf(Math.max(...cornerDistances)),
   );

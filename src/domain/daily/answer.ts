@@ -33,7 +33,7 @@ function getSignedCutAngle({side, value}: BallAim): number {
 }
 
 /** Returns null for aims by different systems, at different rails or in different directions. */
-function getAimDifference(aim: Aim, answer: Aim): number | null {
+export function getAimDifference(aim: Aim, answer: Aim): number | null {
   if (aim.systemId === 'ballFirst' || answer.systemId === 'ballFirst') {
     return aim.systemId === 'ballFirst' && answer.systemId === 'ballFirst'
       ? roundToStep(

@@ -1,13 +1,6 @@
 import fc from 'fast-check';
+import {listDates} from 'testing/dates';
 import {computeStreak, resolvePuzzleDate} from './streak';
-import {convertDateToDayNumber, convertDayNumberToDate} from './utcDate';
-
-function listDates(firstDate, count) {
-  const firstDay = convertDateToDayNumber(firstDate);
-  return Array.from({length: count}, (_, index) =>
-    convertDayNumberToDate(firstDay + index),
-  );
-}
 
 const THREE_DAYS = listDates('2027-03-01', 3);
 

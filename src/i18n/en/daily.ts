@@ -3,21 +3,6 @@ export const daily = {
   question: 'How would you play it?',
   instructions:
     'You play the white. Choose a system, then aim. You get one answer a day, and more than one system may score.',
-  routes: {
-    ballFirst: 'Ball, then three rails',
-    corner5: 'Long, short, long',
-    plus: 'Short, long, long',
-    reverse: 'Long, long, short',
-    crossTable: 'Long, long, long',
-    endRail: 'Short, long, short',
-    ticky: 'Rail, ball, same rail',
-    umbrella: 'Two rails, then ball',
-  },
-  legend: {
-    start: 'Start',
-    aim: 'Aim',
-    arrival: 'Arrival',
-  },
   changeSystem: 'Change',
   direction: 'Direction of the shot',
   corners: {
@@ -43,7 +28,7 @@ export const daily = {
     wrongAim: 'Right system, but your aim was {{difference}} off.',
     wrongRoute:
       'Right system, but it scores the other way. Compare the two shots.',
-    wrongSystem: '{{system}} does not score here with its stroke.',
+    wrongSystem: '{{system}} does not fit this position.',
   },
   yourShot: 'Your shot: {{system}}',
   solution: 'Solution: {{system}}',

@@ -57,6 +57,10 @@ export const practice = {
     allLevels: 'All levels',
     system: 'System',
     allSystems: 'All systems',
+    emptyTitle: 'No drills at this level',
+    emptyMessage:
+      'Levels follow the make chance, and this system is hard in every position.',
+    showAllLevels: 'Show all levels',
   },
   set: {
     starCount: '{{earned}} of {{total}} stars',

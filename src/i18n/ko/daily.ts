@@ -6,21 +6,6 @@ export const daily: Translation<typeof source> = {
   question: '어떻게 치시겠어요?',
   instructions:
     '흰 공이 수구예요. 시스템을 고르고 겨냥하세요. 답은 하루에 한 번 낼 수 있고, 득점하는 시스템이 여러 개일 수도 있어요.',
-  routes: {
-    ballFirst: '공을 맞힌 뒤 3쿠션',
-    corner5: '장-단-장',
-    plus: '단-장-장',
-    reverse: '장-장-단',
-    crossTable: '장-장-장',
-    endRail: '단-장-단',
-    ticky: '쿠션, 공, 같은 쿠션',
-    umbrella: '2쿠션 뒤에 공',
-  },
-  legend: {
-    start: '출발값',
-    aim: '조준값',
-    arrival: '도착값',
-  },
   changeSystem: '바꾸기',
   direction: '치는 방향',
   corners: {
@@ -44,8 +29,7 @@ export const daily: Translation<typeof source> = {
     close: '득점은 아니지만 정답으로 인정돼요. 차이: {{difference}}',
     wrongAim: '시스템은 맞았지만 겨냥이 빗나갔어요. 차이: {{difference}}',
     wrongRoute: '시스템은 맞았지만 방향이 달라요. 두 샷을 비교해 보세요.',
-    wrongSystem:
-      '{{system}}: 정해진 당점과 속도로는 이 배치에서 득점할 수 없어요.',
+    wrongSystem: '{{system}}: 이 배치에는 맞지 않는 시스템이에요.',
   },
   yourShot: '내 샷: {{system}}',
   solution: '풀이: {{system}}',

@@ -59,6 +59,10 @@ export const practice: Translation<typeof source> = {
     allLevels: '모든 난이도',
     system: '시스템',
     allSystems: '모든 시스템',
+    emptyTitle: '이 난이도의 연습이 없어요',
+    emptyMessage:
+      '난이도는 득점 확률로 정해지는데, 이 시스템은 어느 배치에서나 어려워요.',
+    showAllLevels: '모든 난이도 보기',
   },
   set: {
     starCount: '별 {{total}}개 중 {{earned}}개',

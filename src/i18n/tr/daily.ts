@@ -6,21 +6,6 @@ export const daily: Translation<typeof source> = {
   question: 'Nasıl oynardınız?',
   instructions:
     'Beyaz topla oynuyorsunuz. Bir sistem seçip nişan alın. Günde tek yanıt hakkınız var; birden çok sistem sayı yapabilir.',
-  routes: {
-    ballFirst: 'Top, sonra üç bant',
-    corner5: 'Uzun, kısa, uzun',
-    plus: 'Kısa, uzun, uzun',
-    reverse: 'Uzun, uzun, kısa',
-    crossTable: 'Uzun, uzun, uzun',
-    endRail: 'Kısa, uzun, kısa',
-    ticky: 'Bant, top, aynı bant',
-    umbrella: 'İki bant, sonra top',
-  },
-  legend: {
-    start: 'Çıkış',
-    aim: 'Nişan',
-    arrival: 'Varış',
-  },
   changeSystem: 'Değiştir',
   direction: 'Vuruş yönü',
   corners: {
@@ -45,7 +30,7 @@ export const daily: Translation<typeof source> = {
     wrongAim: 'Sistem doğru, ama nişan tutmadı. Fark: {{difference}}',
     wrongRoute:
       'Sistem doğru, ama sayı başka yönden oluyor. İki vuruşu karşılaştırın.',
-    wrongSystem: '{{system}}, verilen falso ve hızla burada sayı yapmıyor.',
+    wrongSystem: '{{system}} bu pozisyona uymuyor.',
   },
   yourShot: 'Vuruşunuz: {{system}}',
   solution: 'Çözüm: {{system}}',

@@ -60,6 +60,10 @@ export const practice: Translation<typeof source> = {
     allLevels: 'Tüm seviyeler',
     system: 'Sistem',
     allSystems: 'Tüm sistemler',
+    emptyTitle: 'Bu seviyede alıştırma yok',
+    emptyMessage:
+      'Seviyeler sayı şansına göre belirlenir; bu sistem her pozisyonda zordur.',
+    showAllLevels: 'Tüm seviyeleri göster',
   },
   set: {
     starCount: '{{earned}}/{{total}} yıldız',

@@ -6,21 +6,6 @@ export const daily: Translation<typeof source> = {
   question: 'Bạn sẽ đánh thế nào?',
   instructions:
     'Bạn đánh bi trắng. Chọn một bộ số rồi ngắm. Mỗi ngày chỉ trả lời một lần, và có thể có nhiều bộ số ăn điểm.',
-  routes: {
-    ballFirst: 'Chạm bi rồi ba băng',
-    corner5: 'Dài, ngắn, dài',
-    plus: 'Ngắn, dài, dài',
-    reverse: 'Dài, dài, ngắn',
-    crossTable: 'Dài, dài, dài',
-    endRail: 'Ngắn, dài, ngắn',
-    ticky: 'Băng, bi, lại băng đó',
-    umbrella: 'Hai băng rồi chạm bi',
-  },
-  legend: {
-    start: 'Điểm đầu',
-    aim: 'Điểm ngắm',
-    arrival: 'Điểm về',
-  },
   changeSystem: 'Đổi',
   direction: 'Hướng đánh',
   corners: {
@@ -46,8 +31,7 @@ export const daily: Translation<typeof source> = {
     wrongAim: 'Đúng bộ số, nhưng điểm ngắm lệch {{difference}}.',
     wrongRoute:
       'Đúng bộ số, nhưng phải đi hướng khác. Hãy so sánh hai cú đánh.',
-    wrongSystem:
-      '{{system}} không ăn điểm ở hình này với ép phê và lực đã cho.',
+    wrongSystem: '{{system}} không hợp với hình bi này.',
   },
   yourShot: 'Cú đánh của bạn: {{system}}',
   solution: 'Lời giải: {{system}}',

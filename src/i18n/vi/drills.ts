@@ -2,68 +2,260 @@ import type {drills as source} from '../en/drills';
 import type {Translation} from '../types';
 
 export const drills: Translation<typeof source> = {
-  'ballFirst-1': {name: 'Bi trước 1', tip: 'Bi trước 1'},
-  'ballFirst-2': {name: 'Bi trước 2', tip: 'Bi trước 2'},
-  'ballFirst-3': {name: 'Bi trước 3', tip: 'Bi trước 3'},
-  'ballFirst-4': {name: 'Bi trước 4', tip: 'Bi trước 4'},
-  'ballFirst-5': {name: 'Bi trước 5', tip: 'Bi trước 5'},
-  'ballFirst-6': {name: 'Bi trước 6', tip: 'Bi trước 6'},
-  'ballFirst-7': {name: 'Bi trước 7', tip: 'Bi trước 7'},
-  'ballFirst-8': {name: 'Bi trước 8', tip: 'Bi trước 8'},
-  'corner5-1': {name: 'Bộ 50 1', tip: 'Bộ 50 1'},
-  'corner5-2': {name: 'Bộ 50 2', tip: 'Bộ 50 2'},
-  'corner5-3': {name: 'Bộ 50 3', tip: 'Bộ 50 3'},
-  'corner5-4': {name: 'Bộ 50 4', tip: 'Bộ 50 4'},
-  'corner5-5': {name: 'Bộ 50 5', tip: 'Bộ 50 5'},
-  'corner5-6': {name: 'Bộ 50 6', tip: 'Bộ 50 6'},
-  'corner5-7': {name: 'Bộ 50 7', tip: 'Bộ 50 7'},
-  'corner5-8': {name: 'Bộ 50 8', tip: 'Bộ 50 8'},
-  'plus-1': {name: 'Bộ Plus 1', tip: 'Bộ Plus 1'},
-  'plus-2': {name: 'Bộ Plus 2', tip: 'Bộ Plus 2'},
-  'plus-3': {name: 'Bộ Plus 3', tip: 'Bộ Plus 3'},
-  'plus-4': {name: 'Bộ Plus 4', tip: 'Bộ Plus 4'},
-  'plus-5': {name: 'Bộ Plus 5', tip: 'Bộ Plus 5'},
-  'plus-6': {name: 'Bộ Plus 6', tip: 'Bộ Plus 6'},
-  'plus-7': {name: 'Bộ Plus 7', tip: 'Bộ Plus 7'},
-  'plus-8': {name: 'Bộ Plus 8', tip: 'Bộ Plus 8'},
-  'reverse-1': {name: 'Ép phê nghịch 1', tip: 'Ép phê nghịch 1'},
-  'reverse-2': {name: 'Ép phê nghịch 2', tip: 'Ép phê nghịch 2'},
-  'reverse-3': {name: 'Ép phê nghịch 3', tip: 'Ép phê nghịch 3'},
-  'reverse-4': {name: 'Ép phê nghịch 4', tip: 'Ép phê nghịch 4'},
-  'reverse-5': {name: 'Ép phê nghịch 5', tip: 'Ép phê nghịch 5'},
-  'reverse-6': {name: 'Ép phê nghịch 6', tip: 'Ép phê nghịch 6'},
-  'reverse-7': {name: 'Ép phê nghịch 7', tip: 'Ép phê nghịch 7'},
-  'reverse-8': {name: 'Ép phê nghịch 8', tip: 'Ép phê nghịch 8'},
-  'crossTable-1': {name: 'Zíc zắc 1', tip: 'Zíc zắc 1'},
-  'crossTable-2': {name: 'Zíc zắc 2', tip: 'Zíc zắc 2'},
-  'crossTable-3': {name: 'Zíc zắc 3', tip: 'Zíc zắc 3'},
-  'crossTable-4': {name: 'Zíc zắc 4', tip: 'Zíc zắc 4'},
-  'crossTable-5': {name: 'Zíc zắc 5', tip: 'Zíc zắc 5'},
-  'crossTable-6': {name: 'Zíc zắc 6', tip: 'Zíc zắc 6'},
-  'crossTable-7': {name: 'Zíc zắc 7', tip: 'Zíc zắc 7'},
-  'crossTable-8': {name: 'Zíc zắc 8', tip: 'Zíc zắc 8'},
-  'endRail-1': {name: 'Bộ băng ngắn 1', tip: 'Bộ băng ngắn 1'},
-  'endRail-2': {name: 'Bộ băng ngắn 2', tip: 'Bộ băng ngắn 2'},
-  'endRail-3': {name: 'Bộ băng ngắn 3', tip: 'Bộ băng ngắn 3'},
-  'endRail-4': {name: 'Bộ băng ngắn 4', tip: 'Bộ băng ngắn 4'},
-  'endRail-5': {name: 'Bộ băng ngắn 5', tip: 'Bộ băng ngắn 5'},
-  'endRail-6': {name: 'Bộ băng ngắn 6', tip: 'Bộ băng ngắn 6'},
-  'endRail-7': {name: 'Bộ băng ngắn 7', tip: 'Bộ băng ngắn 7'},
-  'endRail-8': {name: 'Bộ băng ngắn 8', tip: 'Bộ băng ngắn 8'},
-  'ticky-1': {name: 'Chui băng 1', tip: 'Chui băng 1'},
-  'ticky-2': {name: 'Chui băng 2', tip: 'Chui băng 2'},
-  'ticky-3': {name: 'Chui băng 3', tip: 'Chui băng 3'},
-  'ticky-4': {name: 'Chui băng 4', tip: 'Chui băng 4'},
-  'ticky-5': {name: 'Chui băng 5', tip: 'Chui băng 5'},
-  'ticky-6': {name: 'Chui băng 6', tip: 'Chui băng 6'},
-  'ticky-7': {name: 'Chui băng 7', tip: 'Chui băng 7'},
-  'ticky-8': {name: 'Chui băng 8', tip: 'Chui băng 8'},
-  'umbrella-1': {name: 'A băng 2 băng 1', tip: 'A băng 2 băng 1'},
-  'umbrella-2': {name: 'A băng 2 băng 2', tip: 'A băng 2 băng 2'},
-  'umbrella-3': {name: 'A băng 2 băng 3', tip: 'A băng 2 băng 3'},
-  'umbrella-4': {name: 'A băng 2 băng 4', tip: 'A băng 2 băng 4'},
-  'umbrella-5': {name: 'A băng 2 băng 5', tip: 'A băng 2 băng 5'},
-  'umbrella-6': {name: 'A băng 2 băng 6', tip: 'A băng 2 băng 6'},
-  'umbrella-7': {name: 'A băng 2 băng 7', tip: 'A băng 2 băng 7'},
-  'umbrella-8': {name: 'A băng 2 băng 8', tip: 'A băng 2 băng 8'},
+  'ballFirst-1': {
+    name: 'Vòng mặt ngoài, nửa bi',
+    tip: 'Ngắm tâm bi chủ vào mép bi vàng và để bi lăn tự nhiên. Dày hay mỏng hơn nhiều đều bị đá bi.',
+  },
+  'ballFirst-2': {
+    name: 'Vòng mặt trong',
+    tip: 'Độ dày ở đây khá dễ, nhưng lực thì không. Hãy đánh nhẹ: đánh mạnh làm mở góc và bi đi dài.',
+  },
+  'ballFirst-3': {
+    name: 'Ngắn-dài-dài không ép phê',
+    tip: 'Không có ép phê nên chỉ độ dày quyết định đường bi. Dày thì ngắn hơn bi đỏ, mỏng thì đi quá.',
+  },
+  'ballFirst-4': {
+    name: 'Dài-dài-ngắn',
+    tip: 'Đi ngang bàn rồi ra từ băng ngắn. Chạm mỏng sẽ chui vào góc, nên thà hơi dày một chút.',
+  },
+  'ballFirst-5': {
+    name: 'Vòng bàn',
+    tip: 'Giữ độ mỏng: bi chủ còn đủ lực đi năm băng và bi vàng không cản đường. Dày hơn chút là đá bi.',
+  },
+  'ballFirst-6': {
+    name: 'Chạm mỏng ép phê',
+    tip: 'Góc này do ép phê tạo ra, không phải độ dày. Dùng hết ép phê và ra cơ êm: mạnh tay hoặc thiếu ép phê sẽ bị ngắn.',
+  },
+  'ballFirst-7': {
+    name: 'Cúp ngắn-dài-ngắn',
+    tip: 'Đánh trên, không ép phê. Đoạn cuối dài cả mặt bàn, nên hãy kiểm tra lại độ dày trước khi đánh.',
+  },
+  'ballFirst-8': {
+    name: 'Dội ngược',
+    tip: 'Ép phê nghịch đưa bi chủ trở lại đúng băng dài đó. Quá mỏng hoặc thiếu ép phê thì bi không quay về.',
+  },
+  'corner5-1': {
+    name: 'Đường cơ bản',
+    tip: 'Mọi đường khác đều lấy đường này làm chuẩn. Nếu bị ngắn, hãy kiểm tra ép phê thuận trước khi đổi điểm ngắm.',
+  },
+  'corner5-2': {
+    name: 'Xuất phát từ băng dài',
+    tip: 'Số điểm đầu trên băng dài tăng từng nửa bậc. Hãy đọc theo đường cơ, đừng đọc ngang từ bi.',
+  },
+  'corner5-3': {
+    name: 'Về góc bàn',
+    tip: 'Đường cơ bản kết thúc ở góc này. Giữ nguyên ép phê và đưa cơ hết đà để bi còn lực khi tới nơi.',
+  },
+  'corner5-4': {
+    name: 'Xuất phát từ băng ngắn',
+    tip: 'Qua giữa bàn, các số điểm về sít lại. Tìm điểm băng 3 trước rồi mới trừ. Nếu bị dài, hãy tăng số ngắm.',
+  },
+  'corner5-5': {
+    name: 'Kết thúc sau băng 4',
+    tip: 'Dò ngược đường bi từ hai bi, qua băng 4 về băng 3. Điểm đó chính là điểm về.',
+  },
+  'corner5-6': {
+    name: 'Vòng hẹp',
+    tip: 'Cả đường bi nằm trong nửa bàn. Đánh nhẹ và canh ép phê: nhiều quá sẽ bị dài.',
+  },
+  'corner5-7': {
+    name: 'Bi chủ giữa bàn',
+    tip: 'Khi bi xa băng, điểm đầu đổi theo điểm ngắm. Xoay cơ quanh bi đến khi điểm đầu trừ điểm ngắm bằng điểm về.',
+  },
+  'corner5-8': {
+    name: 'Đường dài nhất',
+    tip: 'Ở giới hạn của bộ số, bi vào băng 1 rất xiên. Hãy ngắm nút thật kỹ: lệch ít sẽ thành lệch nhiều.',
+  },
+  'plus-1': {
+    name: 'Thử ép phê',
+    tip: 'Đây là đường chuẩn của bộ Plus. Chỉnh ép phê đến khi bi về đúng, rồi dùng đúng mức đó cho mọi cú Plus.',
+  },
+  'plus-2': {
+    name: 'Sát góc',
+    tip: 'Số ngắm nhỏ thì bi chỉ tiến thêm ít. Nhớ chạm băng ngắn trước; nếu bị dài, hãy ngắm gần góc hơn.',
+  },
+  'plus-3': {
+    name: 'Xuống góc xa',
+    tip: 'Với bộ Plus, thêm ép phê làm bi ngắn lại chứ không dài ra. Ở đường dài này chỉ dùng một tip.',
+  },
+  'plus-4': {
+    name: 'Ra tới băng ngắn',
+    tip: 'Hai bi nằm khá xa sau băng 3. Dò ngược đường ra về băng dài và đọc điểm về tại đó.',
+  },
+  'plus-5': {
+    name: 'Dội về từ cuối bàn',
+    tip: 'Bi chủ đi qua hai bi rồi dội về từ băng 4. Dư ép phê làm đường bi ngắn lại, nên hãy canh thật đúng.',
+  },
+  'plus-6': {
+    name: 'Thêm bốn nút',
+    tip: 'Mỗi nửa nút trên băng ngắn làm điểm về tăng một nút. Thiếu ép phê thì cú này bị dài.',
+  },
+  'plus-7': {
+    name: 'Tìm điểm đầu',
+    tip: 'Bi chủ ở xa băng. Kéo dài đường cơ về băng dài để có điểm đầu, rồi cộng điểm ngắm.',
+  },
+  'plus-8': {
+    name: 'Vòng ra sau',
+    tip: 'Đi qua góc rồi chạm hai bi từ phía sau. Thiếu nửa tip ép phê là dài thêm nửa nút.',
+  },
+  'reverse-1': {
+    name: 'Ép phê nghịch cơ bản',
+    tip: 'Ép phê hãm bi ở băng 1 và thành thuận từ băng 2. Hãy nhìn điểm chạm băng 2: đó là số cần tới.',
+  },
+  'reverse-2': {
+    name: 'Đứng và hẹp',
+    tip: 'Bi đi ngang gần như thẳng rồi men theo băng ngắn. Thiếu ép phê thì bi trôi dài vào góc.',
+  },
+  'reverse-3': {
+    name: 'Ép phê nghịch rộng',
+    tip: 'Từ xa thế này bi dễ bị ngắn. Đừng thêm ép phê hay lực: cả hai đều làm bi ngắn hơn.',
+  },
+  'reverse-4': {
+    name: 'Sâu vào góc',
+    tip: 'Băng 2 và băng 3 rất gần nhau. Giữ đủ ép phê, nếu không bi sẽ chạm băng ngắn quá sớm.',
+  },
+  'reverse-5': {
+    name: 'Ép phê nghịch bốn băng',
+    tip: 'Bi quay lại băng đầu rồi mới ăn điểm. Ra cơ dài và êm để ép phê còn đến cuối.',
+  },
+  'reverse-6': {
+    name: 'Men theo băng ngắn',
+    tip: 'Lách giữa bi vàng và băng, băng sẽ dẫn tới bi đỏ. Nếu bị dài, hãy tăng số ngắm một chút.',
+  },
+  'reverse-7': {
+    name: 'Ép phê nghịch giữa bàn',
+    tip: 'Băng 1 ở gần nên dễ bị giật cơ. Đọc điểm đầu theo đường cơ và giữ lực như thường lệ.',
+  },
+  'reverse-8': {
+    name: 'Bốn băng đường hẹp',
+    tip: 'Đường bi đi qua hai bên rồi mới ăn điểm. Thiếu nửa tip ép phê là bị dài và trượt.',
+  },
+  'crossTable-1': {
+    name: 'Zíc zắc về góc',
+    tip: 'Băng ngắn cạnh hai bi làm mục tiêu rộng hơn. Các bước hơi ngắn dần, nên ngắm xa hơn công thức một chút.',
+  },
+  'crossTable-2': {
+    name: 'Mỗi bước một nút',
+    tip: 'Đánh đúng đường tâm dọc. Chỉ nửa tip ép phê là điểm băng 3 lệch hơn nửa nút.',
+  },
+  'crossTable-3': {
+    name: 'Mỗi bước nửa nút',
+    tip: 'Bạn đánh gần như thẳng ngang bàn. Dính chút ép phê nghịch là bi không tiến, nên hãy kiểm tra điểm chạm mỗi lượt.',
+  },
+  'crossTable-4': {
+    name: 'Bốn lần ngang bàn',
+    tip: 'Hai bi nằm lại phía bạn nên cần thêm lực. Hãy ra cơ dài hơn, đừng vặn cơ.',
+  },
+  'crossTable-5': {
+    name: 'Ngay sau băng 3',
+    tip: 'Chọn điểm băng 3 cạnh hai bi và chia khoảng cách cho ba. Bi hay bị ngắn nên ngắm xa hơn một chút.',
+  },
+  'crossTable-6': {
+    name: 'Zíc zắc cuối bàn',
+    tip: 'Các đoạn bi rất sát nhau. Dính chút ép phê thuận là vượt qua cả hai bi, nên giữ cơ nằm ngang và đúng tâm.',
+  },
+  'crossTable-7': {
+    name: 'Gần băng 1',
+    tip: 'Đếm bước từ chỗ đường cơ gặp băng phía sau bạn, không phải từ bi chủ.',
+  },
+  'crossTable-8': {
+    name: 'Suốt chiều dài bàn',
+    tip: 'Mỗi bước hai nút là giới hạn của bộ số. Đánh trên để bi lăn ngay, đừng thêm ép phê để đẩy bi.',
+  },
+  'endRail-1': {
+    name: 'Nhân bảy',
+    tip: 'Giữa băng ngắn bên kia là số bảy. Nhân điểm đầu với bảy rồi đẩy bi lăn.',
+  },
+  'endRail-2': {
+    name: 'Nhân tám',
+    tip: 'Điểm về càng lớn, bi càng về gần băng dài phía bạn. Chỉ dùng chút ép phê thuận, lần nào cũng như nhau.',
+  },
+  'endRail-3': {
+    name: 'Từ góc tới góc',
+    tip: 'Bạn ngắm sát góc chéo từ cuối bàn. Hãy chắc chắn chạm băng ngắn trước.',
+  },
+  'endRail-4': {
+    name: 'Nhân năm',
+    tip: 'Bi chạm băng dài muộn và rất xiên. Ép phê ảnh hưởng nhiều: nửa tip làm điểm về lệch một hai thân bi.',
+  },
+  'endRail-5': {
+    name: 'Đủ bốn băng',
+    tip: 'Đi qua góc rồi tới hai bi từ băng dài phía bạn. Đưa cơ hết đà, nếu không bi sẽ hết lực trước khi ăn điểm.',
+  },
+  'endRail-6': {
+    name: 'Nhân chín',
+    tip: 'Hai bi ở góc là mục tiêu lớn. Phải về băng ngắn trước: số ngắm quá cao sẽ đưa bi vào băng dài.',
+  },
+  'endRail-7': {
+    name: 'Nhân sáu từ giữa bàn',
+    tip: 'Ước lượng điểm đầu, nhân lên rồi đặt cơ theo đường đó. Chỉnh đến khi đường ấy đi qua bi chủ.',
+  },
+  'endRail-8': {
+    name: 'Đi và về',
+    tip: 'Hai lượt dọc bàn làm mọi sai số lớn lên. Ngắm nút từ sau cơ và giữ yên đầu.',
+  },
+  'ticky-1': {
+    name: 'Chui băng ở góc',
+    tip: 'Chui nhẹ vào khe và chạm khoảng nửa bi vàng. Chạm băng quá sớm sẽ bị dày.',
+  },
+  'ticky-2': {
+    name: 'Cách góc hai nút',
+    tip: 'Bi chủ phải bám băng tới góc. Chạm mỏng sẽ rời băng, nên nếu phân vân hãy ngắm sớm hơn một chút.',
+  },
+  'ticky-3': {
+    name: 'Khe hẹp',
+    tip: 'Khe chỉ vừa một bi. Ngắm vào ảnh gương của bi vàng và đừng gồng: chạm dày bi sẽ mất lực.',
+  },
+  'ticky-4': {
+    name: 'Chui băng giữa bàn',
+    tip: 'Góc cách hơn ba nút. Chạm hơi mỏng hơn nửa bi: dày hơn sẽ bị đá bi.',
+  },
+  'ticky-5': {
+    name: 'Ra giữa bàn',
+    tip: 'Bi đỏ ở xa góc nên phải nhờ ép phê đưa ra. Chạm hơi dày hơn nửa bi và canh ép phê thật đúng.',
+  },
+  'ticky-6': {
+    name: 'Chui băng cự ly gần',
+    tip: 'Ở gần thế này bạn thấy rõ điểm chạm. Chọn điểm đó trên băng và lấy đủ nửa bi vàng.',
+  },
+  'ticky-7': {
+    name: 'Né đá bi',
+    tip: 'Bi vàng đi sát bi đỏ. Hãy chạm mỏng hơn nửa bi; dày hơn sẽ đẩy nó vào bi đỏ.',
+  },
+  'ticky-8': {
+    name: 'Đường về xa',
+    tip: 'Từ góc tới bi đỏ cách nửa bàn. Lặp lại đúng độ dày và ép phê, để ý mình trượt về phía nào.',
+  },
+  'umbrella-1': {
+    name: 'Hai băng rồi chui',
+    tip: 'Qua hai băng rồi chui vào khe sau bi vàng. Nếu không quá dày, băng sẽ dẫn bi tới góc.',
+  },
+  'umbrella-2': {
+    name: 'Nửa bi về góc',
+    tip: 'Đẩy bi lăn không ép phê và lấy nửa bi vàng. Đánh nhẹ: càng mạnh càng mỏng.',
+  },
+  'umbrella-3': {
+    name: 'Lướt mỏng rồi vòng',
+    tip: 'Chỉ lướt qua bi vàng trên đường tới băng 3. Chạm dày sẽ bị đá bi.',
+  },
+  'umbrella-4': {
+    name: 'Men theo băng dài',
+    tip: 'Băng ngắn trước rồi chui sau bi vàng. Chạm dày và culê men theo băng tới bi đỏ.',
+  },
+  'umbrella-5': {
+    name: 'Chiếc ô mở',
+    tip: 'Cả hai bi đều xa băng nên không có băng trợ giúp. Chạm mỏng bi vàng và giữ lực thật đều.',
+  },
+  'umbrella-6': {
+    name: 'Băng ngắn trước',
+    tip: 'Ảnh gương đó cũng dùng được từ băng ngắn. Đánh trên, nhẹ tay và vào dày bi vàng.',
+  },
+  'umbrella-7': {
+    name: 'Ô mặt ngoài',
+    tip: 'Đi qua mặt thoáng của bi vàng, phía xa góc. Chạm mỏng thì đường bi ít đổi; chạm dày là hỏng.',
+  },
+  'umbrella-8': {
+    name: 'Qua rồi về',
+    tip: 'Một phần tư bi vàng đưa bi chủ sang ngang bàn. Mỏng quá sẽ đi rộng, nên hãy tin con số.',
+  },
 };

@@ -60,6 +60,10 @@ export const practice: Translation<typeof source> = {
     allLevels: 'Mọi cấp độ',
     system: 'Bộ số',
     allSystems: 'Mọi bộ số',
+    emptyTitle: 'Không có bài ở cấp độ này',
+    emptyMessage:
+      'Cấp độ tính theo khả năng ăn điểm, mà bộ số này khó ở mọi hình bi.',
+    showAllLevels: 'Xem mọi cấp độ',
   },
   set: {
     starCount: '{{earned}}/{{total}} sao',

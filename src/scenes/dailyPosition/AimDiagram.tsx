@@ -23,7 +23,7 @@ interface Props {
 }
 
 /** Names the colours of the rail numbers. */
-function Legend(): ReactElement {
+function Legend({systemId}: Pick<Aim, 'systemId'>): ReactElement {
   const {t} = useTranslation();
   return (
     <Row gap="md" justify="center" isWrapping aria-hidden>
@@ -33,7 +33,9 @@ function Legend(): ReactElement {
           variant="caption"
           weight="extraBold"
           style={{color: ROLE_COLORS[role]}}>
-          {t(`daily.legend.${role}`)}
+          {t(
+            `lessons.legend.${role === 'arrival' && systemId === 'reverse' ? 'secondRail' : role}`,
+          )}
         </Text>
       ))}
     </Row>
@@ -56,7 +58,9 @@ export function AimDiagram({balls, aim, onTouch}: Props): ReactElement {
           />
         )}
       </ShotDiagram>
-      {aim && SYSTEMS[aim.systemId].family === 'railFirst' && <Legend />}
+      {aim && SYSTEMS[aim.systemId].family === 'railFirst' && (
+        <Legend systemId={aim.systemId} />
+      )}
     </Stack>
   );
 }

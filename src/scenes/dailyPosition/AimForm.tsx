@@ -1,5 +1,6 @@
-import type {ReactElement} from 'react';
+import {useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import {Button} from 'components/Button';
 import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
@@ -60,6 +61,12 @@ export function AimForm({puzzle, onSubmit}: Props): ReactElement {
   const {formatShotAim} = usePracticeText();
   const model = useAimViewModel(puzzle);
   const {draft, shot} = model;
+  const scrollRef = useRef<ScrollView>(null);
+
+  // The choice of a system can leave the diagram scrolled out of view.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({y: 0, animated: false});
+  }, [draft?.systemId]);
 
   function showHint(): void {
     const {systemId} = puzzle.answers[0];
@@ -74,6 +81,7 @@ export function AimForm({puzzle, onSubmit}: Props): ReactElement {
     <Screen
       title={t('daily.title')}
       leading="back"
+      scrollRef={scrollRef}
       trailing={
         <IconButton
           icon="lightbulb-on-outline"

@@ -8,9 +8,8 @@ import {Row, Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {SYSTEM_IDS, type SystemId} from 'domain/systems/systemIds';
 import {useSystemText} from 'i18n/useSystemText';
-import {useTextScale} from 'theme/textScale';
+import {useIsTextLarge} from 'theme/textScale';
 import {colors} from 'theme/tokens';
-import {LIMITED_TEXT_SCALE} from 'theme/typography';
 
 interface Props {
   onChoose(systemId: SystemId): void;
@@ -21,7 +20,7 @@ function useSystemOptions(): Option<SystemId>[] {
   return SYSTEM_IDS.map(value => ({
     value,
     label: t(`common.systems.${value}`),
-    description: t(`daily.routes.${value}`),
+    description: t(`solve.summaries.${value}`),
   }));
 }
 
@@ -29,7 +28,7 @@ function useSystemOptions(): Option<SystemId>[] {
 export function SystemGrid({onChoose}: Props): ReactElement {
   const {t} = useTranslation();
   const options = useSystemOptions();
-  const flexBasis = useTextScale() > LIMITED_TEXT_SCALE ? '100%' : '40%';
+  const flexBasis = useIsTextLarge() ? '100%' : '40%';
   return (
     <>
       <Stack gap="xxs">

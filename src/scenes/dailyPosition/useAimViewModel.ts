@@ -2,7 +2,7 @@ import {useMemo, useState} from 'react';
 import {
   listAimGroups,
   selectInitialAim,
-  selectMiddleAim,
+  selectNeutralAim,
   selectTouchedAim,
   type AimGroup,
   type AimSelection,
@@ -63,7 +63,7 @@ export function useAimViewModel(puzzle: Puzzle): AimViewModel {
       updateSelection(previous =>
         groupIndex === previous.groupIndex
           ? previous
-          : selectMiddleAim(previous.groups, groupIndex),
+          : selectNeutralAim(previous.groups, groupIndex),
       ),
     chooseAim: aimIndex =>
       updateSelection(({groups, groupIndex}) => ({

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from 'components/Button';
 import {DrillCard} from 'components/DrillCard';
+import {EmptyState} from 'components/EmptyState';
 import {OptionSheet, type Option} from 'components/OptionSheet';
 import {Row} from 'components/Stack';
 import {listSystemDrills, type Drill} from 'domain/drills/catalogue';
@@ -62,7 +63,6 @@ function renderDrill({item}: {item: Drill}): ReactElement {
   );
 }
 
-/** Every system has drills of every level, so no filter gives an empty list. */
 export function LibrarySection(): ReactElement {
   const {t} = useTranslation();
   const [level, setLevel] = useState<DrillLevel | null>(null);
@@ -104,6 +104,17 @@ export function LibrarySection(): ReactElement {
         data={drills}
         keyExtractor={drill => drill.id}
         renderItem={renderDrill}
+        ListEmptyComponent={
+          <EmptyState
+            icon="filter-off-outline"
+            title={t('practice.filters.emptyTitle')}
+            message={t('practice.filters.emptyMessage')}>
+            <Button
+              label={t('practice.filters.showAllLevels')}
+              onPress={() => setLevel(null)}
+            />
+          </EmptyState>
+        }
       />
     </>
   );
