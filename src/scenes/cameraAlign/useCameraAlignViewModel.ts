@@ -33,7 +33,7 @@ function useIsForeground(): boolean {
 export function useCameraAlignViewModel(): CameraAlignViewModel {
   const {crashReporter, haptics} = useServices();
   const isForeground = useIsForeground();
-  const {status, requestPermission} = useCameraPermission(isForeground);
+  const {status, requestPermission} = useCameraPermission();
   const cameraRef = useRef<CameraViewHandle>(null);
   const [isUnavailable, setIsUnavailable] = useState(false);
   const [captureStatus, setCaptureStatus] =

@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {AppState} from 'react-native';
 import {useServices} from 'services/ServicesContext';
 import type {PermissionStatus} from 'services/types';
 
@@ -9,22 +10,28 @@ interface CameraPermission {
 }
 
 /** Checks the permission again on each return to the foreground, such as from the settings. */
-export function useCameraPermission(isForeground: boolean): CameraPermission {
+export function useCameraPermission(): CameraPermission {
   const {camera} = useServices();
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
   useEffect(() => {
-    if (isForeground) {
-      camera.getPermissionStatus().then(systemStatus =>
-        // After a first refusal, Android still reports `undetermined`.
-        setStatus(previousStatus =>
-          previousStatus === 'denied' && systemStatus === 'undetermined'
-            ? previousStatus
-            : systemStatus,
-        ),
+    async function checkPermission(): Promise<void> {
+      const systemStatus = await camera.getPermissionStatus();
+      // After a first refusal, Android still reports `undetermined`.
+      setStatus(previousStatus =>
+        previousStatus === 'denied' && systemStatus === 'undetermined'
+          ? previousStatus
+          : systemStatus,
       );
     }
-  }, [camera, isForeground]);
+    checkPermission();
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        checkPermission();
+      }
+    });
+    return () => subscription.remove();
+  }, [camera]);
 
   return {
     status,
