@@ -3,7 +3,12 @@ import type {CandidatePool} from './candidates';
 import {measureSuccessProbability} from './createSolution';
 import {getRankingScore, SIGNIFICANT_ADVANTAGE} from './ranking';
 import {refinePool, selectRoutes} from './refine';
-import {describeCandidate, scanBall, type Search} from './searchSystem';
+import {
+  createBallPool,
+  describeCandidate,
+  scanUntilScoring,
+  type Search,
+} from './searchSystem';
 import type {Steps} from './simulator';
 import type {Solution} from './types';
 
@@ -58,7 +63,11 @@ export function* findSwappedSolution(
   if (minProbability > 1) {
     return null;
   }
-  const pool = yield* scanBall(search, 2, BUDGETS.swappedScan, isOnlyChance);
+  let pool = createBallPool(search, 2, BUDGETS.swappedScan);
+  yield* pool.scanLines();
+  if (isOnlyChance) {
+    pool = yield* scanUntilScoring(search, pool, 2);
+  }
   const budget = BUDGETS.swappedRefinement * search.effort;
   yield* refinePool(pool, 'real', budget, minScore);
   const [candidate] = selectRoutes(pool.candidates.real, 1, minScore);

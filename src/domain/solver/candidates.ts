@@ -46,22 +46,36 @@ export class CandidatePool {
   private readonly visitedKeys = new Set<string>();
   /** For each line, the direction of each aim value seen so far. */
   private readonly directionCaches: Map<number, number>[];
+  /** The scans that remain, with the line whose turn is next at the front. */
+  private readonly pendingScans: {line: SearchLine; scans: Iterator<Scan>}[];
 
   constructor(
     readonly simulator: Simulator,
     private readonly lines: readonly SearchLine[],
   ) {
     this.directionCaches = lines.map(() => new Map());
+    this.pendingScans = lines.map(line => ({line, scans: line.listScans()}));
   }
 
-  /** Runs every line's first scans. Ignoring kisses is faster and finds the natural shot too. */
-  *scanLines(): Steps<void> {
-    for (const line of this.lines) {
-      for (const scan of line.listScans()) {
-        this.runScan(line, scan, 'kissFree');
-        if (this.simulator.takeYieldRequest()) {
-          yield null;
-        }
+  /**
+   * Runs the lines' scans in turn until none remain or `simulationCount` is
+   * spent. Ignoring kisses is faster and finds the natural shot too.
+   */
+  *scanLines(simulationCount = Infinity): Steps<void> {
+    const {simulator, pendingScans} = this;
+    const endCount = simulator.simulationCount + simulationCount;
+    while (simulator.simulationCount < endCount) {
+      const pending = pendingScans.shift();
+      if (!pending) {
+        return;
+      }
+      const next = pending.scans.next();
+      if (!next.done) {
+        this.runScan(pending.line, next.value, 'kissFree');
+        pendingScans.push(pending);
+      }
+      if (simulator.takeYieldRequest()) {
+        yield null;
       }
     }
   }

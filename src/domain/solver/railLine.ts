@@ -73,7 +73,8 @@ export function createRailLine(
     listScans: () =>
       [standard, faster]
         .filter(isSettingAllowed)
-        .map(setting => ({setting, range, step: SCAN_STEP})),
+        .map(setting => ({setting, range, step: SCAN_STEP}))
+        .values(),
     isSettingAllowed,
     getEasiestAim: () => aim.value,
     getBonus: plan =>

@@ -74,7 +74,8 @@ export function refitPlan(
       listScans: () =>
         [plan.setting, ...listNeighbourSettings(plan.setting)]
           .filter(line.isSettingAllowed)
-          .map(setting => ({setting, range: line.range, step: SCAN_STEP})),
+          .map(setting => ({setting, range: line.range, step: SCAN_STEP}))
+          .values(),
       routePrefix: reading
         ? line.routePrefix
         : getRoute(recording).slice(0, ROUTE_PREFIX_LENGTH),

@@ -19,7 +19,7 @@ export interface SearchLine {
   /** How the cue ball's contacts must begin: rails by letter, balls by index. */
   readonly routePrefix: string;
   /** Where the search starts. Refinement may reach any allowed aim and setting. */
-  readonly listScans: () => Iterable<Scan>;
+  readonly listScans: () => Iterator<Scan>;
   readonly isSettingAllowed: (setting: StrokeSetting) => boolean;
   /** Returns the aim near `value` that is easiest to repeat. */
   readonly getEasiestAim: (value: number) => number;

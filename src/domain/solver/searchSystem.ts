@@ -63,26 +63,35 @@ export function describeCandidate(
   return createSolution(request, simulator, plan, line.reading);
 }
 
-/** Scans ball-first shots, and again more finely if `canRescan` and no clean point is found. */
-export function* scanBall(
+export function createBallPool(
   {request, simulator, effort}: Search,
   ballIndex: 1 | 2,
   budget: number,
-  canRescan: boolean,
+  maxStep = EIGHTH,
+): CandidatePool {
+  const size = {simulationCount: budget * effort, maxStep};
+  return new CandidatePool(
+    simulator,
+    createBallLines(request, ballIndex, size),
+  );
+}
+
+/** Completes the pool's scans and, if they find no clean point, returns a finer pool. */
+export function* scanUntilScoring(
+  search: Search,
+  pool: CandidatePool,
+  ballIndex: 1 | 2,
 ): Steps<CandidatePool> {
-  const createPool = (count: number, maxStep: number): CandidatePool => {
-    const size = {simulationCount: count * effort, maxStep};
-    return new CandidatePool(
-      simulator,
-      createBallLines(request, ballIndex, size),
-    );
-  };
-  const pool = createPool(budget, EIGHTH);
   yield* pool.scanLines();
-  if (pool.candidates.real.length > 0 || !canRescan) {
+  if (pool.candidates.real.length > 0) {
     return pool;
   }
-  const finePool = createPool(BUDGETS.ballRescan, RESCAN_THICKNESS_STEP);
+  const finePool = createBallPool(
+    search,
+    ballIndex,
+    BUDGETS.ballRescan,
+    RESCAN_THICKNESS_STEP,
+  );
   yield* finePool.scanLines();
   return finePool;
 }
@@ -113,12 +122,14 @@ function* describePool(
 }
 
 function* searchBallFirst(search: Search): SystemSteps {
-  const pool = yield* scanBall(search, 1, BUDGETS.ballScan, true);
-  yield* refinePool(pool, 'real', BUDGETS.firstRoute);
-  const [firstRoute] = selectRoutes(pool.candidates.real, 1);
+  const coarsePool = createBallPool(search, 1, BUDGETS.ballScan);
+  yield* coarsePool.scanLines(BUDGETS.firstRouteScan);
+  yield* refinePool(coarsePool, 'real', BUDGETS.firstRouteRefinement);
+  const [firstRoute] = selectRoutes(coarsePool.candidates.real, 1);
   if (firstRoute && (search.request.systemId ?? 'ballFirst') === 'ballFirst') {
     yield yield* describeCandidate(search, firstRoute);
   }
+  const pool = yield* scanUntilScoring(search, coarsePool, 1);
   yield* refinePool(pool, 'real', BUDGETS.ballRefinement * search.effort);
   const solutions = yield* describePool(search, pool, BALL_ROUTE_COUNT);
   if (solutions.length === 0) {
