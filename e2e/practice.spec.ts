@@ -5,6 +5,7 @@ import {
   openPracticeSection,
   recordAttempts,
 } from './support/practice';
+import {CLUB_PROFILE, getProfileRow} from './support/tableProfiles';
 
 test('ending the app in a drill loses no attempt', async ({app}) => {
   await app.launch();
@@ -74,19 +75,12 @@ test('the Weekly Focus card opens its system', async ({app}) => {
 });
 
 test('a drill shows the aim for the chosen table', async ({app}) => {
-  const profile = {
-    name: 'Club',
-    clothSpeed: 3,
-    cushionResponse: 3,
-    observedArrivals: null,
-    offsets: {corner5: 0.5},
-    cornerPoints: null,
-  };
+  const profile = {...CLUB_PROFILE, offsets: {corner5: 0.5}};
   await app.launch({records: {tableProfile: [profile]}});
   await openDrill(app, 'corner5-1');
   await expect(app.getControl('group', /^Aim, 3\.0,/)).toBeVisible();
   await app.pressRow('Standard table');
-  await app.page.getByRole('radio', {name: 'Club'}).click();
+  await getProfileRow(app, profile.name).click();
   await app.goBack();
   await expect(app.getControl('group', /^Aim, 3\.5,/)).toBeVisible();
 });

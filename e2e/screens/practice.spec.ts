@@ -116,7 +116,7 @@ test('a close answer, seen with the clock set back', async ({
   app,
   inspectScreen,
 }) => {
-  const date = findPuzzleDate('2027-04-01', 'plus');
+  const date = findPuzzleDate('2027-04-01', 'corner5');
   const [answer] = getPuzzle(date).answers;
   await app.launch({
     environment: {date},

@@ -97,7 +97,7 @@ export const DRILL_SKETCHES: Readonly<Record<DrillId, DrillSketch>> = {
   'endRail-3': {missType: 'short', start: 5, arrival: 7, pathPosition: 3.25, flip: 'y'},
   'endRail-4': {missType: 'long', start: 3, arrival: 5, pathPosition: 3.15, flip: 'xy'},
   'endRail-5': {missType: 'short', start: 3.5, arrival: 8, pathPosition: 4.15},
-  'endRail-6': {missType: 'long', start: 3, arrival: 9, pathPosition: 3.4, flip: 'y'},
+  'endRail-6': {missType: 'long', start: 3, arrival: 9, cueDistance: 2.4, pathPosition: 3.4, flip: 'y'},
   'endRail-7': {missType: 'short', start: 3.5, arrival: 6, cueDistance: 3, pathPosition: 3.2, flip: 'x'},
   'endRail-8': {missType: 'long', start: 5.5, arrival: 6, pathPosition: 3.12, flip: 'xy'},
 

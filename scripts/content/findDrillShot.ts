@@ -19,7 +19,7 @@ import {getSuccessProbability, isAimCentred, isSystemPoint} from './verifyShot';
 const PROBABILITY_ERROR_COST = 4;
 const MIN_TARGET_RATIO = 0.7;
 
-export type DrillShot = Omit<StoredDrill, 'id' | 'missType'>;
+type DrillShot = Omit<StoredDrill, 'id' | 'missType'>;
 
 function listCandidates(
   systemId: SystemId,

@@ -35,9 +35,9 @@ function listCoordinates(tableSize: number): number[] {
   return coordinates;
 }
 
-export const SETUP_GRID: readonly Point[] = listCoordinates(
-  TABLE_LENGTH,
-).flatMap(x => listCoordinates(TABLE_WIDTH).map(y => ({x, y})));
+const SETUP_GRID: readonly Point[] = listCoordinates(TABLE_LENGTH).flatMap(x =>
+  listCoordinates(TABLE_WIDTH).map(y => ({x, y})),
+);
 
 export function getDiamondDistance(from: Point, to: Point): number {
   return getDistance(from, to) / DIAMOND_SPACING;

@@ -17,7 +17,7 @@ import {roundToStep} from 'domain/table/numbers';
 import {orientDirection, orientPoint} from 'domain/table/orientation';
 
 /** What a player sees along the cue, without the path that follows. */
-export interface AimLine {
+interface AimLine {
   readonly points: readonly Point[];
   /** The start number, if the line has one, then the aim number. */
   readonly markers: readonly RailNumber[];

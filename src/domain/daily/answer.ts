@@ -16,7 +16,7 @@ export const CUT_ANGLE_TOLERANCE_DEG = 3;
  * the tolerance. The others are wrong: by the number, by the rail or side, or
  * because the system has no answer.
  */
-export type AnswerVerdict =
+type AnswerVerdict =
   'point' | 'close' | 'wrongAim' | 'wrongRoute' | 'wrongSystem';
 
 export interface AnswerReview {

@@ -2,7 +2,7 @@ import {LIMITS} from 'domain/records/limits';
 import {convertDateToDayNumber, convertDayNumberToDate} from './utcDate';
 
 const INITIAL_FREEZE_COUNT = 1;
-export const DAYS_PER_FREEZE = 7;
+const DAYS_PER_FREEZE = 7;
 const RECENT_DAY_COUNT = 7;
 
 /** `open` is the current day without an entry. `empty` is any other day without one. */

@@ -120,7 +120,7 @@ test('no two drills are alike, even when reflected', () => {
 test('the released ids and positions have not changed', () => {
   const positions = JSON.stringify(DRILLS.map(({id, balls}) => [id, balls]));
   expect(createHash('sha256').update(positions).digest('hex')).toBe(
-    '42a1f856cb3de9466051955a044a356b1d83f8328f4b1a2ea1445d9ae4d9e5ac',
+    '50ad8fa11fba80bb803eb221c0652d7c6b9bb93949b9e5c30a481d4bc30409c1',
   );
 });
 

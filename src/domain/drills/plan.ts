@@ -24,7 +24,7 @@ export interface PlanItem {
   readonly reason: PlanReason;
 }
 
-export interface PlanInput {
+interface PlanInput {
   readonly statistics: StatisticsBySystem;
   /** The strongest pattern first. */
   readonly missPatterns: readonly MissPattern[];

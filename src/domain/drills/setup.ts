@@ -15,7 +15,7 @@ export const SETUP_BALL_STEP = 0.5;
 export const MIN_SETUP_DIAMONDS = 0.5;
 
 /** One coordinate of a ball, measured from the nearer cushion. */
-export interface SetupDistance {
+interface SetupDistance {
   readonly rail: Rail;
   /** `diamonds` measures to the ball's centre, and `balls` the gap to its edge. */
   readonly unit: 'diamonds' | 'balls';

@@ -2,14 +2,14 @@ import type {DrillResult, Star} from 'domain/records/schemas';
 
 export type EarnedStar = Exclude<Star, 'none'>;
 
-export interface StarThreshold {
+interface StarThreshold {
   readonly star: EarnedStar;
   /** The least number of made attempts, out of ten. */
   readonly madeCount: number;
 }
 
 /** In ascending order. */
-export const STAR_THRESHOLDS: readonly StarThreshold[] = [
+const STAR_THRESHOLDS: readonly StarThreshold[] = [
   {star: 'bronze', madeCount: 5},
   {star: 'silver', madeCount: 7},
   {star: 'gold', madeCount: 9},
@@ -30,7 +30,7 @@ export function findNextThreshold(madeCount: number): StarThreshold | null {
 }
 
 /** The summary of all results of one drill. */
-export interface DrillSummary {
+interface DrillSummary {
   readonly bestMadeCount: number;
   /** An ISO instant. */
   readonly lastPlayedAt: string;

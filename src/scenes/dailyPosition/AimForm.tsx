@@ -4,7 +4,6 @@ import type {ScrollView} from 'react-native';
 import {Button} from 'components/Button';
 import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
-import {SegmentedControl} from 'components/SegmentedControl';
 import {Slider} from 'components/Slider';
 import {StrokeTiles} from 'components/StrokeTiles';
 import {Text} from 'components/Text';
@@ -17,38 +16,9 @@ import {useFormatter} from 'i18n/useFormatter';
 import {usePracticeText} from 'i18n/usePracticeText';
 import {colors} from 'theme/tokens';
 import {AimDiagram} from './AimDiagram';
+import {DirectionPicker} from './DirectionPicker';
 import {SystemGrid, SystemPicker} from './SystemChoice';
-import {useAimViewModel, type AimDraft} from './useAimViewModel';
-
-interface DirectionPickerProps {
-  draft: AimDraft;
-  onChoose(groupIndex: number): void;
-}
-
-function DirectionPicker({
-  draft,
-  onChoose,
-}: DirectionPickerProps): ReactElement | null {
-  const {t} = useTranslation();
-  const options = draft.groups.flatMap(({orientation}, value) =>
-    orientation
-      ? {
-          value,
-          label: t(
-            `daily.corners.${orientation.isYFlipped ? 'bottom' : 'top'}${orientation.isXFlipped ? 'Right' : 'Left'}`,
-          ),
-        }
-      : [],
-  );
-  return options.length > 1 ? (
-    <SegmentedControl
-      accessibilityLabel={t('daily.direction')}
-      options={options}
-      value={draft.groupIndex}
-      onChange={onChoose}
-    />
-  ) : null;
-}
+import {useAimViewModel} from './useAimViewModel';
 
 interface Props {
   puzzle: Puzzle;

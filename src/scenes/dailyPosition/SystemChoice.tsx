@@ -66,9 +66,11 @@ export function SystemPicker({
   const {formatFormula} = useSystemText();
   const options = useSystemOptions();
   const [isOpen, setIsOpen] = useState(false);
+  const isTextLarge = useIsTextLarge();
+  const Layout = isTextLarge ? Stack : Row;
   return (
-    <Row>
-      <Stack gap="none" isFlexible>
+    <Layout>
+      <Stack gap="none" isFlexible={!isTextLarge}>
         <Text variant="label" weight="extraBold" role="heading">
           {t(`common.systems.${systemId}`)}
         </Text>
@@ -89,7 +91,7 @@ export function SystemPicker({
           onDismiss={() => setIsOpen(false)}
         />
       )}
-    </Row>
+    </Layout>
   );
 }
 

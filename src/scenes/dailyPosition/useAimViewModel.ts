@@ -18,7 +18,7 @@ export interface AimDraft extends AimSelection {
   groups: readonly AimGroup[];
 }
 
-export interface AimViewModel {
+interface AimViewModel {
   /** Null until a system is chosen, as is `shot`. */
   draft: AimDraft | null;
   shot: Shot | null;
