@@ -18,16 +18,6 @@ body,
   word-break: keep-all;
 }
 
-/*
- * On a phone a covered screen keeps its layout. The browser stack collapses it,
- * so FlashList would measure every row as 0 high and render all of them.
- */
-[aria-hidden='true'][style*='display: none'] {
-  display: flex !important;
-  visibility: hidden;
-  content-visibility: hidden;
-}
-
 .workbench {
   display: flex;
   flex: 1;
