@@ -59,7 +59,11 @@ export const test = base.extend<AppOptions & Fixtures>({
         await document.fonts.ready;
         const finiteAnimations = document
           .getAnimations()
-          .filter(({effect}) => effect?.getTiming().iterations !== Infinity);
+          .filter(({effect}) => effect?.getTiming().iterations !== Infinity)
+          // An animation on a covered screen is suspended.
+          .filter(({effect}) =>
+            (effect as KeyframeEffect).target?.checkVisibility(),
+          );
         await Promise.allSettled(
           finiteAnimations.map(({finished}) => finished),
         );
