@@ -143,6 +143,22 @@ test('a system outside its range', async ({app, inspectScreen}) => {
   await inspectScreen('solution-out-of-range');
 });
 
+test('no ball-first route from a frozen cue ball', async ({
+  app,
+  inspectScreen,
+}) => {
+  await app.launch();
+  await app.openTab('Solve');
+  await dragBall(app, BREAK_LAYOUT[0], {
+    ...BREAK_LAYOUT[1],
+    x: BREAK_LAYOUT[1].x - 0.05,
+  });
+  await chooseSystem(app, 'ballFirst');
+  await solvePosition(app);
+  await expect(app.getText(app.t('solution.noPoint.frozen'))).toBeVisible();
+  await inspectScreen('solution-no-route');
+});
+
 test('the solving state', async ({app, inspectScreen}) => {
   await launchWithExample(app, 'ballFirst');
   // Dropping the timer of the solver's next slice holds this state.

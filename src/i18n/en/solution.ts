@@ -34,6 +34,8 @@ export const solution = {
       'The spin, speed or thickness that you fixed limits the search.',
     otherSystem: 'Another system has a route that scores.',
     noRoute: 'Check where the balls are, or play a safety.',
+    frozen:
+      'The cue ball is frozen to the first ball, so you may not play into it. Play a rail or the other ball first, or have the balls spotted.',
     showBest: 'Show the best',
     clearConstraints: 'Solve freely',
   },

@@ -36,6 +36,8 @@ export const solution: Translation<typeof source> = {
     constrained: '고정한 당점, 속도, 두께 안에서만 찾았어요.',
     otherSystem: '다른 시스템에는 득점하는 길이 있어요.',
     noRoute: '공 위치를 확인하거나 수비를 노려 보세요.',
+    frozen:
+      '수구가 1목적구에 붙어 있어서 그쪽으로는 칠 수 없어요. 쿠션이나 다른 공을 먼저 치거나 재배치를 요청하세요.',
     showBest: '추천 보기',
     clearConstraints: '조건 없이 풀기',
   },

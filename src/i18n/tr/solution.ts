@@ -36,6 +36,8 @@ export const solution: Translation<typeof source> = {
     constrained: 'Sabitlediğiniz falso, hız veya kalınlık aramayı kısıtlıyor.',
     otherSystem: 'Başka bir sistemde sayı olan bir yol var.',
     noRoute: 'Topların yerini kontrol edin ya da karot oynayın.',
+    frozen:
+      'Vuruş topu ilk topa yapışık, bu yüzden ona doğru vuramazsınız. Önce banda veya diğer topa oynayın ya da topları noktalarına dizdirin.',
     showBest: 'En iyisini göster',
     clearConstraints: 'Serbest çöz',
   },

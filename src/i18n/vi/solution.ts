@@ -36,6 +36,8 @@ export const solution: Translation<typeof source> = {
     constrained: 'Ép phê, lực hoặc độ dày bạn cố định đang giới hạn việc tìm.',
     otherSystem: 'Bộ số khác có đường trúng.',
     noRoute: 'Hãy kiểm tra vị trí bi, hoặc đánh phòng thủ.',
+    frozen:
+      'Bi chủ dính bi 1 nên không được đánh thẳng vào nó. Hãy đánh băng hoặc bi còn lại trước, hoặc xin đặt lại bi.',
     showBest: 'Xem đường tốt nhất',
     clearConstraints: 'Giải tự do',
   },

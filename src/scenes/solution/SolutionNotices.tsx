@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import type {KissWarning} from 'domain/solver/types';
+import {areBallsTouching} from 'domain/table/placement';
 import {useSystemText} from 'i18n/useSystemText';
 import {Notice} from './Notice';
 import type {SolutionViewModel} from './useSolutionViewModel';
@@ -64,27 +65,35 @@ function NoPointNotice({viewModel}: Props): ReactElement | null {
     return null;
   }
   const bestSolution = otherSolutions.at(0);
-  const advice = hasConstraint
-    ? 'constrained'
-    : bestSolution
-      ? 'otherSystem'
-      : 'noRoute';
+  const {systemId, status} = solution;
+
+  function getTitle(): string {
+    if (status === 'outOfRange') {
+      return t('solution.statuses.outOfRange');
+    }
+    return t(`solution.noPoint.${bestSolution ? 'title' : 'noRouteTitle'}`);
+  }
+
+  function getReason(): string {
+    const [cueBall, firstBall] = viewModel.request.balls;
+    if (status === 'outOfRange') {
+      return formatRange(systemId);
+    }
+    if (areBallsTouching(cueBall, firstBall)) {
+      return t('solution.noPoint.frozen');
+    }
+    if (hasConstraint) {
+      return t('solution.noPoint.constrained');
+    }
+    return t(`solution.noPoint.${bestSolution ? 'otherSystem' : 'noRoute'}`);
+  }
+
   return (
     <Notice
       isWarning
       icon="alert-outline"
-      title={t(
-        solution.status === 'outOfRange'
-          ? 'solution.statuses.outOfRange'
-          : bestSolution
-            ? 'solution.noPoint.title'
-            : 'solution.noPoint.noRouteTitle',
-      )}
-      message={
-        solution.status === 'outOfRange'
-          ? formatRange(solution.systemId)
-          : t(`solution.noPoint.${advice}`)
-      }>
+      title={getTitle()}
+      message={getReason()}>
       {bestSolution && (
         <Button
           isCompact
