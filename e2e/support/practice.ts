@@ -28,7 +28,7 @@ export async function openDrill(app: AppDriver, drillId: DrillId) {
   await app.pressRow(
     `${app.t(`common.systems.${findDrill(drillId)!.systemId}`)}, `,
   );
-  await app.pressRow(app.t(`drills.${drillId}.name`));
+  await getDrillCard(app, drillId).click();
 }
 
 export function getDrillCard(app: AppDriver, drillId: DrillId) {
