@@ -50,3 +50,15 @@
   src: url('../../src/assets/fonts/GothicA1-Bold.ttf');
   unicode-range: U+AC00-D7AF;
 }
+
+@font-face {
+  font-family: 'Nunito-ExtraBold';
+  src: url('../../src/assets/fonts/GothicA1-Bold.ttf');
+  unicode-range: U+AC00-D7AF;
+}
+
+@font-face {
+  font-family: 'Nunito-Black';
+  src: url('../../src/assets/fonts/GothicA1-Black.ttf');
+  unicode-range: U+AC00-D7AF;
+}
