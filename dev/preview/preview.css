@@ -53,3 +53,12 @@ body,
   padding: 8px;
   font: inherit;
 }
+
+/*
+ * On a phone a covered screen keeps its size. In a browser the navigator
+ * collapses it, and a list whose rows measure zero would render all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
