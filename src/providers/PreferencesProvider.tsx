@@ -6,6 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import {I18nextProvider} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {useAppSelector} from 'data/hooks';
 import {selectSettings} from 'data/settings/slice';
 import {createI18n} from 'i18n/createI18n';
@@ -22,6 +23,7 @@ export function PreferencesProvider({
   children: ReactNode;
 }): ReactElement {
   const {device} = useServices();
+  const {fontScale} = useWindowDimensions();
   const settings = useAppSelector(selectSettings);
   const language =
     settings.language ?? findSupportedLanguage(device.getLanguageCodes());
@@ -39,7 +41,7 @@ export function PreferencesProvider({
   return (
     <I18nextProvider i18n={i18n}>
       <FormatterContext value={formatter}>
-        <TextScaleContext value={settings.textScale}>
+        <TextScaleContext value={fontScale * settings.textScale}>
           {children}
         </TextScaleContext>
       </FormatterContext>

@@ -1,5 +1,5 @@
 import {createContext, useContext} from 'react';
-import {useWindowDimensions, type TextStyle} from 'react-native';
+import type {TextStyle} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {
   getFontFamily,
@@ -10,13 +10,11 @@ import {
   type TextVariant,
 } from './typography';
 
-/** The app's text size setting, which multiplies the system font scale. */
+/** The system font scale times the app's text size setting. */
 export const TextScaleContext = createContext(1);
 
-/** Returns the system font scale times the app's text size setting. */
 export function useTextScale(): number {
-  const {fontScale} = useWindowDimensions();
-  return Math.min(MAX_TEXT_SCALE, fontScale * useContext(TextScaleContext));
+  return Math.min(MAX_TEXT_SCALE, useContext(TextScaleContext));
 }
 
 /** Returns true when rows should stack or drop their decoration to fit the text. */
@@ -26,7 +24,8 @@ export function useIsTextLarge(): boolean {
 
 interface FontProps {
   style: Required<Pick<TextStyle, 'fontFamily' | 'fontSize' | 'lineHeight'>>;
-  maxFontSizeMultiplier: number;
+  /** `style` is already scaled: Android ignores `maxFontSizeMultiplier` for line heights. */
+  allowFontScaling: false;
 }
 
 /** Returns the font props of a text variant in the current language and size. */
@@ -43,6 +42,6 @@ export function useFontProps(
       fontSize: textVariants[variant].fontSize * scale,
       lineHeight: textVariants[variant].lineHeight * scale,
     },
-    maxFontSizeMultiplier: maxScale / scale,
+    allowFontScaling: false,
   };
 }

@@ -40,7 +40,7 @@ export function Text({
     <NativeText
       lineBreakStrategyIOS="hangul-word"
       {...textProps}
-      maxFontSizeMultiplier={font.maxFontSizeMultiplier}
+      allowFontScaling={font.allowFontScaling}
       style={[font.style, {color: TONE_COLORS[tone], textAlign: align}, style]}
     />
   );

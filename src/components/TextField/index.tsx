@@ -15,7 +15,7 @@ export function TextField({
   error,
   ...inputProps
 }: Props): ReactElement {
-  const {style: font, maxFontSizeMultiplier} = useFontProps('label', 'regular');
+  const {style: font, allowFontScaling} = useFontProps('label', 'regular');
   return (
     <Field label={label} hint={hint} error={error}>
       <TextInput
@@ -25,7 +25,7 @@ export function TextField({
         keyboardAppearance="dark"
         activeOutlineColor={colors.text}
         placeholderTextColor={colors.textSecondary}
-        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        allowFontScaling={allowFontScaling}
         error={Boolean(error)}
         {...inputProps}
         style={[styles.input, {fontSize: font.fontSize}]}

@@ -30,7 +30,7 @@ export function SearchField({value, onChange}: Props): ReactElement {
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
-        maxFontSizeMultiplier={font.maxFontSizeMultiplier}
+        allowFontScaling={font.allowFontScaling}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         value={value}
