@@ -53,6 +53,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
+          // iOS 26 would take a drag on a diagram, slider or photo for a back swipe.
+          fullScreenGestureEnabled: false,
           animation: isMotionReduced ? 'none' : 'default',
         }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />

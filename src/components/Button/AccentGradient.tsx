@@ -11,7 +11,12 @@ export function AccentGradient(): ReactElement {
   const gradientId = useId();
   return (
     <View aria-hidden style={styles.fill}>
-      <Svg width="100%" height="100%">
+      {/* Android does not resize a shape with a percentage size after a layout. */}
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
             <Stop offset="0" stopColor={colors.accentFillDark} />
@@ -23,7 +28,7 @@ export function AccentGradient(): ReactElement {
             <Stop offset="1" stopColor={colors.accentFillDark} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );
