@@ -2,7 +2,7 @@ import {parseISO} from 'date-fns/parseISO';
 import {useState, type ReactElement} from 'react';
 import {useField} from 'react-final-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {Field, type FieldProps} from 'components/Field';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
@@ -38,7 +38,10 @@ export function DateField({
     <Field {...fieldProps}>
       <Touchable
         accessibilityLabel={`${fieldProps.label}, ${valueText}`}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsPickerOpen(true);
+        }}
         style={styles.control}>
         <Text variant="label" weight="regular" style={styles.value}>
           {valueText}

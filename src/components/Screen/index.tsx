@@ -1,14 +1,21 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useContext, type ReactElement, type ReactNode, type Ref} from 'react';
+import {
+  useContext,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ScreenHeader, type ScreenHeaderProps} from 'components/ScreenHeader';
+import {useFocusedInputScroll} from 'hooks/useFocusedInputScroll';
 import {colors, sizes, spacing} from 'theme/tokens';
 
 interface Props extends ScreenHeaderProps {
   /** False for a screen that fills the height or contains its own list. */
   isScrollable?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   /** The main actions, fixed above the keyboard, tab bar or home indicator. */
   footer?: ReactNode;
   children: ReactNode;
@@ -17,11 +24,14 @@ interface Props extends ScreenHeaderProps {
 /** The frame of every screen: safe areas, header, content and footer. */
 export function Screen({
   isScrollable = true,
-  scrollRef,
+  scrollRef: parentScrollRef,
   footer,
   children,
   ...headerProps
 }: Props): ReactElement {
+  const ownScrollRef = useRef<ScrollView>(null);
+  const scrollRef = parentScrollRef ?? ownScrollRef;
+  useFocusedInputScroll(scrollRef);
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const safeAreaPadding = {

@@ -1,6 +1,7 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   ScrollView,
@@ -13,6 +14,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from 'components/IconButton';
 import {Row, Stack} from 'components/Stack';
 import {Text} from 'components/Text';
+import {useFocusedInputScroll} from 'hooks/useFocusedInputScroll';
 import {colors, radii, sizes, spacing} from 'theme/tokens';
 import {LIMITED_TEXT_SCALE} from 'theme/typography';
 
@@ -33,6 +35,10 @@ export function Sheet({
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef<ScrollView>(null);
+  useFocusedInputScroll(scrollRef);
+  // KeyboardAvoidingView does not avoid a keyboard that is open when it mounts.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent
@@ -66,8 +72,10 @@ export function Sheet({
               />
             </Row>
             <ScrollView
+              ref={scrollRef}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
+              style={styles.viewport}
               contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
@@ -99,6 +107,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   header: {padding: spacing.xs, paddingLeft: spacing.md},
+  // With ScrollView's default flexGrow, Yoga stretches the sheet to the full height.
+  viewport: {flexGrow: 0},
   content: {gap: spacing.sm, paddingHorizontal: spacing.md},
   footer: {paddingHorizontal: spacing.md, paddingTop: spacing.md},
 });

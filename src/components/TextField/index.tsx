@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useField} from 'react-final-form';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {TextInput, type TextInputProps} from 'react-native-paper';
 import {Field, type FieldProps} from 'components/Field';
@@ -15,6 +16,7 @@ export function TextField({
   error,
   ...inputProps
 }: Props): ReactElement {
+  const {t} = useTranslation();
   const {style: font, allowFontScaling} = useFontProps('label', 'regular');
   return (
     <Field label={label} hint={hint} error={error}>
@@ -23,6 +25,8 @@ export function TextField({
         aria-label={label}
         accessibilityHint={error ?? hint}
         keyboardAppearance="dark"
+        // The iOS number pads have no return key.
+        inputAccessoryViewButtonLabel={t('common.done')}
         activeOutlineColor={colors.text}
         placeholderTextColor={colors.textSecondary}
         allowFontScaling={allowFontScaling}
