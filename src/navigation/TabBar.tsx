@@ -1,7 +1,7 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
@@ -19,6 +19,9 @@ const TAB_ICONS: Record<keyof TabParams, IconName> = {
 /** Five labels fit a 320-point screen in every language up to this scale. */
 const MAX_LABEL_SCALE = 1.05;
 
+/** iOS has no trait for `tab`, so VoiceOver would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({
   state,
   navigation,
@@ -35,7 +38,7 @@ export function TabBar({
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               accessibilityLabel={label}
               accessibilityShowsLargeContentViewer

@@ -7,6 +7,7 @@ import {FailureScreen} from 'components/FailureScreen';
 import {Text} from 'components/Text';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {retryStorageRead, selectStorageStatus} from 'data/persistence/slice';
+import {useAnnouncement} from 'hooks/useAnnouncement';
 import {colors, spacing} from 'theme/tokens';
 import {LIMITED_TEXT_SCALE} from 'theme/typography';
 
@@ -15,6 +16,9 @@ export function StorageGate({children}: {children: ReactNode}): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const status = useAppSelector(selectStorageStatus);
+  useAnnouncement(
+    status === 'writeFailed' ? t('common.storage.writeFailed') : null,
+  );
 
   if (status === 'loading') {
     return (

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Icon} from 'components/Icon';
 import {Row, Stack} from 'components/Stack';
 import {Text} from 'components/Text';
+import {useAnnouncement} from 'hooks/useAnnouncement';
 import {colors, sizes} from 'theme/tokens';
 
 export interface FieldProps {
@@ -18,6 +19,7 @@ export function Field({
   error,
   children,
 }: FieldProps & {children: ReactNode}): ReactElement {
+  useAnnouncement(error ? `${label}, ${error}` : null);
   return (
     <Stack gap="xxs">
       <Text weight="bold" tone="secondary">
@@ -25,7 +27,7 @@ export function Field({
       </Text>
       {children}
       {error ? (
-        <Row gap="xxs" align="flex-start" role="alert" aria-live="polite">
+        <Row gap="xxs" align="flex-start" role="alert">
           <Icon
             name="alert-circle"
             size={sizes.smallIcon}

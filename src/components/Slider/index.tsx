@@ -1,11 +1,14 @@
 import NativeSlider from '@react-native-community/slider';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {IconButton} from 'components/IconButton';
 import {Row, Stack} from 'components/Stack';
 import {Text} from 'components/Text';
+import {useChangeAnnouncement} from 'hooks/useAnnouncement';
 import {colors, sizes} from 'theme/tokens';
+
+const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 interface Props {
   label: string;
@@ -29,9 +32,12 @@ export function Slider({
   onChange,
 }: Props): ReactElement {
   const {t} = useTranslation();
+  useChangeAnnouncement(valueText);
+  const countSteps = (position: number): number =>
+    Math.round((position - min) / step);
 
   function changeToNearestStep(nextValue: number): void {
-    const steppedValue = min + Math.round((nextValue - min) / step) * step;
+    const steppedValue = min + countSteps(nextValue) * step;
     // toFixed removes the binary rounding error of a decimal step.
     onChange(Math.min(max, Math.max(min, Number(steppedValue.toFixed(6)))));
   }
@@ -42,7 +48,7 @@ export function Slider({
         <Text weight="bold" tone="secondary">
           {label}
         </Text>
-        <Text variant="label" aria-live="polite" style={styles.value}>
+        <Text variant="label" style={styles.value}>
           {valueText}
         </Text>
       </Row>
@@ -53,23 +59,38 @@ export function Slider({
           isDisabled={value <= min}
           onPress={() => changeToNearestStep(value - step)}
         />
-        <NativeSlider
+        {/* The native slider takes no `aria-*` props, and VoiceOver would move it by a tenth of its range. */}
+        <View
+          accessible
+          accessibilityRole="adjustable"
           aria-label={label}
-          aria-valuemin={min}
-          aria-valuemax={max}
-          aria-valuenow={value}
+          // Both platforms take only integers here.
+          aria-valuemin={0}
+          aria-valuemax={countSteps(max)}
+          aria-valuenow={countSteps(value)}
           aria-valuetext={valueText}
-          tapToSeek
-          value={value}
-          minimumValue={min}
-          maximumValue={max}
-          step={step}
-          onValueChange={changeToNearestStep}
-          minimumTrackTintColor={colors.accentText}
-          maximumTrackTintColor={colors.fieldBorder}
-          thumbTintColor={colors.text}
-          style={styles.slider}
-        />
+          accessibilityActions={ADJUST_ACTIONS}
+          onAccessibilityAction={({nativeEvent: {actionName}}) =>
+            changeToNearestStep(
+              value + (actionName === 'increment' ? step : -step),
+            )
+          }
+          style={styles.control}>
+          <View aria-hidden>
+            <NativeSlider
+              tapToSeek
+              value={value}
+              minimumValue={min}
+              maximumValue={max}
+              step={step}
+              onValueChange={changeToNearestStep}
+              minimumTrackTintColor={colors.accentText}
+              maximumTrackTintColor={colors.fieldBorder}
+              thumbTintColor={colors.text}
+              style={styles.slider}
+            />
+          </View>
+        </View>
         <IconButton
           icon="plus-circle-outline"
           accessibilityLabel={t('common.increase', {label})}
@@ -83,5 +104,6 @@ export function Slider({
 
 const styles = StyleSheet.create({
   value: {flexShrink: 1},
-  slider: {flex: 1, height: sizes.touchTarget},
+  control: {flex: 1},
+  slider: {height: sizes.touchTarget},
 });

@@ -15,6 +15,7 @@ import {
 import type {BallColor} from 'domain/table/ballColors';
 import type {Point} from 'domain/table/coordinates';
 import {VIEW_DIRECTIONS} from 'domain/table/tableView';
+import {useChangeAnnouncement} from 'hooks/useAnnouncement';
 import {useStrokeText} from 'i18n/useStrokeText';
 
 const BALL_SIZE = 136;
@@ -29,6 +30,8 @@ interface Props {
 export function TipPad({tip, color, onChange}: Props): ReactElement {
   const {t} = useTranslation();
   const {listTipParts} = useStrokeText();
+  const tipText = listTipParts(tip).join(', ');
+  useChangeAnnouncement(tipText);
 
   function moveTipTo({x, y}: Point): void {
     const pointsPerTip = (BALL_SIZE / 2) * TIP_OFFSET;
@@ -62,8 +65,8 @@ export function TipPad({tip, color, onChange}: Props): ReactElement {
         <Text weight="bold" tone="secondary">
           {t('shot.tip.title')}
         </Text>
-        <Text variant="label" aria-live="polite" style={styles.value}>
-          {listTipParts(tip).join(', ')}
+        <Text variant="label" style={styles.value}>
+          {tipText}
         </Text>
       </Row>
       <Row justify="space-evenly">

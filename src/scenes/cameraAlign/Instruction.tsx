@@ -1,7 +1,8 @@
-import {useEffect, type ReactElement} from 'react';
-import {AccessibilityInfo, ScrollView, StyleSheet} from 'react-native';
+import type {ReactElement} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
 import {Card} from 'components/Card';
 import {Text} from 'components/Text';
+import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useTextScale} from 'theme/textScale';
 import {spacing} from 'theme/tokens';
 import {LIMITED_TEXT_SCALE} from 'theme/typography';
@@ -18,10 +19,7 @@ interface Props {
 /** The current step. Its height is fixed, so that the photo never moves between taps. */
 export function Instruction({title, message, isWarning}: Props): ReactElement {
   const textScale = Math.min(useTextScale(), LIMITED_TEXT_SCALE);
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`${title}. ${message}`),
-    [title, message],
-  );
+  useAnnouncement(`${title}. ${message}`);
   return (
     <Card
       variant={isWarning ? 'warning' : 'plain'}

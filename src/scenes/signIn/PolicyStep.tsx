@@ -8,6 +8,7 @@ import {Text} from 'components/Text';
 import {selectAccount, type LocalRecordPolicy} from 'data/account/slice';
 import {useAppSelector} from 'data/hooks';
 import {selectUnsyncedCount} from 'data/sync/selectors';
+import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useFormatter} from 'i18n/useFormatter';
 import {colors} from 'theme/tokens';
 import {StepScreen} from './StepScreen';
@@ -27,6 +28,7 @@ export function PolicyStep({model, email}: Props): ReactElement {
   const [owner] = useState(useAppSelector(selectAccount).user);
   const unsyncedCount = useAppSelector(selectUnsyncedCount);
   const [selectedPolicy, setSelectedPolicy] = useState(POLICIES[0]);
+  useAnnouncement(model.error ?? null);
 
   function renderOption(policy: LocalRecordPolicy): ReactElement {
     const isSelected = policy === selectedPolicy;

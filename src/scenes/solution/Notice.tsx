@@ -3,6 +3,7 @@ import {Card} from 'components/Card';
 import {Icon, type IconName} from 'components/Icon';
 import {Row, Stack} from 'components/Stack';
 import {Text} from 'components/Text';
+import {useAnnouncement} from 'hooks/useAnnouncement';
 import {colors} from 'theme/tokens';
 import {styles} from './styles';
 
@@ -22,11 +23,12 @@ export function Notice({
   message,
   children,
 }: Props): ReactElement {
+  useAnnouncement(`${title}. ${message}`);
   return (
     <Card variant={isWarning ? 'warning' : 'plain'} style={styles.notice}>
       <Row gap="sm" style={styles.noticeText}>
         <Icon name={icon} color={isWarning ? colors.warning : colors.info} />
-        <Stack gap="none" isFlexible aria-live="polite">
+        <Stack gap="none" isFlexible>
           <Text weight="extraBold">{title}</Text>
           <Text variant="caption" tone="secondary">
             {message}

@@ -1,8 +1,8 @@
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo} from 'react-native';
 import {Card} from 'components/Card';
 import {Text} from 'components/Text';
+import {useAnnouncement} from 'hooks/useAnnouncement';
 
 /** Shows a path as text, and announces it to screen readers. */
 export function PathDescription({
@@ -12,7 +12,7 @@ export function PathDescription({
 }): ReactElement {
   const {t} = useTranslation();
   const text = sentences.join('\n');
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  useAnnouncement(text);
   return (
     <Card title={t('solution.pathTitle')}>
       <Text>{text}</Text>

@@ -55,10 +55,7 @@ export function SolutionScene(
       {!result && (
         <Row gap="sm" style={styles.solving}>
           <ActivityIndicator aria-label={t('solution.solvingTitle')} />
-          <Text
-            tone="secondary"
-            aria-live="polite"
-            style={styles.headlineDetails}>
+          <Text tone="secondary" style={styles.headlineDetails}>
             {t(solution ? 'solution.refining' : 'solution.solving')}
           </Text>
         </Row>

@@ -12,6 +12,7 @@ import {readSystem} from 'domain/systems/readSystem';
 import type {SystemId} from 'domain/systems/systemIds';
 import type {SystemReading} from 'domain/systems/types';
 import type {BallColors} from 'domain/table/ballColors';
+import {useChangeAnnouncement} from 'hooks/useAnnouncement';
 import {formatRailNumber} from 'i18n/railNumber';
 import {useFormatter} from 'i18n/useFormatter';
 import {usePathText} from 'i18n/usePathText';
@@ -54,7 +55,11 @@ export function TableEditor({
   tools,
 }: Props): ReactElement {
   const {view, selectedIndex} = placement;
-  const {describeLayout, describePoint} = usePathText(view, ballColors);
+  const {describeBall, describeLayout, describePoint} = usePathText(
+    view,
+    ballColors,
+  );
+  useChangeAnnouncement(describeBall(placement.balls, selectedIndex));
   const {scale} = createProjection(view, tableWidth, false);
   const {displayedBalls, isDragging, gestureProps} = useBallDrag(
     placement,
@@ -102,8 +107,7 @@ export function TableEditor({
         tone="secondary"
         maxScale={LIMITED_TEXT_SCALE}
         numberOfLines={1}
-        adjustsFontSizeToFit
-        aria-live={isDragging ? 'off' : 'polite'}>
+        adjustsFontSizeToFit>
         {railSystemId && !isNudging ? (
           <Text
             variant="caption"

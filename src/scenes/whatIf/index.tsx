@@ -20,6 +20,7 @@ import {
 import {useAppSelector} from 'data/hooks';
 import {playShot} from 'domain/solver/playShot';
 import type {StrokeSetting} from 'domain/systems/strokeSetting';
+import {useChangeAnnouncement} from 'hooks/useAnnouncement';
 import {useKeepAwake} from 'hooks/useKeepAwake';
 import type {StackSceneProps} from 'navigation/routes';
 import {AimSlider} from './AimSlider';
@@ -47,6 +48,8 @@ export function WhatIfScene({
   const playback = usePlayback(shot);
   const changeSetting = (changes: Partial<StrokeSetting>): void =>
     setPlan({...plan, setting: {...plan.setting, ...changes}});
+  const outcomeText = t(`shot.path.outcomes.${shot.outcome}`);
+  useChangeAnnouncement(outcomeText);
   useKeepAwake();
 
   return (
@@ -78,11 +81,8 @@ export function WhatIfScene({
               playback={playback}
               view={{...view, isVertical: false}}
             />
-            <Row justify="space-between" aria-live="polite">
-              <Badge
-                {...OUTCOME_BADGES[shot.outcome]}
-                label={t(`shot.path.outcomes.${shot.outcome}`)}
-              />
+            <Row justify="space-between">
+              <Badge {...OUTCOME_BADGES[shot.outcome]} label={outcomeText} />
               <PlaybackButton playback={playback} variant="plain" />
             </Row>
           </Stack>
