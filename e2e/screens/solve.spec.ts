@@ -17,7 +17,7 @@ test('the table editor and its sheets', async ({app, inspectScreen}) => {
   await inspectScreen('solve');
 
   const sheetButtons = {
-    system: `${t('solve.system')}, `,
+    system: `${t('common.system')}, `,
     table: `${t('solve.table')}, `,
     examples: t('solve.examples'),
     more: t('solve.more.title'),
@@ -70,7 +70,7 @@ test('a rail-first solution with its panels', async ({app, inspectScreen}) => {
   await inspectScreen('solution-corner5');
 
   await app.press(t('solution.assumptions.title'));
-  await app.getText(t('solution.assumptions.source')).scrollIntoViewIfNeeded();
+  await app.getText(t('systems.source')).scrollIntoViewIfNeeded();
   await inspectScreen('solution-assumptions');
 
   await app.press(t('solution.log.title'));

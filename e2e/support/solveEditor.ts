@@ -58,7 +58,7 @@ export async function openExample(
 }
 
 export async function chooseSystem(app: AppDriver, systemId: SystemId) {
-  await app.pressRow(`${app.t('solve.system')}, `);
+  await app.pressRow(`${app.t('common.system')}, `);
   await app.page
     .getByRole('radio', {name: app.t(`solve.summaries.${systemId}`)})
     .click();

@@ -13,7 +13,7 @@ from tools.processes import run_python_module, wait_until
 
 @pytest.mark.parametrize(
     ("language", "expected_text"),
-    [("en", "sign-in code"), ("tr", "giriş kodunuz"), ("ko", "인증번호"), ("vi", "mã đăng nhập")],
+    [("en", "sign-in code"), ("tr", "giriş kodunuz"), ("ko", "인증 코드"), ("vi", "mã đăng nhập")],
 )
 def test_mail_is_in_the_requested_language(sign_in, mailbox, language, expected_text):
     sign_in.receive_code(language=language)

@@ -28,15 +28,15 @@ TEMPLATES = {
     ),
     "tr": MailTemplate(
         "Railsight giriş kodunuz: {code}",
-        "Giriş yapmak için bu kodu Railsight'a girin:\n\n{code}\n\n"
+        "Giriş yapmak için bu kodu Railsight’a girin:\n\n{code}\n\n"
         "Kod tek kullanımlıktır ve {minutes} dakika geçerlidir.\n"
         "Bu kodu siz istemediyseniz bu e-postayı yok sayabilirsiniz.\n",
     ),
     "ko": MailTemplate(
-        "Railsight 로그인 인증번호: {code}",
-        "Railsight에 아래 인증번호를 입력해 로그인하세요.\n\n{code}\n\n"
-        "인증번호는 {minutes}분 동안 한 번만 사용할 수 있습니다.\n"
-        "직접 요청하지 않으셨다면 이 메일을 무시하셔도 됩니다.\n",
+        "Railsight 로그인 인증 코드: {code}",
+        "Railsight에 아래 인증 코드를 입력해 로그인하세요.\n\n{code}\n\n"
+        "인증 코드는 {minutes}분 동안 한 번만 쓸 수 있어요.\n"
+        "직접 요청하지 않으셨다면 이 메일을 무시하셔도 돼요.\n",
     ),
     "vi": MailTemplate(
         "{code} là mã đăng nhập Railsight của bạn",

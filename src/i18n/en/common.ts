@@ -11,7 +11,6 @@ export const common = {
   cancel: 'Cancel',
   save: 'Save',
   done: 'Done',
-  edit: 'Edit',
   delete: 'Delete',
   undo: 'Undo',
   retry: 'Try again',
@@ -21,6 +20,9 @@ export const common = {
   decrease: 'Decrease: {{label}}',
   made: 'Made',
   missed: 'Missed',
+  missPrompt: 'Missed? Tap how',
+  note: 'Note',
+  system: 'System',
   systems: {
     ballFirst: 'Ball-first',
     corner5: 'Corner-5',

@@ -12,9 +12,9 @@ export const daily = {
     bottomRight: 'Bottom right',
   },
   railHelp:
-    'Touch or drag on the table to aim. The stroke is fixed. Within {{tolerance}} diamond is correct.',
+    'Touch or drag on the table to aim. The stroke is fixed. An aim within ±{{tolerance}} counts as correct.',
   ballHelp:
-    'Hit the yellow first. Touch beside it to choose the side and thickness. The stroke is fixed. Within {{tolerance}}° of cut is correct.',
+    'Hit the yellow first. Touch beside it to choose the side and thickness. The stroke is fixed. A cut within ±{{tolerance}}° counts as correct.',
   showHint: 'Show a hint',
   hint: 'This system scores here: {{system}}',
   submit: 'Submit answer',

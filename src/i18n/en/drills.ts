@@ -37,7 +37,7 @@ export const drills = {
   },
   'corner5-2': {
     name: 'From the long rail',
-    tip: 'Start numbers on the long rail go in half steps. Read yours along the cue, not straight across from the ball.',
+    tip: 'On the long rail, each diamond counts half as much for the start. Read yours along the cue, not straight across from the ball.',
   },
   'corner5-3': {
     name: 'Into the corner',
@@ -161,11 +161,11 @@ export const drills = {
   },
   'endRail-1': {
     name: 'Times seven',
-    tip: 'The middle of the far short rail is number seven, which names the system. Multiply your start by it and roll the ball.',
+    tip: 'The middle of the far short rail is number seven. Multiply your start by it and roll the ball.',
   },
   'endRail-2': {
     name: 'Times eight',
-    tip: 'A higher arrival brings the ball back nearer your own long rail. Use just a hint of running spin, the same each time.',
+    tip: 'A higher arrival brings the ball back nearer your own long rail. Use just a hint of reverse spin, the same each time.',
   },
   'endRail-3': {
     name: 'Corner to corner',

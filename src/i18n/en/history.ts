@@ -24,7 +24,6 @@ export const history = {
   editPosition: 'Edit: {{title}}',
   position: {
     title: 'Edit position',
-    note: 'Note',
     saved: 'Note saved',
     delete: 'Delete position',
     deleteTitle: 'Delete this position?',

@@ -7,7 +7,6 @@ export const lessons = {
     whenToUse: 'When to use it',
     mistakes: 'Common mistakes',
     drills: 'Practise it',
-    source: 'Source',
   },
   legend: {
     start: 'Start',
@@ -21,7 +20,6 @@ export const lessons = {
   fineAim:
     'The formula brings you to the balls. Here a fine aim of {{aim}} gives the best chance, and that is the path shown.',
   standardStroke: 'The numbers assume this stroke: {{tip}}, speed {{speed}}.',
-  range: 'Range',
   stepTitles: {
     route: 'Work backwards',
     cutAngle: 'Find the cut angle',
@@ -37,7 +35,6 @@ export const lessons = {
   ballFirst: {
     summary:
       'Hit the first ball at the thickness that sends the cue ball around the table.',
-    route: 'Ball, then three rails',
     whenToUse:
       'Look for it first whenever a ball is within easy reach: most points in a game are made this way. The nearer the ball, the easier the thickness is to hit.',
     stroke:
@@ -71,7 +68,6 @@ export const lessons = {
   corner5: {
     summary:
       'The first system every player learns: three rails around the table with one subtraction.',
-    route: 'Long, short, long',
     whenToUse:
       'Both balls lie close together near the third rail or on the track that leaves it, and neither is easy to hit first. Its tracks also guide ball-first shots around the table.',
     stroke:
@@ -104,7 +100,6 @@ export const lessons = {
   plus: {
     summary:
       'Go into the short rail first, and come back down the table by the number you aimed at.',
-    route: 'Short, long, long',
     whenToUse:
       'The cue ball is near a long rail, and the balls lie behind it, near the same rail. It is the natural choice when the Corner-5 line is blocked.',
     stroke:
@@ -137,7 +132,6 @@ export const lessons = {
   reverse: {
     summary:
       'Spin that holds the ball back on the first rail, then carries it out of the corner.',
-    route: 'Long, long, short',
     whenToUse:
       'The balls lie near the far short rail, and the natural routes are blocked or too wide. It is sensitive to cloth and spin, so try it once on a table that is new to you.',
     stroke:
@@ -169,7 +163,6 @@ export const lessons = {
   },
   crossTable: {
     summary: 'Zigzag between the long rails in three equal steps.',
-    route: 'Long, long, long',
     whenToUse:
       'The balls are a few diamonds down the table, near the opposite long rail, and there is no room to go around. The lane between must be clear.',
     stroke:
@@ -202,7 +195,6 @@ export const lessons = {
   endRail: {
     summary:
       'The seven system: up the table and back with almost no spin, from one multiplication.',
-    route: 'Short, long, short',
     whenToUse:
       'The balls lie near the short rail behind you, where a Plus shot would meet the long rail too early.',
     stroke:
@@ -234,7 +226,6 @@ export const lessons = {
   ticky: {
     summary:
       'Slip in behind a ball that is close to a cushion, and collect the same rail twice.',
-    route: 'Rail, ball, same rail, one more',
     whenToUse:
       'The first ball is a little more than a ball’s width off a cushion, and the second lies beyond it, around the corner. The gap acts as a funnel, so it forgives more than it looks.',
     stroke:
@@ -265,7 +256,6 @@ export const lessons = {
   },
   umbrella: {
     summary: 'Two rails first, then glance off the first ball into the third.',
-    route: 'Two rails, ball, rail',
     whenToUse:
       'The first ball is near a corner or a rail, and hitting it directly leads nowhere. Coming from behind it, you already have two cushions.',
     stroke:

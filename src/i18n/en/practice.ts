@@ -55,7 +55,6 @@ export const practice = {
   filters: {
     level: 'Level',
     allLevels: 'All levels',
-    system: 'System',
     allSystems: 'All systems',
     emptyTitle: 'No drills at this level',
     emptyMessage:
@@ -70,7 +69,6 @@ export const practice = {
   drill: {
     attempt: 'Attempt {{number}} of 10',
     tally: '{{made}} of {{played}} made',
-    missPrompt: 'Missed? Tap how',
     moreFor: {
       bronze: '{{missing}} more for bronze',
       silver: '{{missing}} more for silver',
@@ -83,11 +81,11 @@ export const practice = {
       perfect: 'Target: all 10',
     },
     trains: {
-      short: 'Trains against coming up short',
-      long: 'Trains against running long',
-      thin: 'Trains against thin hits',
-      thick: 'Trains against thick hits',
-      kiss: 'Trains against kisses',
+      short: 'Helps if you come up short',
+      long: 'Helps if you run long',
+      thin: 'Helps if you hit too thin',
+      thick: 'Helps if you hit too thick',
+      kiss: 'Helps you avoid kisses',
     },
     chance: 'Make chance on this table: {{chance}}',
     noPointOnTable:

@@ -70,7 +70,6 @@ export const progress = {
       average: 'Average',
       systemAccuracy: 'Accuracy',
     },
-    system: 'System',
     targets: {
       average: 'Target average',
       systemAccuracy: 'Target accuracy (%)',

@@ -9,7 +9,6 @@ export const settings = {
     diamonds: 'In diamonds',
     tens: 'In tens',
   },
-  tableProfiles: 'Table profiles',
   accessibility: 'Accessibility',
   textSize: 'Text size',
   highContrast: 'High-contrast diagram',

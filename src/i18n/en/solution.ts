@@ -70,7 +70,6 @@ export const solution = {
     formula: 'Formula',
     deflection:
       'A stunned cue ball leaves along the tangent line. A rolling one turns about 30° from its line.',
-    range: 'Range',
     calibration: 'Table and offsets',
     offsets: '{{table}}: calibration {{calibrated}}, set by hand {{manual}}.',
     manualOffset:
@@ -80,17 +79,14 @@ export const solution = {
       'A 2.84 × 1.42 m table, 61.5 mm balls and a level cue. Squirt and swerve are left out, so allow for your cue’s deflection. One tip is 0.15 of the ball’s radius. The lag gives the short rails that this speed reaches, played up and down the table.',
     chance:
       'Make chance is an estimate for an accurate player: the share of strokes that score without a kiss when direction varies by 0.2°, speed by 6% and the tip by about 1 mm.',
-    source: 'Source',
   },
   save: {
     title: 'Save position',
-    note: 'Note',
     noteHint: 'Optional. You will find the position in History.',
     saved: 'Position saved to History.',
   },
   log: {
     title: 'Log attempt',
-    missPrompt: 'Missed? Tap how.',
     madeLogged: 'Point logged.',
     missLogged: 'Miss logged.',
   },

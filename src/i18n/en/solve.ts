@@ -1,7 +1,6 @@
 export const solve = {
   submit: 'Solve',
   reset: 'Reset to the break',
-  system: 'System',
   bestSystem: 'Best',
   table: 'Table',
   examples: 'Examples',
@@ -54,7 +53,7 @@ export const solve = {
     ballFirst: 'The first ball, then three rails',
     corner5: 'Long, short, long rail',
     plus: 'Short, long, long rail',
-    reverse: 'Across with reverse spin',
+    reverse: 'Long, long, short rail, with reverse spin',
     crossTable: 'Three times across the table',
     endRail: 'Short, long, short rail',
     ticky: 'Rail, ball, the same rail again',

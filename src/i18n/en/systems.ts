@@ -18,6 +18,7 @@ export const systems = {
     endRail: 'start {{start}} × arrival {{arrival}}{{divisor}}',
   },
   withOffset: '{{equation}}, table offset {{offset}}',
+  range: 'Range',
   ranges: {
     ballFirst:
       'Thickness {{thickness}}. The 30° rule holds from 1/4 to 3/4 ball.',
@@ -35,6 +36,7 @@ export const systems = {
       'Railsight derived this formula. The source only describes the shot.',
   },
   linkFailed: 'The link could not be opened.',
+  source: 'Source',
   families: {
     threeRailBank: 'Three-rail bank',
     twoRailBank: 'Two-rail bank',
@@ -43,7 +45,7 @@ export const systems = {
     doubleRail: 'Double the rail',
     bounding: 'Same rail twice',
     reverse: 'Reverse',
-    crossTable: 'Cross-table',
+    crossTable: 'Cross-Table',
     doubleCushion: 'Double cushion',
     twiceAround: 'Twice around',
     thinOutsideAngle: 'Thin outside angle',

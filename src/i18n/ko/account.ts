@@ -24,12 +24,11 @@ export const account: Translation<typeof source> = {
   },
   email: {
     title: '기록을 안전하게',
-    message:
-      '이메일로 인증 코드를 보내 드려요. 비밀번호나 회원가입은 필요 없어요.',
+    message: '이메일로 인증 코드를 보내 드려요. 비밀번호는 필요 없어요.',
     label: '이메일 주소',
     send: '코드 받기',
     benefits: {
-      backup: '경기, 드릴, 연속 기록을 백업해요.',
+      backup: '경기, 연습 과제, 연속 기록을 백업해요.',
       devices: '어느 휴대폰, 태블릿에서나 같은 기록을 봐요.',
       offline: '오프라인에서도 모든 기능을 쓸 수 있어요.',
     },
@@ -82,8 +81,8 @@ export const account: Translation<typeof source> = {
       title: '오프라인이에요',
       description: '연결되면 다시 동기화해요.',
     },
-    pending_one: '변경 {{number}}건이 전송을 기다려요.',
-    pending_other: '변경 {{number}}건이 전송을 기다려요.',
+    pending_one: '변경 {{number}}건이 전송 대기 중이에요.',
+    pending_other: '변경 {{number}}건이 전송 대기 중이에요.',
     syncNow: '지금 동기화',
   },
   failed: {
@@ -99,7 +98,7 @@ export const account: Translation<typeof source> = {
       position: '배치',
       tableProfile: '당구대',
       attempt: '시도',
-      drillResult: '드릴 결과',
+      drillResult: '연습 과제 결과',
       game: '경기',
       goal: '목표',
       dailyEntry: '오늘의 배치',
@@ -113,7 +112,7 @@ export const account: Translation<typeof source> = {
       points: '득점',
       innings: '이닝',
       date: '날짜',
-      target: '목표치',
+      target: '목표',
       deadline: '기한',
     },
   },

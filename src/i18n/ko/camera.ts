@@ -26,7 +26,7 @@ export const camera: Translation<typeof source> = {
   },
   framingSaved: {
     title: '윤곽선에 맞추세요',
-    message: '지난번 사진에서 찍은 이 당구대의 코너예요.',
+    message: '지난번 사진에 표시한 이 당구대의 코너예요.',
   },
   captureFailed: {
     title: '사진을 찍지 못했어요',
@@ -38,7 +38,8 @@ export const camera: Translation<typeof source> = {
   progress: '표시한 점',
   corner: {
     title: '코너를 누르세요 ({{number}}/4)',
-    message: '쿠션 날이 만나는 점을 순서 없이 누르세요. 누른 채 밀면 정확해요.',
+    message:
+      '쿠션 날이 만나는 점이에요. 순서는 상관없고, 누른 채 밀면 더 정확해요.',
   },
   ball: {
     white: '흰 공을 누르세요',

@@ -14,7 +14,6 @@ export const common: Translation<typeof source> = {
   cancel: '취소',
   save: '저장',
   done: '완료',
-  edit: '수정',
   delete: '삭제',
   undo: '되돌리기',
   retry: '다시 시도',
@@ -24,6 +23,9 @@ export const common: Translation<typeof source> = {
   decrease: '{{label}} 줄이기',
   made: '성공',
   missed: '실패',
+  missPrompt: '실패했다면 이유를 누르세요',
+  note: '메모',
+  system: '시스템',
   systems: {
     ballFirst: '볼 퍼스트',
     corner5: '파이브앤하프',

@@ -5,7 +5,7 @@ export const daily: Translation<typeof source> = {
   title: '오늘의 배치',
   question: '어떻게 치시겠어요?',
   instructions:
-    '흰 공이 수구예요. 시스템을 고르고 겨냥하세요. 답은 하루에 한 번 낼 수 있고, 득점하는 시스템이 여러 개일 수도 있어요.',
+    '흰 공이 수구예요. 시스템을 고르고 조준하세요. 답은 하루에 한 번 낼 수 있고, 득점하는 시스템이 여러 개일 수도 있어요.',
   changeSystem: '바꾸기',
   direction: '치는 방향',
   corners: {
@@ -15,9 +15,9 @@ export const daily: Translation<typeof source> = {
     bottomRight: '오른쪽 아래',
   },
   railHelp:
-    '당구대를 누르거나 끌어서 겨냥하세요. 당점과 속도는 정해져 있어요. {{tolerance}}포인트 이내면 정답이에요.',
+    '당구대를 누르거나 끌어서 조준하세요. 당점과 속도는 정해져 있어요. 조준값 오차가 ±{{tolerance}} 이내면 정답이에요.',
   ballHelp:
-    '노란 공을 먼저 맞혀요. 공 옆을 눌러 면과 두께를 고르세요. 당점과 속도는 정해져 있어요. 컷 각도 {{tolerance}}° 이내면 정답이에요.',
+    '노란 공을 먼저 맞혀요. 공 옆을 눌러 면과 두께를 고르세요. 당점과 속도는 정해져 있어요. 컷 각도 오차가 ±{{tolerance}}° 이내면 정답이에요.',
   showHint: '힌트 보기',
   hint: '이 시스템으로 득점할 수 있어요: {{system}}',
   submit: '답 제출',
@@ -27,9 +27,9 @@ export const daily: Translation<typeof source> = {
   verdicts: {
     point: '이대로 치면 득점이에요.',
     close: '득점은 아니지만 정답으로 인정돼요. 차이: {{difference}}',
-    wrongAim: '시스템은 맞았지만 겨냥이 빗나갔어요. 차이: {{difference}}',
+    wrongAim: '시스템은 맞았지만 조준이 빗나갔어요. 차이: {{difference}}',
     wrongRoute: '시스템은 맞았지만 방향이 달라요. 두 샷을 비교해 보세요.',
-    wrongSystem: '{{system}}: 이 배치에는 맞지 않는 시스템이에요.',
+    wrongSystem: '이 배치에 {{system}} 방식은 맞지 않아요.',
   },
   yourShot: '내 샷: {{system}}',
   solution: '풀이: {{system}}',

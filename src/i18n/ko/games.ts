@@ -29,12 +29,12 @@ export const games: Translation<typeof source> = {
     highRunRange: '이 점수라면 하이런은 {{min}}~{{max}} 사이예요.',
     linkedDrills: '연결한 연습 과제',
     linkedDrillsHint:
-      '이 경기를 위해 연습한 과제를 연결하면 성장 탭에서 효과를 볼 수 있어요.',
-    chooseDrills: '과제 고르기',
+      '이 경기를 위해 친 연습 과제를 연결하면 성장 탭에서 효과를 볼 수 있어요.',
+    chooseDrills: '연습 과제 고르기',
     saved: '경기를 저장했어요',
     delete: '경기 삭제',
     deleteTitle: '이 경기를 삭제할까요?',
-    deleteMessage: '애버리지 계산에서 빠져요. 연습 결과는 그대로 남아요.',
+    deleteMessage: '애버리지 계산에서 빠져요. 연습 과제 결과는 그대로 남아요.',
     deleted: '경기를 삭제했어요',
   },
   live: {

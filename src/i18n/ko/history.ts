@@ -27,7 +27,6 @@ export const history: Translation<typeof source> = {
   editPosition: '수정: {{title}}',
   position: {
     title: '배치 수정',
-    note: '메모',
     saved: '메모를 저장했어요',
     delete: '배치 삭제',
     deleteTitle: '이 배치를 삭제할까요?',

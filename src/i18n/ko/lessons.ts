@@ -10,7 +10,6 @@ export const lessons: Translation<typeof source> = {
     whenToUse: '언제 쓰나요',
     mistakes: '흔한 실수',
     drills: '연습하기',
-    source: '출처',
   },
   legend: {
     start: '출발',
@@ -20,11 +19,10 @@ export const lessons: Translation<typeof source> = {
     image: '거울 공',
   },
   example: '이 배치에서는',
-  mirrorResult: '반두께 선이 지나는 포인트는 {{aim}}',
+  mirrorResult: '반두께 선이 {{aim}} 지점을 지나요',
   fineAim:
-    '공식은 공 근처까지 데려다줘요. 이 배치는 정밀 조준값이 {{aim}}일 때 성공 확률이 가장 높고, 그림도 그 경로예요.',
+    '공식대로 치면 공 근처까지 가요. 이 배치는 정밀 조준값이 {{aim}}일 때 득점 확률이 가장 높고, 그림도 그 경로예요.',
   standardStroke: '시스템의 기준 스트로크: {{tip}}, 속도 {{speed}}.',
-  range: '적용 범위',
   stepTitles: {
     route: '거꾸로 그려 보기',
     cutAngle: '컷 각도 찾기',
@@ -39,7 +37,6 @@ export const lessons: Translation<typeof source> = {
   },
   ballFirst: {
     summary: '1목적구를 알맞은 두께로 맞혀 수구를 돌리는 샷이에요.',
-    route: '공 다음 3쿠션',
     whenToUse:
       '맞히기 편한 공이 있으면 가장 먼저 살펴보세요. 경기 득점의 대부분이 이렇게 나와요. 공이 가까울수록 두께를 맞추기 쉬워요.',
     stroke:
@@ -66,22 +63,21 @@ export const lessons: Translation<typeof source> = {
       third: {
         title: '너무 얇은 두께를 골라요',
         remedy:
-          '조준이 조금만 틀려도 각이 크게 변해요. 구르는 수구는 반두께 근처에서 오차에 가장 너그러워요.',
+          '조준이 조금만 틀려도 각이 크게 변해요. 구르는 수구는 반두께 근처에서 허용 폭이 가장 넓어요.',
       },
     },
   },
   corner5: {
     summary: '누구나 처음 배우는 시스템이에요. 뺄셈 한 번으로 3쿠션을 돌려요.',
-    route: '장-단-장',
     whenToUse:
-      '두 공이 3쿠션 근처나 그 뒤의 트랙 위에 모여 있고, 먼저 맞히기 어려울 때 써요. 이 트랙은 뒤돌리기와 옆돌리기의 기준도 돼요.',
+      '두 공이 3쿠션 근처나 그 뒤의 라인 위에 모여 있고, 먼저 맞히기 어려울 때 써요. 이 라인은 뒤돌리기와 옆돌리기의 기준도 돼요.',
     stroke:
       '큐를 수평으로 두고, 수구가 돌아가는 방향의 정회전으로 부드럽게 굴리세요.',
     steps: {
       arrival:
-        '두 공에 닿으려면 수구가 3쿠션 어디에 맞아야 할까요? 먼 쪽 단쿠션부터 세어 보세요. 도착값 {{two}}의 트랙은 코너로 간다는 것을 기억하세요.',
+        '두 공에 닿으려면 수구가 3쿠션 어디에 맞아야 할까요? 먼 쪽 단쿠션부터 세어 보세요. 도착값 {{two}}의 라인은 코너로 간다는 것을 기억하세요.',
       start:
-        '큐 선을 뒤로 늘여 포인트와 만나는 곳을 보세요. 코너의 값은 {{five}}. 장쿠션에서는 한 포인트마다 {{half}}씩 줄고, 단쿠션의 처음 두 포인트는 {{one}}씩 늘어요.',
+        '큐 선을 뒤로 늘여 포인트와 만나는 곳을 보세요. 값이 {{five}}인 코너를 기준으로 장쿠션에서는 한 포인트마다 {{half}}씩 줄고, 단쿠션의 처음 두 포인트는 {{one}}씩 늘어요.',
       aim: '뺀 값을 맞은편 장쿠션에서 찾아 그 포인트를 향해 치세요. 선이 수구를 지나지 않으면 출발값을 조금 바꿔 다시 계산하세요.',
     },
     mistakes: {
@@ -104,7 +100,6 @@ export const lessons: Translation<typeof source> = {
   },
   plus: {
     summary: '단쿠션을 먼저 맞히면, 겨눈 숫자만큼 더 내려와요.',
-    route: '단-장-장',
     whenToUse:
       '수구가 장쿠션 가까이에 있고, 두 공이 그 뒤쪽 같은 쿠션 근처에 있을 때 써요. 파이브앤하프 길이 막혔을 때 좋아요.',
     stroke:
@@ -123,7 +118,8 @@ export const lessons: Translation<typeof source> = {
       },
       second: {
         title: '단쿠션을 한 포인트씩 세어요',
-        remedy: '조준값은 반 포인트 단위예요. 단쿠션 한가운데의 값은 {{five}}.',
+        remedy:
+          '조준값은 반 포인트 단위예요. 단쿠션 한가운데가 {{five}} 지점이에요.',
       },
       third: {
         title: '코너에 너무 가깝게 겨눠요',
@@ -134,7 +130,6 @@ export const lessons: Translation<typeof source> = {
   },
   reverse: {
     summary: '1쿠션에서는 역회전이던 회전이, 코너를 돌며 정회전이 돼요.',
-    route: '장-장-단',
     whenToUse:
       '두 공이 먼 단쿠션 근처에 있고 자연스러운 길이 막혔을 때 써요. 천과 회전에 민감하니 낯선 당구대에서는 먼저 한 번 쳐 보세요.',
     stroke:
@@ -165,7 +160,6 @@ export const lessons: Translation<typeof source> = {
   },
   crossTable: {
     summary: '두 장쿠션 사이를 같은 간격으로 세 번 오가요.',
-    route: '장-장-장',
     whenToUse:
       '두 공이 몇 포인트 앞, 맞은편 장쿠션 근처에 있고 돌릴 공간이 없을 때 써요. 오가는 길이 비어 있어야 해요.',
     stroke: '회전 없이 상단을 치세요. 구르는 공은 간격이 일정해요.',
@@ -196,7 +190,6 @@ export const lessons: Translation<typeof source> = {
   },
   endRail: {
     summary: '곱셈 한 번으로, 회전을 거의 주지 않고 당구대를 길게 왕복해요.',
-    route: '단-장-단',
     whenToUse:
       '두 공이 내 뒤쪽 단쿠션 근처에 있어서, 플러스로는 장쿠션에 너무 일찍 닿을 때 써요.',
     stroke:
@@ -227,7 +220,6 @@ export const lessons: Translation<typeof source> = {
   },
   ticky: {
     summary: '쿠션 가까이 있는 공의 뒤로 넣어, 같은 쿠션을 두 번 맞혀요.',
-    route: '쿠션-공-같은 쿠션-쿠션',
     whenToUse:
       '1목적구가 쿠션에서 공 하나 남짓 떨어져 있고, 2목적구가 그 너머 코너 쪽에 있을 때 써요. 틈이 깔때기 역할을 해서 보기보다 쉬워요.',
     stroke:
@@ -256,7 +248,6 @@ export const lessons: Translation<typeof source> = {
   },
   umbrella: {
     summary: '두 쿠션을 먼저 돌고, 1목적구를 맞힌 뒤 3쿠션으로 가요.',
-    route: '2쿠션-공-쿠션',
     whenToUse:
       '1목적구가 코너나 쿠션 가까이에 있고, 직접 맞혀서는 길이 없을 때 써요. 뒤에서 들어가면 이미 두 쿠션을 채운 셈이에요.',
     stroke: '두 쿠션이 거울처럼 반사하도록 회전 없이 상단으로 굴리세요.',

@@ -28,7 +28,7 @@ export const progress: Translation<typeof source> = {
     tooFew: '아직 시도가 부족해요',
   },
   patterns: {
-    title: '살펴볼 점',
+    title: '보완할 점',
     types: {
       short: '{{system}}: 짧아요',
       long: '{{system}}: 길어요',
@@ -45,7 +45,7 @@ export const progress: Translation<typeof source> = {
   },
   practice: {
     title: '연습 효과가 있을까요?',
-    linked: '연습을 연결한 경기',
+    linked: '과제를 연결한 경기',
     unlinked: '연결하지 않은 경기',
     hint: '경기를 기록할 때 연습 과제를 연결하면 애버리지를 비교할 수 있어요.',
   },
@@ -73,7 +73,6 @@ export const progress: Translation<typeof source> = {
       average: '애버리지',
       systemAccuracy: '성공률',
     },
-    system: '시스템',
     targets: {
       average: '목표 애버리지',
       systemAccuracy: '목표 성공률 (%)',

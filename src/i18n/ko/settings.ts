@@ -12,7 +12,6 @@ export const settings: Translation<typeof source> = {
     diamonds: '1 단위',
     tens: '10 단위',
   },
-  tableProfiles: '당구대 프로필',
   accessibility: '접근성',
   textSize: '글자 크기',
   highContrast: '고대비 그림',

@@ -45,7 +45,7 @@ export const shot: Translation<typeof source> = {
   speed: {
     title: '속도',
     level: '{{level}} / 5',
-    lag: '{{rails}}레일 세기',
+    lag: '{{rails}}레일 속도',
   },
   path: {
     point: '왼쪽에서 {{left}}, 아래에서 {{bottom}}',

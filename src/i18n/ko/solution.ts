@@ -8,9 +8,9 @@ export const solution: Translation<typeof source> = {
   openLesson: '이 시스템 배우기',
   aimCaption: '1쿠션 포인트를 보고 조준하세요',
   fineAim: '정밀 조준 {{aim}}',
-  mirrorAim: '거울상의 반두께',
+  mirrorAim: '거울 공의 반두께',
   cutAngle: '컷 각도 {{angle}}',
-  chance: '성공 확률',
+  chance: '득점 확률',
   margin: '허용 {{margin}}',
   otherRoutes: '다른 길',
   pathTitle: '경로 설명',
@@ -43,7 +43,7 @@ export const solution: Translation<typeof source> = {
   },
   swap: {
     title: '{{color}} 공을 먼저 노려 보세요',
-    message: '성공 확률 {{chance}}',
+    message: '득점 확률은 {{chance}}예요.',
     action: '바꾸기',
   },
   explanation: {
@@ -58,40 +58,36 @@ export const solution: Translation<typeof source> = {
     longRail: '장',
     shortRail: '단',
     track:
-      '출발값은 {{start}}, 목적구는 도착값 {{arrival}} 라인에 있어서 조준값은 {{aim}}입니다.',
+      '출발값은 {{start}}, 두 공은 도착값 {{arrival}} 라인에 있어요. 그래서 {{aim}} 지점을 조준해요.',
     ticky:
       '쿠션에 비친 {{color}} 공의 반두께 선이 {{aim}} 지점을 {{angle}}로 지나고, 수구는 같은 쿠션에 다시 맞아요.',
     umbrella:
       '코너에 비친 {{color}} 공의 반두께 선이 {{aim}} 지점을 {{angle}}로 지나서, 1목적구 전에 2쿠션이 채워져요.',
     fineAim:
-      '그 값이면 공 근처까지 가고, 이 스트로크로 두 공을 가장 잘 맞히는 값은 {{fineAim}}입니다. 그림은 그 경로예요.',
+      '그 값이면 공 근처까지 가요. 그림처럼 {{fineAim}} 지점을 조준하면 두 공이 가장 잘 맞아요.',
   },
   assumptions: {
     title: '가정과 출처',
     formula: '공식',
     deflection:
       '미끄러지는 수구는 접선 방향으로, 구르는 수구는 약 30° 꺾여 나가요.',
-    range: '범위',
     calibration: '당구대와 보정',
     offsets: '{{table}}: 측정 보정 {{calibrated}}, 직접 입력 {{manual}}.',
     manualOffset:
-      '직접 입력한 보정은 시뮬레이션 뒤에 조준만 옮겨요. 경로와 성공 확률은 보정 전 기준이에요.',
+      '직접 입력한 보정은 시뮬레이션 뒤에 조준만 옮겨요. 경로와 득점 확률은 보정 전 기준이에요.',
     simulation: '시뮬레이션',
     physics:
-      '2.84 × 1.42 m 대대, 61.5 mm 공, 수평 큐 기준이에요. 스쿼트와 커브는 빠져 있으니 큐의 밀림은 직접 감안하세요. 1팁은 공 반지름의 0.15예요. 레일 세기는 세로로 곧게 쳤을 때 닿는 단쿠션 수예요.',
+      '2.84 × 1.42 m 대대, 61.5 mm 공, 수평 큐 기준이에요. 스쿼트와 커브는 빠져 있으니 큐의 밀림은 직접 감안하세요. 1팁은 공 반지름의 0.15예요. 레일 속도는 세로로 곧게 쳤을 때 닿는 단쿠션 수예요.',
     chance:
-      '성공 확률은 정확한 스트로크 기준의 추정치예요. 방향 0.2°, 속도 6%, 당점 약 1 mm의 오차에서 키스 없이 득점하는 비율이에요.',
-    source: '출처',
+      '득점 확률은 정확한 스트로크 기준의 추정치예요. 방향 0.2°, 속도 6%, 당점 약 1 mm의 오차에서 키스 없이 득점하는 비율이에요.',
   },
   save: {
     title: '배치 저장',
-    note: '메모',
     noteHint: '선택 사항이에요. 저장한 배치는 기록 탭에 있어요.',
     saved: '배치를 기록에 저장했어요.',
   },
   log: {
     title: '결과 기록',
-    missPrompt: '놓쳤나요? 어떻게 빗나갔는지 고르세요.',
     madeLogged: '성공으로 기록했어요.',
     missLogged: '실패로 기록했어요.',
   },
@@ -100,13 +96,13 @@ export const solution: Translation<typeof source> = {
     aim: '조준',
     arrival: '도착',
     margin: '허용',
-    chance: '성공',
+    chance: '확률',
     use: '{{name}} 선택',
     legend:
       '볼 퍼스트의 조준은 두께예요. 도착은 그려진 경로가 닿는 곳, 허용은 조준이 벗어나도 득점하는 폭이에요.',
   },
   whatIf: {
-    open: '다르게 치면 어떻게 될까?',
+    open: '다르게 치면 어떻게 될까요?',
     title: '바꿔 보기',
     reset: '바꾼 값 되돌리기',
     leave: '추천 샷으로 돌아가기',

@@ -4,7 +4,6 @@ import type {Translation} from '../types';
 export const solve: Translation<typeof source> = {
   submit: '풀기',
   reset: '초구 배치로 되돌리기',
-  system: '시스템',
   bestSystem: '자동 추천',
   table: '당구대',
   examples: '예제',
@@ -40,7 +39,7 @@ export const solve: Translation<typeof source> = {
     spin: '당점 직접 고르기',
     speed: '속도 직접 고르기',
     thickness: '두께 직접 고르기',
-    thicknessHint: '공 먼저 치는 샷에 적용돼요',
+    thicknessHint: '볼 퍼스트 샷에 적용돼요',
   },
   more: {
     title: '공과 화면',
@@ -57,11 +56,11 @@ export const solve: Translation<typeof source> = {
     ballFirst: '1목적구 먼저, 그다음 3쿠션',
     corner5: '장-단-장 쿠션',
     plus: '단-장-장 쿠션',
-    reverse: '역회전으로 건너가기',
+    reverse: '역회전으로 장-장-단 쿠션',
     crossTable: '당구대를 세 번 가로지르기',
     endRail: '단-장-단 쿠션',
     ticky: '쿠션, 공, 다시 같은 쿠션',
-    umbrella: '2쿠션 뒤에 1목적구',
+    umbrella: '두 쿠션 먼저, 그다음 1목적구',
     kiss: '자연스러운 길에 키스가 있어요',
   },
 };

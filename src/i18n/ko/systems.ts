@@ -20,6 +20,7 @@ export const systems: Translation<typeof source> = {
     endRail: '출발 {{start}} × 도착 {{arrival}}{{divisor}}',
   },
   withOffset: '{{equation}}, 당구대 보정 {{offset}}',
+  range: '적용 범위',
   ranges: {
     ballFirst: '두께 {{thickness}}. 30° 법칙은 1/4~3/4 두께에서 맞아요.',
     railFirst: '출발값 {{start}}, 도착값 {{arrival}}, 조준값 {{aim}}.',
@@ -33,6 +34,7 @@ export const systems: Translation<typeof source> = {
     derived: 'Railsight가 유도한 공식이에요. 아래 자료는 샷만 설명해요.',
   },
   linkFailed: '링크를 열 수 없어요.',
+  source: '출처',
   families: {
     threeRailBank: '3뱅크',
     twoRailBank: '2뱅크',

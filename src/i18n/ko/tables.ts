@@ -10,14 +10,14 @@ export const tables: Translation<typeof source> = {
   standardDescription: '대대 기준, 보정 없음',
   calibrated: '보정 완료',
   notCalibrated: '보정 전',
-  copyName: '내 테이블',
+  copyName: '내 당구대',
   copyNote: '표준 당구대는 바뀌지 않아요. 변경 내용은 새 당구대로 저장돼요.',
   saved: '{{name}}에 저장했어요',
   form: {
     newTitle: '새 당구대',
     editTitle: '당구대 수정',
     name: '이름',
-    namePlaceholder: '클럽 3번 테이블',
+    namePlaceholder: '클럽 3번 당구대',
     level: '{{name}} ({{level}}/5)',
     clothSpeed: {
       label: '천의 속도',
@@ -59,7 +59,7 @@ export const tables: Translation<typeof source> = {
       tens: '보정값 (1포인트 = 10)',
       degrees: '보정값 (컷 각도, 도)',
     },
-    example: '조준값 {{before}}의 보정 결과: {{after}}',
+    example: '보정 전 {{before}}, 보정 후 {{after}}',
     ballFirstHint:
       '값이 클수록 얇게 맞혀요. 당구대에서 나온 값은 풀이에 이미 반영돼 있어요.',
     adjust: '조절',
@@ -81,7 +81,7 @@ export const tables: Translation<typeof source> = {
     instruction:
       '수구를 이 선 위에 놓고 아래 스트로크로 몇 번 쳐 보세요. 3쿠션에 주로 맞는 지점을 누르세요.',
     diagram:
-      '수구는 출발 {{start}}에서 맞은편 장쿠션의 {{aim}}, 단쿠션을 차례로 지나요. 예상 도착값은 {{arrival}}.',
+      '수구는 출발 {{start}}에서 맞은편 장쿠션의 {{aim}}, 단쿠션을 차례로 지나요. 예상 도착은 {{arrival}} 지점이에요.',
     arrival: '실제 도착값',
     arrivals: '표시한 도착값',
     differences: {

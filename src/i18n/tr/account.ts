@@ -14,7 +14,7 @@ export const account: Translation<typeof source> = {
       'Kayıtlarınız bu telefonda. Yedeklemek ve diğer cihazlarınızda kullanmak için giriş yapın.',
   },
   expired: {
-    title: 'Eşitleme durdu',
+    title: 'Eşitleme duraklatıldı',
     message:
       'Oturumunuz kapandı. Kayıtlarınız hâlâ bu telefonda. Eşitlemek için yeniden giriş yapın.',
   },
@@ -24,12 +24,11 @@ export const account: Translation<typeof source> = {
   },
   email: {
     title: 'Gelişiminizi koruyun',
-    message:
-      'E-postanıza bir kod göndeririz. Şifre de ayrıca üyelik de gerekmez.',
+    message: 'E-postanıza bir kod göndeririz. Şifre gerekmez.',
     label: 'E-posta adresi',
     send: 'Kodu gönder',
     benefits: {
-      backup: 'Maçlarınız, çalışmalarınız ve günlük seriniz yedeklenir.',
+      backup: 'Maçlarınız, alıştırmalarınız ve günlük seriniz yedeklenir.',
       devices: 'Her telefon ve tablette aynı kayıtlar.',
       offline: 'Her şey çevrimdışı da çalışır.',
     },
@@ -76,23 +75,23 @@ export const account: Translation<typeof source> = {
       description: 'Son kayıtlarınız alınıyor.',
     },
     retrying: {
-      title: 'Eşitlenemedi, yeniden denenecek',
+      title: 'Eşitlenemedi, tekrar denenecek',
       description: 'Kayıtlarınız bu telefonda güvende.',
     },
     offline: {
       title: 'Çevrimdışısınız',
-      description: 'Bağlantı gelince eşitleme sürer.',
+      description: 'Bağlantı gelince eşitleme devam eder.',
     },
     pending_one: '{{number}} değişiklik gönderilmeyi bekliyor.',
     pending_other: '{{number}} değişiklik gönderilmeyi bekliyor.',
     syncNow: 'Şimdi eşitle',
   },
   failed: {
-    row_one: '{{number}} kayıt kabul edilmedi',
-    row_other: '{{number}} kayıt kabul edilmedi',
+    row_one: '{{number}} kayıt eşitlenemedi',
+    row_other: '{{number}} kayıt eşitlenemedi',
     title: 'Eşitlenemeyen kayıtlar',
     message:
-      'Sunucu bunları kabul etmedi. Bu telefonda kalacaklar. Yeniden göndermek için düzenleyip kaydedin ya da hepsini yeniden deneyin.',
+      'Sunucu bunları kabul etmedi. Bu telefonda kalacaklar. Yeniden göndermek için düzenleyip kaydedin ya da hepsini tekrar deneyin.',
     changedOn: 'Değişiklik: {{date}}',
     field: 'Kontrol edin: {{field}}',
     more: '{{number}} kayıt daha',
@@ -100,7 +99,7 @@ export const account: Translation<typeof source> = {
       position: 'Pozisyon',
       tableProfile: 'Masa',
       attempt: 'Deneme',
-      drillResult: 'Çalışma sonucu',
+      drillResult: 'Alıştırma sonucu',
       game: 'Maç',
       goal: 'Hedef',
       dailyEntry: 'Günün Pozisyonu',
@@ -112,10 +111,10 @@ export const account: Translation<typeof source> = {
       note: 'not',
       opponent: 'rakip',
       points: 'sayı',
-      innings: 'ıstaka',
+      innings: 'isteka',
       date: 'tarih',
       target: 'hedef',
-      deadline: 'son tarih',
+      deadline: 'son gün',
     },
   },
   export: {
@@ -160,14 +159,13 @@ export const account: Translation<typeof source> = {
     codeIncorrect: 'Kod doğru değil. En son e-postaya bakın.',
     codeExpired: 'Kodun süresi doldu. Yeni kod isteyin.',
     codeExhausted: 'Çok fazla yanlış deneme. Yeni kod isteyin.',
-    rateLimited_one:
-      'Çok fazla deneme. {{count}} dakika sonra yeniden deneyin.',
+    rateLimited_one: 'Çok fazla deneme. {{count}} dakika sonra tekrar deneyin.',
     rateLimited_other:
-      'Çok fazla deneme. {{count}} dakika sonra yeniden deneyin.',
-    network: 'Sunucuya ulaşılamadı. Bağlantınızı kontrol edip yeniden deneyin.',
-    server: 'Sunucuda bir sorun var. Biraz sonra yeniden deneyin.',
+      'Çok fazla deneme. {{count}} dakika sonra tekrar deneyin.',
+    network: 'Sunucuya ulaşılamadı. Bağlantınızı kontrol edip tekrar deneyin.',
+    server: 'Sunucuda bir sorun var. Biraz sonra tekrar deneyin.',
     device:
-      'Telefon bu işlemi tamamlayamadı. Boş alanı kontrol edip yeniden deneyin.',
+      'Telefon bu işlemi tamamlayamadı. Boş alanı kontrol edip tekrar deneyin.',
     fileTooLarge: 'Dosya çok büyük. Sınır {{size}} MB.',
     fileInvalid: 'Bu dosya bir Railsight yedeği değil.',
   },

@@ -60,7 +60,7 @@ export const camera: Translation<typeof source> = {
   review: {
     title: 'Izgarayı kontrol edin',
     message:
-      'Çizgiler elmaslara bakmalı. Değilse bir köşeyi sürükleyin ya da döndürün.',
+      'Çizgiler elmasları göstermeli. Değilse bir köşeyi sürükleyin ya da döndürün.',
   },
   rotate: 'Izgarayı döndür',
   cueColors: {

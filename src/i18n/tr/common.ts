@@ -14,7 +14,6 @@ export const common: Translation<typeof source> = {
   cancel: 'Vazgeç',
   save: 'Kaydet',
   done: 'Tamam',
-  edit: 'Düzenle',
   delete: 'Sil',
   undo: 'Geri al',
   retry: 'Tekrar dene',
@@ -24,6 +23,9 @@ export const common: Translation<typeof source> = {
   decrease: 'Azalt: {{label}}',
   made: 'Sayı',
   missed: 'Kaçtı',
+  missPrompt: 'Kaçtı mı? Nedenini seçin',
+  note: 'Not',
+  system: 'Sistem',
   systems: {
     ballFirst: 'Önce top',
     corner5: '50 sistemi',

@@ -15,9 +15,9 @@ export const daily: Translation<typeof source> = {
     bottomRight: 'Sağ alt',
   },
   railHelp:
-    'Nişan almak için masaya dokunun veya sürükleyin. Falso ve hız sabittir. {{tolerance}} elmasa kadar fark doğru sayılır.',
+    'Nişan almak için masaya dokunun veya sürükleyin. Falso ve hız sabittir. Hedefte ±{{tolerance}} fark doğru sayılır.',
   ballHelp:
-    'Önce sarıya vurun. Tarafı ve kalınlığı seçmek için yanına dokunun. Falso ve hız sabittir. {{tolerance}}° kesme açısına kadar fark doğru sayılır.',
+    'Önce sarıya vurun. Tarafı ve kalınlığı seçmek için yanına dokunun. Falso ve hız sabittir. Kesme açısında ±{{tolerance}}° fark doğru sayılır.',
   showHint: 'İpucu göster',
   hint: 'Burada bu sistem sayı yapar: {{system}}',
   submit: 'Yanıtı gönder',
@@ -27,7 +27,7 @@ export const daily: Translation<typeof source> = {
   verdicts: {
     point: 'Vuruşunuz sayı oluyor.',
     close: 'Vuruşunuz sayı olmuyor ama doğru sayılır. Fark: {{difference}}',
-    wrongAim: 'Sistem doğru, ama nişan tutmadı. Fark: {{difference}}',
+    wrongAim: 'Sistem doğru, ama hedef tutmadı. Fark: {{difference}}',
     wrongRoute:
       'Sistem doğru, ama sayı başka yönden oluyor. İki vuruşu karşılaştırın.',
     wrongSystem: '{{system}} bu pozisyona uymuyor.',
@@ -47,10 +47,10 @@ export const daily: Translation<typeof source> = {
     freezes_one: '{{count}} koruma',
     freezes_other: '{{count}} koruma',
     rules:
-      'En uzun seri: {{best}}. Bir koruma, kaçırılan bir günü kapatır. Her 7 günde bir kazanırsınız; en çok iki tane birikir.',
+      'En uzun seri: {{best}} gün. Bir koruma, kaçırdığınız bir günü telafi eder. Her 7 günde bir kazanırsınız; en çok iki tane birikir.',
     days: {
       played: 'yanıtlandı',
-      frozen: 'korumayla kapatıldı',
+      frozen: 'koruma kullanıldı',
       open: 'henüz yanıtlanmadı',
       empty: 'yanıt yok',
     },

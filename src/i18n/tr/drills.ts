@@ -8,7 +8,7 @@ export const drills: Translation<typeof source> = {
   },
   'ballFirst-2': {
     name: 'İçten dönüş',
-    tip: 'Burada kalınlık affeder, hız affetmez. Yumuşak vurun: sert vuruş açıyı açar ve top uzun kaçar.',
+    tip: 'Burada kalınlıkta pay var, hızda yok. Yumuşak vurun: sert vuruş açıyı açar ve top uzun kaçar.',
   },
   'ballFirst-3': {
     name: 'Falsosuz kısa-uzun-uzun',
@@ -36,11 +36,11 @@ export const drills: Translation<typeof source> = {
   },
   'corner5-1': {
     name: 'Temel yol',
-    tip: 'Diğer bütün yollar buna göre ölçülür. Kısa kalıyorsanız nişanı değiştirmeden önce falsonuzu kontrol edin.',
+    tip: 'Diğer bütün yollar buna göre ölçülür. Kısa kalıyorsanız hedefi değiştirmeden önce falsonuzu kontrol edin.',
   },
   'corner5-2': {
     name: 'Uzun banttan çıkış',
-    tip: 'Uzun banttaki çıkış sayıları yarımşar artar. Sayınızı topun hizasından değil, ıstaka doğrultusundan okuyun.',
+    tip: 'Uzun bantta her elmas, çıkış için yarı değerde sayılır. Sayınızı topun hizasından değil, isteka doğrultusundan okuyun.',
   },
   'corner5-3': {
     name: 'Köşeye doğru',
@@ -48,7 +48,7 @@ export const drills: Translation<typeof source> = {
   },
   'corner5-4': {
     name: 'Kısa banttan çıkış',
-    tip: 'Ortadan sonra varış sayıları sıklaşır. Önce üçüncü bant noktasını bulun, sonra çıkarın. Uzun kaçıyorsa nişan sayısını artırın.',
+    tip: 'Ortadan sonra varış sayıları sıklaşır. Önce üçüncü bant noktasını bulun, sonra çıkarın. Uzun kaçıyorsa hedef sayısını artırın.',
   },
   'corner5-5': {
     name: 'Dördüncü banttan',
@@ -60,7 +60,7 @@ export const drills: Translation<typeof source> = {
   },
   'corner5-7': {
     name: 'Vuruş topu açıkta',
-    tip: 'Banttan uzakta çıkış, nişanla birlikte değişir. Çıkış eksi nişan varışı verene dek ıstakayı topun üzerinde çevirin.',
+    tip: 'Banttan uzakta çıkış, hedefle birlikte değişir. Çıkış eksi hedef varışı verene dek istekayı topun üzerinde çevirin.',
   },
   'corner5-8': {
     name: 'En uzun yol',
@@ -72,7 +72,7 @@ export const drills: Translation<typeof source> = {
   },
   'plus-2': {
     name: 'Köşeye yakın',
-    tip: 'Küçük nişan sayısı az ilerleme demektir. Önce kısa bandı bulun; uzun kaçıyorsa köşeye daha yakın nişan alın.',
+    tip: 'Küçük hedef sayısı az ilerleme demektir. Önce kısa bandı bulun; uzun kaçıyorsa köşeye daha yakın nişan alın.',
   },
   'plus-3': {
     name: 'Uzak köşeye',
@@ -80,7 +80,7 @@ export const drills: Translation<typeof source> = {
   },
   'plus-4': {
     name: 'Kısa banda devam',
-    tip: 'Toplar üçüncü banttan epey ileride. Çıkış çizgisini uzun banda kadar geri izleyip varışı orada okuyun.',
+    tip: 'Toplar üçüncü banttan epey ileride. Toplara giden çizgiyi uzun banda kadar geri izleyip varışı orada okuyun.',
   },
   'plus-5': {
     name: 'Dipten geri dönüş',
@@ -92,7 +92,7 @@ export const drills: Translation<typeof source> = {
   },
   'plus-7': {
     name: 'Çıkışı bulun',
-    tip: 'Vuruş topu banttan uzak. Çıkış için ıstaka çizgisini geriye, uzun banda uzatın; sonra nişanı ekleyin.',
+    tip: 'Vuruş topu banttan uzak. Çıkış için isteka çizgisini geriye, uzun banda uzatın; sonra hedefi ekleyin.',
   },
   'plus-8': {
     name: 'Arkadan dolanma',
@@ -120,11 +120,11 @@ export const drills: Translation<typeof source> = {
   },
   'reverse-6': {
     name: 'Kısa bant boyunca',
-    tip: 'Sarıyla bandın arasına girin; bant sizi kırmızıya götürür. Uzun kaçıyorsa nişan sayısını biraz artırın.',
+    tip: 'Sarıyla bandın arasına girin; bant sizi kırmızıya götürür. Uzun kaçıyorsa hedef sayısını biraz artırın.',
   },
   'reverse-7': {
     name: 'Açıktan ters falso',
-    tip: 'İlk bant yakın olduğundan kesik vurmak isteyebilirsiniz. Çıkışı ıstaka boyunca okuyun ve her zamanki hızınızı koruyun.',
+    tip: 'İlk bant yakın olduğundan kesik vurmak isteyebilirsiniz. Çıkışı isteka boyunca okuyun ve her zamanki hızınızı koruyun.',
   },
   'reverse-8': {
     name: 'Dar koridorda dört bant',
@@ -132,7 +132,7 @@ export const drills: Translation<typeof source> = {
   },
   'crossTable-1': {
     name: 'Köşeye zikzak',
-    tip: 'Topların yanındaki kısa bant hedefi büyütür. Adımlar biraz kısalır; formülden azıcık ileri nişan alın.',
+    tip: 'Topların yanındaki kısa bant sayıyı kolaylaştırır. Adımlar biraz kısalır; formülden azıcık ileri nişan alın.',
   },
   'crossTable-2': {
     name: 'Adım başı bir elmas',
@@ -144,7 +144,7 @@ export const drills: Translation<typeof source> = {
   },
   'crossTable-4': {
     name: 'Dört tam geçiş',
-    tip: 'Toplar sizin tarafınızda, bu yüzden daha çok hız gerekir. Istakayı bükmeden, vuruşu uzatarak hızlanın.',
+    tip: 'Toplar sizin tarafınızda, bu yüzden daha çok hız gerekir. İstekayı bükmeden, vuruşu uzatarak hızlanın.',
   },
   'crossTable-5': {
     name: 'Üçüncü bandın dibinde',
@@ -152,11 +152,11 @@ export const drills: Translation<typeof source> = {
   },
   'crossTable-6': {
     name: 'Masa ucunda zikzak',
-    tip: 'Geçişler arasında yer az. Ufak bir düz falso iki topu da geçirir; ıstakayı yatay ve ortada tutun.',
+    tip: 'Geçişler arasında yer az. Ufak bir düz falso iki topu da geçirir; istekayı yatay ve ortada tutun.',
   },
   'crossTable-7': {
     name: 'İlk banda yakın',
-    tip: 'Adımları vuruş topundan değil, ıstaka çizgisinin arkanızdaki banda değdiği yerden sayın.',
+    tip: 'Adımları vuruş topundan değil, isteka çizgisinin arkanızdaki banda değdiği yerden sayın.',
   },
   'crossTable-8': {
     name: 'Masa boyunca',
@@ -168,7 +168,7 @@ export const drills: Translation<typeof source> = {
   },
   'endRail-2': {
     name: 'Sekizle çarpın',
-    tip: 'Varış büyüdükçe top sizin uzun bandınıza daha yakın döner. Her seferinde aynı, çok az düz falso verin.',
+    tip: 'Varış büyüdükçe top sizin uzun bandınıza daha yakın döner. Her seferinde aynı, çok az ters falso verin.',
   },
   'endRail-3': {
     name: 'Köşeden köşeye',
@@ -184,15 +184,15 @@ export const drills: Translation<typeof source> = {
   },
   'endRail-6': {
     name: 'Dokuzla çarpın',
-    tip: 'Köşedeki toplar büyük hedeftir. Önce kısa banda varın: nişan sayısı fazla olursa top uzun banda gider.',
+    tip: 'Köşedeki topları bulmak kolaydır. Önce kısa banda varın: hedef sayısı fazla olursa top uzun banda gider.',
   },
   'endRail-7': {
     name: 'Açıktan altıyla çarpın',
-    tip: 'Bir çıkış tahmin edin, çarpın ve ıstakayı o çizgiye koyun. Çizgi vuruş topundan geçene dek düzeltin.',
+    tip: 'Bir çıkış tahmin edin, çarpın ve istekayı o çizgiye koyun. Çizgi vuruş topundan geçene dek düzeltin.',
   },
   'endRail-8': {
     name: 'Gidiş dönüş',
-    tip: 'İki masa boyu her hatayı büyütür. Elması ıstakanın arkasından nişanlayın ve başınızı oynatmayın.',
+    tip: 'İki masa boyu her hatayı büyütür. Elması istekanın arkasından nişanlayın ve başınızı oynatmayın.',
   },
   'ticky-1': {
     name: 'Köşede tiki',
@@ -256,6 +256,6 @@ export const drills: Translation<typeof source> = {
   },
   'umbrella-8': {
     name: 'Karşıya ve geri',
-    tip: 'Sarının çeyreği sizi masanın karşısına çevirir. Fazla ince olursa top açılır; sayıya güvenin.',
+    tip: 'Sarının çeyreği sizi masanın karşısına çevirir. Fazla ince olursa top açılır; hesaba güvenin.',
   },
 };

@@ -27,7 +27,6 @@ export const history: Translation<typeof source> = {
   editPosition: 'Düzenle: {{title}}',
   position: {
     title: 'Pozisyonu düzenle',
-    note: 'Not',
     saved: 'Not kaydedildi',
     delete: 'Pozisyonu sil',
     deleteTitle: 'Bu pozisyon silinsin mi?',

@@ -14,7 +14,7 @@ export const home: Translation<typeof source> = {
   welcome: {
     title: 'Şu an masada mısınız?',
     message:
-      'Üç topu yerleştirin; Railsight nereye ve neden nişan alacağınızı göstersin.',
+      'Üç topu yerleştirin; Railsight nereye nişan alacağınızı göstersin, nedenini anlatsın.',
     action: 'Pozisyon çöz',
   },
 };

@@ -10,7 +10,6 @@ export const lessons: Translation<typeof source> = {
     whenToUse: 'Ne zaman kullanılır',
     mistakes: 'Sık yapılan hatalar',
     drills: 'Alıştırma yapın',
-    source: 'Kaynak',
   },
   legend: {
     start: 'Çıkış',
@@ -22,9 +21,8 @@ export const lessons: Translation<typeof source> = {
   example: 'Bu örnekte',
   mirrorResult: 'Yarım top çizgisi elmasları {{aim}} noktasında keser',
   fineAim:
-    'Formül sizi toplara götürür. Burada en yüksek şansı {{aim}} ince hedefi verir; çizilen yol odur.',
+    'Formül sizi toplara götürür. Burada en yüksek şansı veren hassas hedef {{aim}}; çizilen yol da odur.',
   standardStroke: 'Sayılar şu vuruşa göredir: {{tip}}, hız {{speed}}.',
-  range: 'Geçerli aralık',
   stepTitles: {
     route: 'Sondan başa düşünün',
     cutAngle: 'Kesme açısını bulun',
@@ -39,7 +37,6 @@ export const lessons: Translation<typeof source> = {
   },
   ballFirst: {
     summary: 'İlk topa, vuruş topunu masada dolaştıracak kalınlıkta vurun.',
-    route: 'Top, sonra üç bant',
     whenToUse:
       'Rahat ulaşılan bir top varsa önce buna bakın: maçtaki sayıların çoğu böyle alınır. Top ne kadar yakınsa kalınlığı tutturmak o kadar kolaydır.',
     stroke:
@@ -73,17 +70,16 @@ export const lessons: Translation<typeof source> = {
   corner5: {
     summary:
       'Her oyuncunun ilk öğrendiği sistem: tek çıkarmayla masayı üç bant dolaşın.',
-    route: 'Uzun, kısa, uzun',
     whenToUse:
-      'İki top üçüncü bandın yakınında ya da oradan çıkan yol üzerinde yan yanaysa ve ikisine de önce vurmak zorsa. Aynı yollar, önce top vuruşlarında da rehberdir.',
+      'İki top üçüncü bandın yakınında ya da oradan çıkan yol üzerinde yan yanaysa ve ikisine de önce vurmak zorsa kullanın. Aynı yollar, önce top vuruşlarında da rehberdir.',
     stroke:
-      'Istakayı yatay tutun ve topu düz falsoyla, yani masada döneceği yönün falsosuyla yuvarlayın.',
+      'İstekayı yatay tutun ve topu düz falsoyla, yani masada döneceği yönün falsosuyla yuvarlayın.',
     steps: {
       arrival:
         'Toplara ulaşmak için vuruş topu üçüncü banda nerede değmeli? Karşı kısa banttan sayın. Bir yolu ezberleyin: {{two}} varışı köşeye gider.',
       start:
-        'Istaka çizginizi geriye, elmaslara uzatın. Köşe {{five}} sayılır. Uzun bantta her elmas {{half}} eksiltir; kısa banttaki ilk iki elmasın her biri {{one}} ekler.',
-      aim: 'Çıkarın ve karşı uzun bantta o sayıya doğru vurun. Çizgi topunuzdan geçmiyorsa yakın bir çıkış seçip yeniden hesaplayın.',
+        'İsteka çizginizi geriye, elmaslara uzatın. Köşe {{five}} sayılır. Uzun bantta her elmas {{half}} eksiltir; kısa banttaki ilk iki elmasın her biri {{one}} ekler.',
+      aim: 'Çıkıştan varışı çıkarın ve karşı uzun bantta o sayıya doğru vurun. Çizgi topunuzdan geçmiyorsa yakın bir çıkış seçip yeniden hesaplayın.',
     },
     mistakes: {
       first: {
@@ -106,16 +102,15 @@ export const lessons: Translation<typeof source> = {
   plus: {
     summary:
       'Önce kısa banda gidin; nişan aldığınız sayı kadar geriye dönersiniz.',
-    route: 'Kısa, uzun, uzun',
     whenToUse:
-      'Vuruş topu uzun banda yakınsa ve toplar onun gerisinde, aynı bandın yanındaysa. 50 sisteminin yolu kapalıyken doğal seçimdir.',
+      'Vuruş topu uzun banda yakınsa ve toplar onun gerisinde, aynı bandın yanındaysa kullanın. 50 sisteminin yolu kapalıyken doğal seçimdir.',
     stroke:
       'Az düz falso ve yumuşak, orta hızda bir vuruş kullanın. Falsonuzu sınamak için çıkış {{three}}, hedef {{three}} oynayın: varış {{six}} olmalı.',
     steps: {
       arrival:
         'Kendi uzun bandınızda toplara götüren noktayı seçin. Vurduğunuz kısa banttan başlayarak her elması {{one}} sayın.',
       start:
-        'Istaka çizginizi aynı uzun banda kadar geriye uzatın ve aynı sayılarla okuyun.',
+        'İsteka çizginizi aynı uzun banda kadar geriye uzatın ve aynı sayılarla okuyun.',
       aim: 'Aradaki fark hedefinizdir. Kısa bantta karşı köşeden yarım elmas ötesi {{two}} sayılır; sonraki her yarım elmas {{one}} ekler.',
     },
     mistakes: {
@@ -132,22 +127,21 @@ export const lessons: Translation<typeof source> = {
       third: {
         title: 'Köşeye çok yakın nişan almak',
         remedy:
-          'Hedef {{two}} altına inince sayılar tutmaz ve top önce uzun banda değebilir. Başka yol seçin.',
+          'Hedef {{two}} değerinin altına inince sayılar tutmaz ve top önce uzun banda değebilir. Başka yol seçin.',
       },
     },
   },
   reverse: {
     summary: 'İlk bantta topu tutan, sonra köşeden çıkarıp taşıyan falso.',
-    route: 'Uzun, uzun, kısa',
     whenToUse:
-      'Toplar karşı kısa bandın yakınındaysa ve doğal yollar kapalı ya da fazla genişse. Çuhaya ve falsoya duyarlıdır; yeni bir masada önce bir kez deneyin.',
+      'Toplar karşı kısa bandın yakınındaysa ve doğal yollar kapalı ya da fazla genişse kullanın. Çuhaya ve falsoya duyarlıdır; yeni bir masada önce bir kez deneyin.',
     stroke:
-      'Falsoyu, topun ilk banttaki gidiş yönünün tersine verin. Aynı falso ikinci ve üçüncü bantta düz çalışır; ıstakayı takip ettirin.',
+      'Falsoyu, topun ilk banttaki gidiş yönünün tersine verin. Aynı falso ikinci ve üçüncü bantta düz çalışır; vuruşu tamamlayın.',
     steps: {
       secondRail:
         'Bu sistem ikinci banda göre sayar. Kendi uzun bandınızda, karşı köşeye en çok bir elmas uzaklıkta bir nokta seçin. O köşeden her elması {{one}} sayın.',
       start:
-        'Istaka çizginizi aynı uzun banda kadar geriye uzatın ve aynı sayılarla okuyun.',
+        'İsteka çizginizi aynı uzun banda kadar geriye uzatın ve aynı sayılarla okuyun.',
       aim: 'İkisini toplayın, {{two}} çıkarın ve üçte ikisini alın. Karşı uzun bantta o sayıya doğru vurun.',
     },
     mistakes: {
@@ -169,16 +163,15 @@ export const lessons: Translation<typeof source> = {
   },
   crossTable: {
     summary: 'Uzun bantlar arasında üç eşit adımla zikzak çizin.',
-    route: 'Uzun, uzun, uzun',
     whenToUse:
-      'Toplar birkaç elmas ileride, karşı uzun bandın yakınındaysa ve dolaşacak yer yoksa. Aradaki koridor boş olmalıdır.',
+      'Toplar birkaç elmas ileride, karşı uzun bandın yakınındaysa ve dolaşacak yer yoksa kullanın. Aradaki koridor boş olmalıdır.',
     stroke:
       'Hiç falso vermeden merkezin üstüne vurun. Yuvarlanan top adımlarını eşit tutar.',
     steps: {
       arrival:
         'Karşı uzun bantta, toplardan hemen önceki üçüncü teması seçin. İlerlediğiniz kısa banttan her elması {{one}} sayın.',
       start:
-        'Istaka çizginizi kendi uzun bandınıza kadar geriye uzatın. İki bantta da sayılar aynıdır.',
+        'İsteka çizginizi kendi uzun bandınıza kadar geriye uzatın. İki bantta da sayılar aynıdır.',
       aim: 'Çıkışla varış arasını üçe bölün: bu bir adımdır. Çıkışın bir adım ilerisine nişan alın.',
     },
     mistakes: {
@@ -202,16 +195,15 @@ export const lessons: Translation<typeof source> = {
   endRail: {
     summary:
       'Yedi sistemi: tek çarpmayla, neredeyse falsosuz, masayı gidip gelin.',
-    route: 'Kısa, uzun, kısa',
     whenToUse:
-      'Toplar arkanızdaki kısa bandın yakınındaysa ve artı sistemi uzun banda çok erken geliyorsa.',
+      'Toplar arkanızdaki kısa bandın yakınındaysa ve artı sistemi uzun banda çok erken geliyorsa kullanın.',
     stroke:
-      'Top masayı iki kez geçer; merkezin üstüne vurun ve ıstakayı takip ettirin. Çok az ters falso açıyı korur.',
+      'Top masayı iki kez geçer; merkezin üstüne vurun ve vuruşu tamamlayın. Çok az ters falso açıyı korur.',
     steps: {
       arrival:
         'Arkanızdaki kısa bantta noktayı seçin. Ortası 7, sizin tarafınızdaki köşe 10, öbür köşe 4 sayılır.',
       start:
-        'Istaka çizginizi geriye, elmaslara uzatın. Köşe 5 sayılır; uzun bantta her iki elmas 1 eksiltir.',
+        'İsteka çizginizi geriye, elmaslara uzatın. Köşe 5 sayılır; uzun bantta her iki elmas 1 eksiltir.',
       aim: 'İkisini formüle koyun. Sonucu karşı kısa bantta, kendi tarafınızdaki köşeden her elması {{one}} sayarak bulun.',
     },
     mistakes: {
@@ -233,11 +225,10 @@ export const lessons: Translation<typeof source> = {
   },
   ticky: {
     summary: 'Banda yakın topun arkasına girin ve aynı bandı iki kez alın.',
-    route: 'Bant, top, aynı bant, bir bant daha',
     whenToUse:
-      'İlk top banttan bir toptan biraz fazla açıksa ve ikinci top ileride, köşenin ardındaysa. Aralık huni gibi çalışır; göründüğünden çok hata affeder.',
+      'İlk top banttan bir toptan biraz fazla açıksa ve ikinci top ileride, köşenin ardındaysa kullanın. Aralık huni gibi çalışır; göründüğünden çok hata affeder.',
     stroke:
-      'Yumuşak, merkezin üstünden ve az düz falsoyla vurun. Sırt, vuruş topunu bant boyunca taşır.',
+      'Yumuşak, merkezin üstünden ve az düz falsoyla vurun. Sırtlı vuruş, topu bant boyunca taşır.',
     steps: {
       gap: 'İlk topla bant arasını top genişliğiyle ölçün. Vuruş topu sığmalı, ama fazla boşluk kalmamalı.',
       image:
@@ -262,9 +253,8 @@ export const lessons: Translation<typeof source> = {
   },
   umbrella: {
     summary: 'Önce iki bant, sonra ilk toptan sıyrılıp üçüncü banda gidin.',
-    route: 'İki bant, top, bant',
     whenToUse:
-      'İlk top bir köşeye ya da banda yakınsa ve doğrudan vuruş bir yere çıkmıyorsa. Arkasından gelince iki bandı almış olursunuz.',
+      'İlk top bir köşeye ya da banda yakınsa ve doğrudan vuruş bir yere çıkmıyorsa kullanın. Arkasından gelince iki bandı almış olursunuz.',
     stroke:
       'İki bant da aynaya en yakın çalışsın diye topu falsosuz, merkezin üstünden yuvarlayın.',
     steps: {
@@ -278,7 +268,7 @@ export const lessons: Translation<typeof source> = {
       first: {
         title: 'Aynaya körü körüne güvenmek',
         remedy:
-          'Gerçek bantlar, topun yanlış tarafına gidecek kadar sapar. Çöz ekranındaki ince hedefi kullanın.',
+          'Gerçek bantlar, topun yanlış tarafına gidecek kadar sapar. Çöz ekranındaki hassas hedefi kullanın.',
       },
       second: {
         title: 'Falso eklemek',

@@ -31,7 +31,7 @@ export const practice: Translation<typeof source> = {
     left: 'Soldan {{thickness}}, {{angle}} kesme',
     right: 'Sağdan {{thickness}}, {{angle}} kesme',
   },
-  withFineAim: '{{equation}}. İnce nişan {{aim}}.',
+  withFineAim: '{{equation}}. Hassas hedef {{aim}}.',
   plan: {
     title: 'Bu haftanın planı',
     progress: '{{done}}/{{total}} tamamlandı',
@@ -53,12 +53,11 @@ export const practice: Translation<typeof source> = {
     accuracyGoal: '{{target}} isabet hedefiniz için',
     averageGoal: '{{target}} ortalama hedefiniz için',
     weeklyFocus: 'Bu haftanın odak sistemi',
-    basics: 'Her oyuncuya gereken bir temel',
+    basics: 'Her oyuncunun bilmesi gereken bir vuruş',
   },
   filters: {
     level: 'Seviye',
     allLevels: 'Tüm seviyeler',
-    system: 'Sistem',
     allSystems: 'Tüm sistemler',
     emptyTitle: 'Bu seviyede alıştırma yok',
     emptyMessage:
@@ -73,7 +72,6 @@ export const practice: Translation<typeof source> = {
   drill: {
     attempt: 'Deneme {{number}}/10',
     tally: '{{played}} denemede {{made}} sayı',
-    missPrompt: 'Kaçtıysa nedenine dokunun',
     moreFor: {
       bronze: 'Bronz için {{missing}} sayı daha',
       silver: 'Gümüş için {{missing}} sayı daha',
@@ -86,11 +84,11 @@ export const practice: Translation<typeof source> = {
       perfect: 'Hedef: 10’da 10',
     },
     trains: {
-      short: 'Kısa kalmaya karşı',
-      long: 'Uzun kaçırmaya karşı',
-      thin: 'İnce vuruşa karşı',
-      thick: 'Kalın vuruşa karşı',
-      kiss: 'Tuşa karşı',
+      short: 'Kısa kalmayı düzeltir',
+      long: 'Uzun kaçırmayı düzeltir',
+      thin: 'İnce vurmayı düzeltir',
+      thick: 'Kalın vurmayı düzeltir',
+      kiss: 'Tuştan kaçmayı öğretir',
     },
     chance: 'Bu masada sayı şansı: {{chance}}',
     noPointOnTable:
@@ -111,7 +109,7 @@ export const practice: Translation<typeof source> = {
     note: 'Yönler çizimdeki gibidir. Elmas, banttan topun merkezine; top boşluğu ise bantla top arasına göre ölçülür.',
   },
   result: {
-    best: 'En iyiniz: {{made}}/10',
+    best: 'Rekorunuz: {{made}}/10',
     newBest: 'Yeni rekor: {{made}}/10',
     nextInSet: 'Bu sette sıradaki',
     planFinished: 'Plan tamamlandı! Yeni planın ilk alıştırması',

@@ -29,7 +29,7 @@ export const progress: Translation<typeof source> = {
     tooFew: 'Henüz yeterli deneme yok',
   },
   patterns: {
-    title: 'Dikkat isteyenler',
+    title: 'Dikkat edilecekler',
     types: {
       short: '{{system}}: kısa kalıyor',
       long: '{{system}}: uzun gidiyor',
@@ -46,7 +46,7 @@ export const progress: Translation<typeof source> = {
   },
   practice: {
     title: 'Antrenman işe yarıyor mu?',
-    linked: 'Alıştırma bağlı',
+    linked: 'Alıştırmalı',
     unlinked: 'Alıştırmasız',
     hint: 'Maç kaydederken alıştırma bağlayın; alıştırmalı ve alıştırmasız ortalamanızı karşılaştırın.',
   },
@@ -75,7 +75,6 @@ export const progress: Translation<typeof source> = {
       average: 'Ortalama',
       systemAccuracy: 'İsabet',
     },
-    system: 'Sistem',
     targets: {
       average: 'Hedef ortalama',
       systemAccuracy: 'Hedef isabet (%)',
@@ -85,7 +84,7 @@ export const progress: Translation<typeof source> = {
     suggestions: 'Önerilen hedefler',
     alreadyReached: 'Zaten {{value}} düzeyindesiniz. Daha yükseği hedefleyin.',
     deadline: 'Son gün',
-    deadlineHint: 'Bu güne kadar ulaşırsanız hedef ulaşılmış olarak kalır.',
+    deadlineHint: 'Hedefe son güne kadar bir kez ulaşmanız yeter.',
     pastDeadline: 'Bugünü veya daha sonraki bir günü seçin.',
     saved: 'Hedef kaydedildi',
     delete: 'Hedefi sil',

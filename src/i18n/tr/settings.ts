@@ -8,11 +8,10 @@ export const settings: Translation<typeof source> = {
   deviceLanguage: 'Telefonla aynı',
   notation: 'Elmas numaraları',
   notations: {
-    automatic: 'Dilde alışılmış biçim',
+    automatic: 'Dile göre',
     diamonds: 'Elmas olarak',
     tens: 'Onluk olarak',
   },
-  tableProfiles: 'Masa profilleri',
   accessibility: 'Erişilebilirlik',
   textSize: 'Yazı boyutu',
   highContrast: 'Yüksek kontrastlı çizim',
@@ -31,12 +30,12 @@ export const settings: Translation<typeof source> = {
       'Hatırlatma almak için telefon ayarlarından Railsight bildirimlerine izin verin.',
     failed: 'Hatırlatıcı kurulamadı. Kapatıp yeniden açın.',
     notificationTitle: 'Masaya geçme zamanı',
-    notificationBody: 'Günün pozisyonu ve sıradaki alıştırmanız sizi bekliyor.',
+    notificationBody: 'Günün Pozisyonu ve sıradaki alıştırmanız sizi bekliyor.',
   },
   about: {
     title: 'Railsight hakkında',
     version: 'Sürüm {{version}}',
-    tagline: 'Üç bant bilardo için nişan çözücü ve antrenman koçu',
+    tagline: 'Üç bant bilardo için pozisyon çözücü ve antrenman koçu',
     translations: 'Çeviriler',
     translationsMessage:
       'Türkçe, Korece ve Vietnamca metinleri bir yapay zekâ modeli yazdı. Ana dili bu diller olan biri gözden geçirmediği için bazı terimler salonunuzdakinden farklı olabilir.',

@@ -4,10 +4,10 @@ import type {Translation} from '../types';
 export const solution: Translation<typeof source> = {
   solvingTitle: 'Çözülüyor',
   solving: 'Sekiz sistem de deneniyor…',
-  refining: 'Bir yol bulundu. Daha güvenlisi aranıyor…',
+  refining: 'Bir yol bulundu. Daha garantisi aranıyor…',
   openLesson: 'Bu sistemi öğren',
-  aimCaption: 'İlk banttaki elmasın üstünden nişan alın',
-  fineAim: 'İnce hedef {{aim}}',
+  aimCaption: 'İlk banttaki elmasa nişan alın',
+  fineAim: 'Hassas hedef {{aim}}',
   mirrorAim: 'ayna görüntüsüne yarım top',
   cutAngle: '{{angle}} kesme',
   chance: 'Sayı şansı',
@@ -59,40 +59,36 @@ export const solution: Translation<typeof source> = {
     longRail: 'uzun',
     shortRail: 'kısa',
     track:
-      'Çıkışınız {{start}}, toplar {{arrival}} varış hattında; sistem {{aim}} diyor.',
+      'Çıkışınız {{start}}, toplar {{arrival}} varışının yolunda. Sisteme göre hedef {{aim}}.',
     ticky:
-      'Bandın arkasındaki {{color}} top görüntüsüne yarım top hattı {{aim}} noktasından {{angle}} açıyla geçer ve vuruş topunu aynı banda geri yollar.',
+      'Bandın arkasındaki {{color}} top görüntüsüne giden yarım top çizgisi, {{aim}} noktasından {{angle}} açıyla geçer ve vuruş topunu aynı banda geri yollar.',
     umbrella:
-      'Köşenin arkasındaki {{color}} top görüntüsüne yarım top hattı {{aim}} noktasından {{angle}} açıyla geçer; ilk toptan önce iki bant sayılır.',
+      'Köşenin arkasındaki {{color}} top görüntüsüne giden yarım top çizgisi, {{aim}} noktasından {{angle}} açıyla geçer; ilk toptan önce iki bant alınır.',
     fineAim:
-      'Bu sizi toplara götürür; bu vuruşla iki topu en sık bulan hedef {{fineAim}} ve çizilen yol odur.',
+      'Bu hedef toplara götürür; iki topu en sık bulan ise çizimdeki {{fineAim}}.',
   },
   assumptions: {
     title: 'Varsayımlar ve kaynak',
     formula: 'Formül',
     deflection:
-      'Kayarak gelen vuruş topu teğet hattından ayrılır. Yuvarlanarak gelen, hattından yaklaşık 30° sapar.',
-    range: 'Aralık',
+      'Kayan vuruş topu teğet çizgisi boyunca gider. Yuvarlanan top, çizgisinden yaklaşık 30° sapar.',
     calibration: 'Masa ve düzeltmeler',
     offsets: '{{table}}: kalibrasyon {{calibrated}}, elle girilen {{manual}}.',
     manualOffset:
       'Elle girdiğiniz düzeltme hedefi simülasyondan sonra kaydırır. Yol ve sayı şansı düzeltmesiz hâlidir.',
     simulation: 'Simülasyon',
     physics:
-      '2,84 × 1,42 m masa, 61,5 mm toplar ve yatay ıstaka. Falso sapması ve kavis hesaba katılmaz; ıstakanızın sapmasını siz ekleyin. Bir falso, top yarıçapının 0,15’idir. Bantlık hız, masa boyunca düz vuruşta ulaşılan kısa bant sayısıdır.',
+      '2,84 × 1,42 m masa, 61,5 mm toplar ve yatay isteka. Falso sapması ve kavis hesaba katılmaz; istekanızın sapmasını siz ekleyin. Bir falso ya da birim, top yarıçapının 0,15’idir. Bantlık hız, masa boyunca düz vuruşta ulaşılan kısa bant sayısıdır.',
     chance:
       'Sayı şansı, isabetli bir oyuncu için tahmindir: yön 0,2°, hız %6 ve vuruş noktası yaklaşık 1 mm oynadığında tuşsuz sayı olan vuruşların oranı.',
-    source: 'Kaynak',
   },
   save: {
     title: 'Pozisyonu kaydet',
-    note: 'Not',
     noteHint: 'İsteğe bağlı. Pozisyonu Geçmiş’te bulursunuz.',
     saved: 'Pozisyon Geçmiş’e kaydedildi.',
   },
   log: {
     title: 'Deneme ekle',
-    missPrompt: 'Kaçtı mı? Nasıl kaçtığını seçin.',
     madeLogged: 'Sayı kaydedildi.',
     missLogged: 'Kaçan vuruş kaydedildi.',
   },
@@ -108,7 +104,7 @@ export const solution: Translation<typeof source> = {
   },
   whatIf: {
     open: 'Farklı vursam ne olur?',
-    title: 'Ya böyle olsa',
+    title: 'Farklı vuruş',
     reset: 'Değişiklikleri geri al',
     leave: 'Önerilen vuruşa dön',
   },

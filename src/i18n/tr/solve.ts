@@ -4,13 +4,12 @@ import type {Translation} from '../types';
 export const solve: Translation<typeof source> = {
   submit: 'Çöz',
   reset: 'Açılış pozisyonuna dön',
-  system: 'Sistem',
   bestSystem: 'En iyisi',
   table: 'Masa',
   examples: 'Örnekler',
   kissExample: 'Tuşlu pozisyon',
   tools: {
-    cue: 'Vuruş',
+    cue: 'Topum',
     first: 'İlk',
     second: 'İkinci',
     nudge: 'İnce ayar',
@@ -40,7 +39,7 @@ export const solve: Translation<typeof source> = {
     spin: 'Falsoyu ben seçeyim',
     speed: 'Hızı ben seçeyim',
     thickness: 'Kalınlığı ben seçeyim',
-    thicknessHint: 'Önce topa vurulan vuruşlar için',
+    thicknessHint: 'Önce top vuruşları için',
   },
   more: {
     title: 'Toplar ve görünüm',
@@ -53,11 +52,11 @@ export const solve: Translation<typeof source> = {
     turnHint: 'Masaya diğer uçtan bakın',
   },
   summaries: {
-    best: 'Sekizini de dener, en güvenlisini seçer',
+    best: 'Sekizini de dener, en garantisini seçer',
     ballFirst: 'İlk top, sonra üç bant',
     corner5: 'Uzun, kısa, uzun bant',
     plus: 'Kısa, uzun, uzun bant',
-    reverse: 'Ters falsoyla karşı banda',
+    reverse: 'Ters falsoyla uzun, uzun, kısa bant',
     crossTable: 'Masayı enine üç kez geçer',
     endRail: 'Kısa, uzun, kısa bant',
     ticky: 'Bant, top, yine aynı bant',

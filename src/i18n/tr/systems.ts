@@ -21,6 +21,7 @@ export const systems: Translation<typeof source> = {
     endRail: 'çıkış {{start}} × varış {{arrival}}{{divisor}}',
   },
   withOffset: '{{equation}}, masa düzeltmesi {{offset}}',
+  range: 'Geçerli aralık',
   ranges: {
     ballFirst:
       'Kalınlık {{thickness}}. 30° kuralı 1/4 ile 3/4 top arasında geçerlidir.',
@@ -36,6 +37,7 @@ export const systems: Translation<typeof source> = {
     derived: 'Bu formülü Railsight türetti. Kaynak yalnızca vuruşu anlatır.',
   },
   linkFailed: 'Bağlantı açılamadı.',
+  source: 'Kaynak',
   families: {
     threeRailBank: 'Üç bant brikol',
     twoRailBank: 'İki bant brikol',

@@ -97,11 +97,11 @@ export const tables: Translation<typeof source> = {
     inconsistent: {
       title: 'Vuruşlar birbirini tutmuyor',
       message:
-        'Üç varışı birden açıklayan bir masa yok. {{number}}. vuruş, büyük olasılıkla farklı falso yüzünden, ayrı duruyor. İşaretleriniz korunur.',
+        'Bu üç varış aynı masadan çıkmaz. {{number}}. vuruş diğerlerine uymuyor; büyük olasılıkla falsosu farklıydı. İşaretleriniz korunur.',
       action: '{{number}}. vuruşu tekrarla',
     },
     verdicts: {
-      none: 'Bu masa tam oynuyor',
+      none: 'Bu masa standart oynuyor',
       long: 'Bu masa uzun oynuyor',
       short: 'Bu masa kısa oynuyor',
     },

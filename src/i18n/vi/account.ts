@@ -24,8 +24,7 @@ export const account: Translation<typeof source> = {
   },
   email: {
     title: 'Giữ lại thành tích',
-    message:
-      'Chúng tôi gửi mã qua email. Không cần mật khẩu hay đăng ký riêng.',
+    message: 'Chúng tôi gửi mã qua email. Không cần mật khẩu.',
     label: 'Địa chỉ email',
     send: 'Gửi mã',
     benefits: {
@@ -75,7 +74,7 @@ export const account: Translation<typeof source> = {
       description: 'Đang tải dữ liệu mới nhất.',
     },
     retrying: {
-      title: 'Đồng bộ lỗi, sẽ thử lại',
+      title: 'Lỗi đồng bộ, sẽ thử lại',
       description: 'Dữ liệu vẫn an toàn trên máy này.',
     },
     offline: {
@@ -96,13 +95,13 @@ export const account: Translation<typeof source> = {
     field: 'Hãy kiểm tra: {{field}}',
     more: 'Và {{number}} mục khác',
     types: {
-      position: 'Thế bi',
+      position: 'Hình bi',
       tableProfile: 'Bàn',
       attempt: 'Lần đánh',
       drillResult: 'Kết quả bài tập',
       game: 'Trận đấu',
       goal: 'Mục tiêu',
-      dailyEntry: 'Thế bi hôm nay',
+      dailyEntry: 'Hình bi hôm nay',
       streak: 'Chuỗi ngày',
       other: 'Mục dữ liệu',
     },

@@ -6,9 +6,9 @@ export const camera: Translation<typeof source> = {
   allow: 'Cho phép camera',
   placeByHand: 'Tự đặt bi',
   undetermined: {
-    title: 'Lấy thế bi từ ảnh chụp',
+    title: 'Lấy hình bi từ ảnh chụp',
     message:
-      'Chụp một ảnh, chạm bốn góc và ba bi là có ngay thế bi để giải. Ảnh không được lưu giữ hay gửi đi.',
+      'Chụp một ảnh, chạm bốn góc và ba bi là có ngay hình bi để giải. Ảnh không được lưu giữ hay gửi đi.',
   },
   denied: {
     title: 'Quyền camera đang tắt',
@@ -65,5 +65,5 @@ export const camera: Translation<typeof source> = {
     white: 'Bi chủ trắng',
     yellow: 'Bi chủ vàng',
   },
-  apply: 'Dùng thế bi',
+  apply: 'Dùng hình bi',
 };

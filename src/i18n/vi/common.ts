@@ -14,7 +14,6 @@ export const common: Translation<typeof source> = {
   cancel: 'Hủy',
   save: 'Lưu',
   done: 'Xong',
-  edit: 'Sửa',
   delete: 'Xóa',
   undo: 'Hoàn tác',
   retry: 'Thử lại',
@@ -24,6 +23,9 @@ export const common: Translation<typeof source> = {
   decrease: 'Giảm: {{label}}',
   made: 'Trúng',
   missed: 'Trượt',
+  missPrompt: 'Trượt? Chọn kiểu trượt',
+  note: 'Ghi chú',
+  system: 'Bộ số',
   systems: {
     ballFirst: 'Bi trước',
     corner5: 'Bộ 50',

@@ -15,17 +15,17 @@ export const daily: Translation<typeof source> = {
     bottomRight: 'Dưới phải',
   },
   railHelp:
-    'Chạm hoặc kéo trên bàn để ngắm. Ép phê và lực đã cố định. Lệch tối đa {{tolerance}} nút vẫn tính là đúng.',
+    'Chạm hoặc kéo trên bàn để ngắm. Ép phê và lực đã cố định. Điểm ngắm lệch trong ±{{tolerance}} vẫn tính là đúng.',
   ballHelp:
-    'Chạm bi vàng trước. Chạm cạnh bi để chọn mặt và độ dày. Ép phê và lực đã cố định. Góc cắt lệch tối đa {{tolerance}}° vẫn tính là đúng.',
+    'Chạm bi vàng trước. Chạm cạnh bi để chọn mặt và độ dày. Ép phê và lực đã cố định. Góc cắt lệch trong ±{{tolerance}}° vẫn tính là đúng.',
   showHint: 'Xem gợi ý',
   hint: 'Bộ số này ăn điểm được: {{system}}',
   submit: 'Gửi đáp án',
   correct: 'Chính xác',
-  closeEnough: 'Đủ sát',
+  closeEnough: 'Gần đúng',
   incorrect: 'Chưa đúng',
   verdicts: {
-    point: 'Cú đánh của bạn có điểm.',
+    point: 'Cú đánh của bạn ăn điểm.',
     close:
       'Cú đánh chưa ăn điểm nhưng vẫn tính là đúng: bạn chỉ lệch {{difference}}.',
     wrongAim: 'Đúng bộ số, nhưng điểm ngắm lệch {{difference}}.',
@@ -48,7 +48,7 @@ export const daily: Translation<typeof source> = {
     freezes_one: '{{count}} lượt giữ chuỗi',
     freezes_other: '{{count}} lượt giữ chuỗi',
     rules:
-      'Chuỗi dài nhất: {{best}}. Mỗi lượt giữ chuỗi bù một ngày bỏ lỡ. Cứ 7 ngày bạn được một lượt, tối đa hai lượt.',
+      'Chuỗi dài nhất: {{best}} ngày. Mỗi lượt giữ chuỗi bù một ngày bỏ lỡ. Cứ 7 ngày bạn được một lượt, tối đa hai lượt.',
     days: {
       played: 'đã trả lời',
       frozen: 'đã dùng lượt giữ chuỗi',

@@ -19,7 +19,7 @@ export const drills: Translation<typeof source> = {
     tip: 'Đi ngang bàn rồi ra từ băng ngắn. Chạm mỏng sẽ chui vào góc, nên thà hơi dày một chút.',
   },
   'ballFirst-5': {
-    name: 'Vòng bàn',
+    name: 'Hai vòng bàn',
     tip: 'Giữ độ mỏng: bi chủ còn đủ lực đi năm băng và bi vàng không cản đường. Dày hơn chút là đá bi.',
   },
   'ballFirst-6': {
@@ -40,7 +40,7 @@ export const drills: Translation<typeof source> = {
   },
   'corner5-2': {
     name: 'Xuất phát từ băng dài',
-    tip: 'Số điểm đầu trên băng dài tăng từng nửa bậc. Hãy đọc theo đường cơ, đừng đọc ngang từ bi.',
+    tip: 'Trên băng dài, mỗi nút chỉ tính một nửa cho điểm đầu. Hãy đọc theo đường cơ, đừng đọc ngang từ bi.',
   },
   'corner5-3': {
     name: 'Về góc bàn',
@@ -103,7 +103,7 @@ export const drills: Translation<typeof source> = {
     tip: 'Ép phê hãm bi ở băng 1 và thành thuận từ băng 2. Hãy nhìn điểm chạm băng 2: đó là số cần tới.',
   },
   'reverse-2': {
-    name: 'Đứng và hẹp',
+    name: 'Góc đứng, đường hẹp',
     tip: 'Bi đi ngang gần như thẳng rồi men theo băng ngắn. Thiếu ép phê thì bi trôi dài vào góc.',
   },
   'reverse-3': {
@@ -132,7 +132,7 @@ export const drills: Translation<typeof source> = {
   },
   'crossTable-1': {
     name: 'Zíc zắc về góc',
-    tip: 'Băng ngắn cạnh hai bi làm mục tiêu rộng hơn. Các bước hơi ngắn dần, nên ngắm xa hơn công thức một chút.',
+    tip: 'Băng ngắn cạnh hai bi giúp dễ trúng hơn. Các bước hơi ngắn dần, nên ngắm xa hơn công thức một chút.',
   },
   'crossTable-2': {
     name: 'Mỗi bước một nút',
@@ -140,7 +140,7 @@ export const drills: Translation<typeof source> = {
   },
   'crossTable-3': {
     name: 'Mỗi bước nửa nút',
-    tip: 'Bạn đánh gần như thẳng ngang bàn. Dính chút ép phê nghịch là bi không tiến, nên hãy kiểm tra điểm chạm mỗi lượt.',
+    tip: 'Bạn đánh gần như thẳng ngang bàn. Dính chút ép phê nghịch là bi không tiến, nên hãy kiểm tra điểm chạm mỗi lần.',
   },
   'crossTable-4': {
     name: 'Bốn lần ngang bàn',
@@ -168,7 +168,7 @@ export const drills: Translation<typeof source> = {
   },
   'endRail-2': {
     name: 'Nhân tám',
-    tip: 'Điểm về càng lớn, bi càng về gần băng dài phía bạn. Chỉ dùng chút ép phê thuận, lần nào cũng như nhau.',
+    tip: 'Điểm về càng lớn, bi càng về gần băng dài phía bạn. Chỉ dùng chút ép phê nghịch, lần nào cũng như nhau.',
   },
   'endRail-3': {
     name: 'Từ góc tới góc',
@@ -184,7 +184,7 @@ export const drills: Translation<typeof source> = {
   },
   'endRail-6': {
     name: 'Nhân chín',
-    tip: 'Hai bi ở góc là mục tiêu lớn. Phải về băng ngắn trước: số ngắm quá cao sẽ đưa bi vào băng dài.',
+    tip: 'Hai bi nằm ở góc thì dễ trúng. Phải về băng ngắn trước: số ngắm quá cao sẽ đưa bi vào băng dài.',
   },
   'endRail-7': {
     name: 'Nhân sáu từ giữa bàn',
@@ -243,7 +243,7 @@ export const drills: Translation<typeof source> = {
     tip: 'Băng ngắn trước rồi chui sau bi vàng. Chạm dày và culê men theo băng tới bi đỏ.',
   },
   'umbrella-5': {
-    name: 'Chiếc ô mở',
+    name: 'A băng giữa bàn',
     tip: 'Cả hai bi đều xa băng nên không có băng trợ giúp. Chạm mỏng bi vàng và giữ lực thật đều.',
   },
   'umbrella-6': {
@@ -251,7 +251,7 @@ export const drills: Translation<typeof source> = {
     tip: 'Ảnh gương đó cũng dùng được từ băng ngắn. Đánh trên, nhẹ tay và vào dày bi vàng.',
   },
   'umbrella-7': {
-    name: 'Ô mặt ngoài',
+    name: 'A băng mặt ngoài',
     tip: 'Đi qua mặt thoáng của bi vàng, phía xa góc. Chạm mỏng thì đường bi ít đổi; chạm dày là hỏng.',
   },
   'umbrella-8': {

@@ -19,7 +19,7 @@ export const games: Translation<typeof source> = {
   inningCount_one: '{{count}} lượt cơ',
   inningCount_other: '{{count}} lượt cơ',
   averageValue: 'Hiệu suất {{average}}',
-  highRunValue: 'Sê-ri {{highRun}}',
+  highRunValue: 'Sê-ri cao nhất {{highRun}}',
   form: {
     editTitle: 'Sửa trận đấu',
     date: 'Ngày',
@@ -39,7 +39,7 @@ export const games: Translation<typeof source> = {
     deleted: 'Đã xóa trận đấu',
   },
   live: {
-    title: 'Trận trực tiếp',
+    title: 'Trận đang đấu',
     startTitle: 'Tính điểm trận đấu',
     startMessage: 'Bảng điểm hai người',
     resume: 'Tiếp tục trận đấu',

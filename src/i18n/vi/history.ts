@@ -27,7 +27,6 @@ export const history: Translation<typeof source> = {
   editPosition: 'Sửa: {{title}}',
   position: {
     title: 'Sửa hình bi',
-    note: 'Ghi chú',
     saved: 'Đã lưu ghi chú',
     delete: 'Xóa hình bi',
     deleteTitle: 'Xóa hình bi này?',

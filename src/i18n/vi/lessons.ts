@@ -10,7 +10,6 @@ export const lessons: Translation<typeof source> = {
     whenToUse: 'Khi nào nên dùng',
     mistakes: 'Lỗi thường gặp',
     drills: 'Luyện tập',
-    source: 'Nguồn',
   },
   legend: {
     start: 'Điểm đầu',
@@ -22,9 +21,8 @@ export const lessons: Translation<typeof source> = {
   example: 'Trong ví dụ này',
   mirrorResult: 'Đường nửa bi cắt hàng nút tại {{aim}}',
   fineAim:
-    'Công thức đưa bi chủ đến gần hai bi. Ở thế này, ngắm tinh {{aim}} cho cơ hội cao nhất, và đó là đường bi trên hình.',
+    'Công thức đưa bi chủ đến gần hai bi. Ở hình này, tinh chỉnh thành {{aim}} cho khả năng trúng cao nhất, và đó là đường bi được vẽ.',
   standardStroke: 'Bộ số dựa trên cú đánh chuẩn: {{tip}}, lực {{speed}}.',
-  range: 'Phạm vi',
   stepTitles: {
     route: 'Tính ngược từ bi 2',
     cutAngle: 'Tìm góc cắt',
@@ -39,7 +37,6 @@ export const lessons: Translation<typeof source> = {
   },
   ballFirst: {
     summary: 'Chạm bi 1 với độ dày vừa đủ để bi chủ chạy vòng bàn.',
-    route: 'Bi, rồi ba băng',
     whenToUse:
       'Hãy nghĩ đến đầu tiên khi có một bi dễ chạm: phần lớn điểm trong trận đến từ cách này. Bi càng gần, càng dễ trúng độ dày.',
     stroke:
@@ -73,7 +70,6 @@ export const lessons: Translation<typeof source> = {
   corner5: {
     summary:
       'Bộ số nhập môn của mọi cơ thủ: đi ba băng vòng bàn chỉ với một phép trừ.',
-    route: 'Dài, ngắn, dài',
     whenToUse:
       'Khi hai bi nằm gần nhau cạnh băng 3 hoặc trên đường bi rời băng 3, và khó chạm bi trước. Các đường này cũng là mốc cho những cú chạm bi trước đi vòng bàn.',
     stroke:
@@ -106,7 +102,6 @@ export const lessons: Translation<typeof source> = {
   plus: {
     summary:
       'Vào băng ngắn trước, bi sẽ quay về xa thêm đúng bằng số bạn ngắm.',
-    route: 'Ngắn, dài, dài',
     whenToUse:
       'Khi bi chủ gần băng dài và hai bi nằm phía sau, gần chính băng đó. Đây là lựa chọn tự nhiên khi đường bộ 50 bị chắn.',
     stroke:
@@ -122,7 +117,7 @@ export const lessons: Translation<typeof source> = {
       first: {
         title: 'Quá nhiều ép phê',
         remedy:
-          'Ngược với bộ 50, ở đây càng nhiều ép phê càng về ngắn. Thêm một ép phê là hụt khoảng nửa nút.',
+          'Ngược với bộ 50, ở đây càng nhiều ép phê càng về ngắn. Thêm một tip là hụt khoảng nửa nút.',
       },
       second: {
         title: 'Đếm nguyên nút trên băng ngắn',
@@ -137,7 +132,6 @@ export const lessons: Translation<typeof source> = {
   },
   reverse: {
     summary: 'Ép phê hãm bi ở băng 1, rồi đưa bi thoát ra khỏi góc.',
-    route: 'Dài, dài, ngắn',
     whenToUse:
       'Khi hai bi gần băng ngắn phía xa mà các đường tự nhiên bị chắn hoặc quá rộng. Cú này nhạy với nỉ và ép phê, nên hãy thử trước trên bàn lạ.',
     stroke:
@@ -167,7 +161,6 @@ export const lessons: Translation<typeof source> = {
   },
   crossTable: {
     summary: 'Đi zíc zắc giữa hai băng dài với ba bước bằng nhau.',
-    route: 'Dài, dài, dài',
     whenToUse:
       'Khi hai bi cách vài nút, gần băng dài đối diện, và không có chỗ đi vòng. Khoảng giữa phải trống.',
     stroke:
@@ -183,7 +176,7 @@ export const lessons: Translation<typeof source> = {
       first: {
         title: 'Vô tình có ép phê',
         remedy:
-          'Một ép phê làm điểm về lệch từ một nút trở lên. Hãy kiểm tra đầu cơ nằm đúng trục giữa.',
+          'Một tip ép phê làm điểm về lệch từ một nút trở lên. Hãy kiểm tra đầu cơ nằm đúng trục giữa.',
       },
       second: {
         title: 'Chạm bi quá sớm',
@@ -200,7 +193,6 @@ export const lessons: Translation<typeof source> = {
   endRail: {
     summary:
       'Bộ số 7: lên xuống hết chiều dài bàn, gần như không ép phê, chỉ với một phép nhân.',
-    route: 'Ngắn, dài, ngắn',
     whenToUse:
       'Khi hai bi gần băng ngắn sau lưng bạn, nơi bộ Plus sẽ chạm băng dài quá sớm.',
     stroke:
@@ -216,10 +208,10 @@ export const lessons: Translation<typeof source> = {
       first: {
         title: 'Quen tay dùng ép phê thuận',
         remedy:
-          'Một ép phê làm điểm về lệch hơn nửa nút. Hãy đặt đầu cơ trước khi nhìn băng.',
+          'Một tip ép phê làm điểm về lệch hơn nửa nút. Hãy đặt đầu cơ trước khi nhìn băng.',
       },
       second: {
-        title: 'Đếm từ sai góc',
+        title: 'Đếm nhầm góc',
         remedy: 'Khác bộ Plus, điểm ngắm được đếm từ phía bạn.',
       },
       third: {
@@ -231,13 +223,12 @@ export const lessons: Translation<typeof source> = {
   },
   ticky: {
     summary: 'Luồn vào sau bi nằm gần băng để ăn cùng một băng hai lần.',
-    route: 'Băng, bi, lại băng đó, thêm một băng',
     whenToUse:
-      'Khi bi 1 cách băng hơn một bi một chút và bi 2 nằm xa hơn, qua khỏi góc. Khe hở như cái phễu nên cú này dễ hơn vẻ ngoài.',
+      'Khi bi 1 cách băng nhỉnh hơn một thân bi và bi 2 nằm xa hơn, qua khỏi góc. Khe hở như cái phễu nên cú này dễ hơn bạn tưởng.',
     stroke:
       'Đánh nhẹ, trên tâm, với ít ép phê thuận. Độ culê đưa bi chủ chạy tiếp dọc băng.',
     steps: {
-      gap: 'Ước lượng khoảng cách giữa bi 1 và băng theo bề rộng bi. Bi chủ phải lọt qua, nhưng không dư nhiều.',
+      gap: 'Ước lượng khoảng cách giữa bi 1 và băng theo thân bi. Bi chủ phải lọt qua, nhưng không dư nhiều.',
       image:
         'Hình dung bi chủ dính băng ngay cạnh bi 1. Ảnh gương nằm đối xứng với bi 1 qua tâm của bi chủ đó.',
       aim: 'Ngắm nửa bi vào phía ảnh hướng về mặt bàn. Xem đường đó cắt hàng nút ở đâu và đánh xuyên qua đó.',
@@ -260,7 +251,6 @@ export const lessons: Translation<typeof source> = {
   },
   umbrella: {
     summary: 'Ăn hai băng trước, rồi chạm bi 1 để vào băng thứ ba.',
-    route: 'Hai băng, bi, băng',
     whenToUse:
       'Khi bi 1 gần góc hoặc gần băng mà chạm trực tiếp thì không có đường. Đi từ phía sau, bạn đã có sẵn hai băng.',
     stroke:
@@ -276,7 +266,7 @@ export const lessons: Translation<typeof source> = {
       first: {
         title: 'Tin hẳn vào ảnh gương',
         remedy:
-          'Băng thật lệch đủ để chạm nhầm phía bi. Hãy dùng điểm ngắm tinh trong Giải hình.',
+          'Băng thật lệch đủ để chạm nhầm phía bi. Hãy dùng số tinh chỉnh trong Giải hình.',
       },
       second: {
         title: 'Thêm ép phê',

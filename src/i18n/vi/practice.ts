@@ -4,8 +4,8 @@ import type {Translation} from '../types';
 export const practice: Translation<typeof source> = {
   sections: {
     plan: 'Kế hoạch',
-    sets: 'Bộ bài',
-    library: 'Cả {{total}} bài',
+    sets: 'Nhóm bài',
+    library: '{{total}} bài tập',
   },
   levels: {
     easy: 'Dễ',
@@ -31,14 +31,14 @@ export const practice: Translation<typeof source> = {
     left: 'Mặt trái {{thickness}}, góc cắt {{angle}}',
     right: 'Mặt phải {{thickness}}, góc cắt {{angle}}',
   },
-  withFineAim: '{{equation}}. Ngắm tinh {{aim}}.',
+  withFineAim: '{{equation}}. Tinh chỉnh {{aim}}.',
   plan: {
     title: 'Kế hoạch tuần này',
     progress: 'Xong {{done}}/{{total}}',
     starter:
       'Hãy bắt đầu từ đây. Càng tập và ghi nhiều trận, kế hoạch càng sát điểm yếu của bạn.',
     personal:
-      'Chọn theo các bộ số yếu nhất và mục tiêu của bạn, vừa với chỉ số hiện tại.',
+      'Chọn theo các bộ số yếu nhất và mục tiêu của bạn, vừa với hiệu suất hiện tại.',
     rebuild: 'Lập kế hoạch mới',
   },
   reasons: {
@@ -51,18 +51,17 @@ export const practice: Translation<typeof source> = {
       kiss: 'Bạn hay bị đá bi',
     },
     accuracyGoal: 'Cho mục tiêu tỉ lệ trúng {{target}}',
-    averageGoal: 'Cho mục tiêu chỉ số {{target}}',
+    averageGoal: 'Cho mục tiêu hiệu suất {{target}}',
     weeklyFocus: 'Bộ số trọng tâm tuần này',
     basics: 'Bài cơ bản ai cũng cần',
   },
   filters: {
     level: 'Cấp độ',
     allLevels: 'Mọi cấp độ',
-    system: 'Bộ số',
     allSystems: 'Mọi bộ số',
     emptyTitle: 'Không có bài ở cấp độ này',
     emptyMessage:
-      'Cấp độ tính theo khả năng ăn điểm, mà bộ số này khó ở mọi hình bi.',
+      'Cấp độ tính theo khả năng trúng, mà bộ số này khó ở mọi hình bi.',
     showAllLevels: 'Xem mọi cấp độ',
   },
   set: {
@@ -71,9 +70,8 @@ export const practice: Translation<typeof source> = {
     more: 'Bài tập thêm',
   },
   drill: {
-    attempt: 'Lượt {{number}}/10',
-    tally: 'Trúng {{made}} trên {{played}} lượt',
-    missPrompt: 'Trượt? Chọn kiểu trượt',
+    attempt: 'Lần {{number}}/10',
+    tally: 'Trúng {{made}} trên {{played}} lần',
     moreFor: {
       bronze: 'Thêm {{missing}} để có sao đồng',
       silver: 'Thêm {{missing}} để có sao bạc',
@@ -92,7 +90,7 @@ export const practice: Translation<typeof source> = {
       thick: 'Sửa lỗi chạm dày',
       kiss: 'Tránh đá bi',
     },
-    chance: 'Khả năng ăn điểm trên bàn này: {{chance}}',
+    chance: 'Khả năng trúng trên bàn này: {{chance}}',
     noPointOnTable:
       'Trên bàn bạn chọn, không có cú đánh nào gần giống ăn điểm. Hình vẽ là đường bi trên bàn đó. Hãy dời bi vào đường này hoặc chọn bàn khác bên dưới.',
   },
@@ -111,11 +109,11 @@ export const practice: Translation<typeof source> = {
     note: 'Các phía tính theo hình vẽ. Nút đo từ băng đến tâm bi; thân bi là khoảng hở giữa băng và bi.',
   },
   result: {
-    best: 'Tốt nhất của bạn: {{made}}/10',
+    best: 'Kỷ lục của bạn: {{made}}/10',
     newBest: 'Kỷ lục mới: {{made}}/10',
-    nextInSet: 'Bài tiếp theo trong bộ',
+    nextInSet: 'Bài tiếp theo trong nhóm',
     planFinished: 'Đã xong kế hoạch! Bài đầu của kế hoạch mới',
-    undo: 'Hoàn tác lượt cuối',
+    undo: 'Hoàn tác lần đánh cuối',
     repeat: 'Tập lại',
     backToList: 'Về danh sách',
   },

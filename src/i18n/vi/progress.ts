@@ -2,7 +2,7 @@ import type {progress as source} from '../en/progress';
 import type {Translation} from '../types';
 
 export const progress: Translation<typeof source> = {
-  emptyTitle: 'Theo dõi bạn tiến bộ',
+  emptyTitle: 'Xem mình tiến bộ ra sao',
   emptyMessage:
     'Hiệu suất, tỉ lệ trúng từng bộ số và các lỗi hay gặp sẽ hiện ở đây khi bạn chơi.',
   average: {
@@ -56,7 +56,7 @@ export const progress: Translation<typeof source> = {
     empty: 'Đặt mục tiêu và thời hạn. Kế hoạch luyện tập sẽ theo đó.',
     accuracyTitle: '{{system}} trúng {{target}}',
     statuses: {
-      active: 'Đang theo',
+      active: 'Đang thực hiện',
       met: 'Đã đạt',
       expired: 'Hết hạn',
     },
@@ -74,7 +74,6 @@ export const progress: Translation<typeof source> = {
       average: 'Hiệu suất',
       systemAccuracy: 'Tỉ lệ trúng',
     },
-    system: 'Bộ số',
     targets: {
       average: 'Hiệu suất mục tiêu',
       systemAccuracy: 'Tỉ lệ trúng mục tiêu (%)',

@@ -12,7 +12,6 @@ export const settings: Translation<typeof source> = {
     diamonds: 'Theo nút',
     tens: 'Theo hàng chục',
   },
-  tableProfiles: 'Hồ sơ bàn',
   accessibility: 'Trợ năng',
   textSize: 'Cỡ chữ',
   highContrast: 'Sơ đồ tương phản cao',

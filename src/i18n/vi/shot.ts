@@ -3,8 +3,8 @@ import type {Translation} from '../types';
 
 export const shot: Translation<typeof source> = {
   standardTable: 'Bàn tiêu chuẩn',
-  play: 'Phát cú đánh',
-  stop: 'Dừng phát',
+  play: 'Xem mô phỏng',
+  stop: 'Dừng mô phỏng',
   aim: 'Điểm ngắm',
   throughDiamond: 'ngắm vào nút',
   thickness: 'Độ dày',
@@ -58,9 +58,9 @@ export const shot: Translation<typeof source> = {
     },
     contact: 'Bi chủ chạm bi {{color}}.',
     outcomes: {
-      point: 'Cú đánh có điểm.',
+      point: 'Cú đánh ăn điểm.',
       kiss: 'Cú đánh bị đá bi.',
-      miss: 'Cú đánh không có điểm.',
+      miss: 'Cú đánh không ăn điểm.',
     },
   },
 };

@@ -4,7 +4,6 @@ import type {Translation} from '../types';
 export const solve: Translation<typeof source> = {
   submit: 'Giải hình',
   reset: 'Về hình đề pa',
-  system: 'Bộ số',
   bestSystem: 'Tốt nhất',
   table: 'Bàn',
   examples: 'Ví dụ',
@@ -57,7 +56,7 @@ export const solve: Translation<typeof source> = {
     ballFirst: 'Chạm bi 1 rồi đi ba băng',
     corner5: 'Băng dài, ngắn, dài',
     plus: 'Băng ngắn, dài, dài',
-    reverse: 'Qua ngang với ép phê nghịch',
+    reverse: 'Băng dài, dài, ngắn với ép phê nghịch',
     crossTable: 'Qua ngang bàn ba lần',
     endRail: 'Băng ngắn, dài, ngắn',
     ticky: 'Băng, bi, rồi lại băng đó',

@@ -9,8 +9,8 @@ export const systems: Translation<typeof source> = {
     reverse: 'điểm ngắm = (điểm đầu + băng 2 − {{constant}}) × 2/3',
     crossTable: 'điểm ngắm = điểm đầu − (điểm đầu − điểm về) ÷ 3',
     endRail: 'điểm ngắm = điểm đầu × điểm về{{divisor}}',
-    ticky: 'điểm ngắm = nửa bi vào ảnh của bi 1 qua một băng',
-    umbrella: 'điểm ngắm = nửa bi vào ảnh của bi 1 qua hai băng',
+    ticky: 'điểm ngắm = nửa bi vào ảnh gương của bi 1 qua một băng',
+    umbrella: 'điểm ngắm = nửa bi vào ảnh gương của bi 1 qua hai băng',
   },
   arithmetic: {
     corner5: 'đầu {{start}} − về {{arrival}}',
@@ -19,11 +19,12 @@ export const systems: Translation<typeof source> = {
     crossTable: 'đầu {{start}} − ({{start}} − về {{arrival}}) ÷ 3',
     endRail: 'đầu {{start}} × về {{arrival}}{{divisor}}',
   },
-  withOffset: '{{equation}}, hiệu chỉnh bàn {{offset}}',
+  withOffset: '{{equation}}, số bù của bàn {{offset}}',
+  range: 'Phạm vi',
   ranges: {
     ballFirst: 'Độ dày {{thickness}}. Quy tắc 30° đúng từ 1/4 đến 3/4 bi.',
     railFirst: 'Điểm đầu {{start}}, điểm về {{arrival}}, điểm ngắm {{aim}}.',
-    ticky: 'Bi 1 cách băng {{gap}} lần bề rộng bi, góc vào {{angle}}.',
+    ticky: 'Bi 1 cách băng {{gap}} thân bi, góc vào {{angle}}.',
     umbrella: 'Góc vào {{angle}}, băng 1 cách góc ít nhất {{distance}} nút.',
   },
   evidence: {
@@ -33,6 +34,7 @@ export const systems: Translation<typeof source> = {
     derived: 'Công thức do Railsight suy ra. Nguồn dưới đây chỉ mô tả cú đánh.',
   },
   linkFailed: 'Không mở được liên kết.',
+  source: 'Nguồn',
   families: {
     threeRailBank: 'A băng 3 băng',
     twoRailBank: 'A băng 2 băng',
@@ -43,7 +45,7 @@ export const systems: Translation<typeof source> = {
     reverse: 'Ép phê nghịch',
     crossTable: 'Zíc zắc',
     doubleCushion: 'Dài-dài-ngắn',
-    twiceAround: 'Vòng bàn',
+    twiceAround: 'Hai vòng bàn',
     thinOutsideAngle: 'Chạm mỏng',
     insideAngle: 'Ngắn-dài-dài',
     longInsideAngle: 'Cúp ngắn-dài-ngắn',

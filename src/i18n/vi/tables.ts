@@ -6,7 +6,7 @@ export const tables: Translation<typeof source> = {
   intro: 'Mỗi bàn chạy một khác. Giải hình sẽ dùng bàn bạn chọn ở đây.',
   add: 'Thêm bàn',
   editNamed: 'Sửa {{name}}',
-  standardDescription: 'Bàn thi đấu, không hiệu chỉnh',
+  standardDescription: 'Bàn thi đấu, không bù số',
   calibrated: 'Đã hiệu chỉnh',
   notCalibrated: 'Chưa hiệu chỉnh',
   copyName: 'Bàn của tôi',
@@ -44,20 +44,20 @@ export const tables: Translation<typeof source> = {
     delete: 'Xóa bàn',
     deleteTitle: 'Xóa bàn này?',
     deleteMessage:
-      'Các giá trị hiệu chỉnh cũng bị xóa. Thế bi đã lưu trên bàn này sẽ dùng bàn tiêu chuẩn.',
+      'Kết quả hiệu chỉnh và các số bù cũng bị xóa. Hình bi đã lưu trên bàn này sẽ dùng bàn tiêu chuẩn.',
     deleted: 'Đã xóa bàn',
   },
   offsets: {
-    title: 'Hiệu chỉnh điểm ngắm',
+    title: 'Số bù điểm ngắm',
     description: {
       diamonds: 'Tính bằng nút, cộng vào điểm ngắm của từng bộ số.',
       tens: 'Tính theo số (một nút là 10), cộng vào điểm ngắm của từng bộ số.',
     },
     setByHand: 'Tự chỉnh',
     labels: {
-      diamonds: 'Hiệu chỉnh (nút)',
-      tens: 'Hiệu chỉnh (1 nút = 10)',
-      degrees: 'Hiệu chỉnh (độ góc cắt)',
+      diamonds: 'Số bù (nút)',
+      tens: 'Số bù (1 nút = 10)',
+      degrees: 'Số bù (độ góc cắt)',
     },
     example: 'Điểm ngắm {{before}} sẽ thành {{after}}.',
     ballFirstHint:

@@ -31,7 +31,7 @@ function ColumnHeaders(): ReactElement {
   return (
     <View aria-hidden style={styles.row}>
       <Text {...textProps} style={styles.nameCell}>
-        {t('solve.system')}
+        {t('common.system')}
       </Text>
       {NUMBER_COLUMNS.map(column => (
         <Text key={column} {...textProps} style={styles.numberCell}>
@@ -101,7 +101,7 @@ export function CompareScene({
         {result ? (
           <Card
             role="radiogroup"
-            aria-label={t('solve.system')}
+            aria-label={t('common.system')}
             style={styles.table}>
             {!isStacked && <ColumnHeaders />}
             {result.ranking.map(solution => (

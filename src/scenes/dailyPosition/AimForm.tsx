@@ -27,7 +27,7 @@ interface Props {
 
 export function AimForm({puzzle, onSubmit}: Props): ReactElement {
   const {t} = useTranslation();
-  const {formatNumber} = useFormatter();
+  const {formatDiamonds} = useFormatter();
   const {formatShotAim} = usePracticeText();
   const model = useAimViewModel(puzzle);
   const {draft, shot} = model;
@@ -98,7 +98,7 @@ export function AimForm({puzzle, onSubmit}: Props): ReactElement {
             {draft.systemId === 'ballFirst'
               ? t('daily.ballHelp', {tolerance: CUT_ANGLE_TOLERANCE_DEG})
               : t('daily.railHelp', {
-                  tolerance: formatNumber(DIAMOND_TOLERANCE),
+                  tolerance: formatDiamonds(DIAMOND_TOLERANCE),
                 })}
           </Text>
         </>

@@ -84,7 +84,7 @@ export function SystemPicker({
       />
       {isOpen && (
         <OptionSheet
-          title={t('practice.filters.system')}
+          title={t('common.system')}
           options={options}
           value={systemId}
           onChange={onChoose}

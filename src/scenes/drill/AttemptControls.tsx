@@ -39,7 +39,7 @@ export function AttemptControls({
           maxScale={MAX_CONTROL_SCALE}
           style={styles.shrinking}>
           {attempts.length === 0
-            ? t('practice.drill.missPrompt')
+            ? t('common.missPrompt')
             : target &&
               t(`practice.drill.moreFor.${target.star}`, {
                 missing: target.missingCount,

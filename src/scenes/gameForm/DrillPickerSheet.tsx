@@ -26,10 +26,7 @@ export function DrillPickerSheet({
       title={t('games.form.chooseDrills')}
       onDismiss={onDismiss}
       footer={<Button label={t('common.done')} onPress={onDismiss} />}>
-      <Row
-        isWrapping
-        role="radiogroup"
-        aria-label={t('progress.goalForm.system')}>
+      <Row isWrapping role="radiogroup" aria-label={t('common.system')}>
         {SYSTEM_IDS.map(id => (
           <Chip
             key={id}

@@ -40,7 +40,7 @@ function SystemField(): ReactElement {
     <Card>
       <OptionRow
         icon="rhombus-outline"
-        title={t('progress.goalForm.system')}
+        title={t('common.system')}
         options={SYSTEM_IDS.map(value => ({
           value,
           label: t(`common.systems.${value}`),

@@ -59,11 +59,7 @@ export function PositionFormScene({
             message: t('history.position.deleteMessage'),
             onConfirm: deletePosition,
           }}>
-          <FormTextField
-            multiline
-            name="note"
-            label={t('history.position.note')}
-          />
+          <FormTextField multiline name="note" label={t('common.note')} />
           <ShotDiagram
             balls={convertFromStoredLayout(position)}
             ballColors={getBallColors(position)}

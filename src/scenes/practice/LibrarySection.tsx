@@ -88,7 +88,7 @@ export function LibrarySection(): ReactElement {
           onChange={setLevel}
         />
         <Filter
-          title={t('practice.filters.system')}
+          title={t('common.system')}
           allLabel={t('practice.filters.allSystems')}
           options={SYSTEM_IDS.map(value => ({
             value,

@@ -60,7 +60,7 @@ export function GeneralSection(): ReactElement {
       />
       <ListRow
         icon="tune-variant"
-        title={t('settings.tableProfiles')}
+        title={t('tables.title')}
         onPress={() => navigation.navigate('TableProfiles')}
       />
     </Card>

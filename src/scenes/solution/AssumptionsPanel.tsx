@@ -30,7 +30,7 @@ export function AssumptionsPanel({
           <Text>{t('solution.assumptions.deflection')}</Text>
         )}
       </Field>
-      <Field label={t('solution.assumptions.range')}>
+      <Field label={t('systems.range')}>
         <Text>{formatRange(systemId)}</Text>
       </Field>
       <Field label={t('solution.assumptions.calibration')}>
@@ -49,7 +49,7 @@ export function AssumptionsPanel({
         <Text>{t('solution.assumptions.physics')}</Text>
         <Text>{t('solution.assumptions.chance')}</Text>
       </Field>
-      <Field label={t('solution.assumptions.source')}>
+      <Field label={t('systems.source')}>
         <SystemSources systemId={systemId} />
       </Field>
     </Collapsible>

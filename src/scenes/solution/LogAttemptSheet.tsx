@@ -51,7 +51,7 @@ export function LogAttemptSheet({systemId, onDismiss}: Props): ReactElement {
           onPress={() => submitAttempt(null)}
         />
       }>
-      <Text tone="secondary">{t('solution.log.missPrompt')}</Text>
+      <Text tone="secondary">{t('common.missPrompt')}</Text>
       <Row isWrapping>
         {MISS_TYPES.map(missType => (
           <Button

@@ -59,7 +59,7 @@ export function SavePositionButton({systemId}: Props): ReactElement {
           }>
           <TextField
             multiline
-            label={t('solution.save.note')}
+            label={t('common.note')}
             hint={t('solution.save.noteHint')}
             error={error}
             value={note}

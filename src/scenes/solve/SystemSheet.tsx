@@ -11,7 +11,7 @@ export function SystemSheet({onDismiss}: {onDismiss(): void}): ReactElement {
   const {systemId} = useAppSelector(selectSetup);
   return (
     <OptionSheet
-      title={t('solve.system')}
+      title={t('common.system')}
       options={[
         {
           value: null,

@@ -69,7 +69,7 @@ export function SolveScene(): ReactElement {
           ) : (
             <Row>
               <PickerButton
-                label={t('solve.system')}
+                label={t('common.system')}
                 value={t(
                   setup.systemId
                     ? `common.systems.${setup.systemId}`

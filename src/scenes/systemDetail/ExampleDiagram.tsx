@@ -61,7 +61,7 @@ export function ExampleDiagram({
       </View>
       <Row>
         <Stack gap="none" isFlexible>
-          <Text weight="extraBold">{t(`lessons.${systemId}.route`)}</Text>
+          <Text weight="extraBold">{t(`solve.summaries.${systemId}`)}</Text>
           <Row isWrapping gap="none">
             {markers.map(({role}) => (
               <LegendItem

@@ -77,7 +77,7 @@ export function SystemDetailScene({
         <Text tone="secondary">{t(`lessons.${systemId}.whenToUse`)}</Text>
         <Stack gap="none">
           <Text variant="caption" tone="secondary">
-            {t('lessons.range')}
+            {t('systems.range')}
           </Text>
           <Text weight="bold">{formatRange(systemId)}</Text>
         </Stack>
@@ -127,7 +127,7 @@ export function SystemDetailScene({
           ))}
       </Stack>
 
-      <Card title={t('lessons.sections.source')}>
+      <Card title={t('systems.source')}>
         <SystemSources systemId={systemId} />
       </Card>
     </Screen>
