@@ -1,10 +1,15 @@
+import {getScoreboard} from 'domain/liveGame/liveGame';
 import {RECORD_SCHEMAS} from 'domain/records/schemas';
 import {createMemoryStorage} from 'testing/memoryStorage';
-import {createTestStore} from 'testing/testStore';
+import {createTestStore, TEST_NOW} from 'testing/testStore';
+import {selectPlan} from '../drills/selectors';
+import {selectSolveRequest} from '../editor/selectors';
+import {selectLiveGame} from '../liveGame/slice';
 import {selectEntities} from '../records/selectors';
-import {selectSettings} from '../settings/slice';
 import FORMAT_1_VALUES from './formatVersion1.fixture.json';
 import {SnapshotStorage} from './SnapshotStorage';
+
+const SLICE_NAMES = ['account', 'drills', 'editor', 'liveGame', 'settings'];
 
 function createFormat1Storage() {
   return createMemoryStorage(
@@ -25,11 +30,36 @@ describe('format version 1', () => {
     expect(RECORD_SCHEMAS[type].safeParse(entities[0]).error).toBeUndefined();
   });
 
-  it('loads the settings', async () => {
+  it.each(SLICE_NAMES)('loads the %s slice', async name => {
     const store = await createTestStore({storage: createFormat1Storage()});
-    expect(selectSettings(store.getState())).toMatchObject(
-      FORMAT_1_VALUES['slice/settings'],
+    expect(store.getState()[name]).toMatchObject(
+      FORMAT_1_VALUES[`slice/${name}`],
     );
+  });
+
+  it('continues the live game', async () => {
+    const store = await createTestStore({storage: createFormat1Storage()});
+    expect(getScoreboard(selectLiveGame(store.getState()))).toMatchObject({
+      activeSide: 'player',
+      scores: {player: {points: 3}, opponent: {points: 3}},
+    });
+  });
+
+  it('continues the started plan', async () => {
+    const store = await createTestStore({storage: createFormat1Storage()});
+    expect(selectPlan(store.getState(), TEST_NOW)).toMatchObject({
+      isStarted: true,
+      entries: FORMAT_1_VALUES['slice/drills'].startedPlan.items,
+    });
+  });
+
+  it('solves with the stored editor setup', async () => {
+    const store = await createTestStore({storage: createFormat1Storage()});
+    expect(selectSolveRequest(store.getState())).toMatchObject({
+      systemId: 'ballFirst',
+      thicknessEighths: 4,
+      table: {manualOffsets: {corner5: 0.5}},
+    });
   });
 });
 
