@@ -4,6 +4,7 @@ import type {
   ApiClient,
   EventListener,
   PullResponse,
+  PushResponse,
   PushResult,
   SyncRecord,
 } from 'services/api/types';
@@ -49,7 +50,7 @@ export class FakeSyncServer {
       return {token, expiresAt, user: {id: account.id, email}};
     },
     signOut: async ({token}) => this.revokeToken(token),
-    push: async ({token}, records) => ({results: this.push(token, records)}),
+    push: async ({token}, records) => this.push(token, records),
     pull: async ({token}, cursor) => this.pull(token, cursor),
     subscribeToEvents: (token, listener) => {
       this.tokensByListener.set(listener, token);
@@ -128,7 +129,7 @@ export class FakeSyncServer {
     return account;
   }
 
-  private push(token: string, records: SyncRecord[]): PushResult[] {
+  private push(token: string, records: SyncRecord[]): PushResponse {
     const account = this.authenticate(token);
     const previousChangeCount = account.changeLog.length;
     const results = records.map(record => this.pushRecord(account, record));
@@ -141,7 +142,16 @@ export class FakeSyncServer {
         }
       });
     }
-    return results;
+    const prefix = this.getCursorPrefix(account.id);
+    return {
+      results,
+      previousCursor: `${prefix}${previousChangeCount}`,
+      cursor: `${prefix}${account.changeLog.length}`,
+    };
+  }
+
+  private getCursorPrefix(accountId: string): string {
+    return `${accountId}:${this.epoch}:`;
   }
 
   private pushRecord(account: Account, record: SyncRecord): PushResult {
@@ -165,7 +175,7 @@ export class FakeSyncServer {
 
   private pull(token: string, cursor: string | null): PullResponse {
     const {id, changeLog, records} = this.authenticate(token);
-    const prefix = `${id}:${this.epoch}:`;
+    const prefix = this.getCursorPrefix(id);
     if (cursor !== null && !cursor.startsWith(prefix)) {
       throw new ApiError(409, {code: 'cursor_invalid'});
     }

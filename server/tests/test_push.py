@@ -103,3 +103,14 @@ def test_sql_syntax_in_text_is_stored_as_text(device, text):
 
 def test_empty_push_has_no_results(device):
     assert device.push() == []
+
+
+def test_push_returns_the_cursors_before_and_after_its_changes(device, second_device):
+    second_device.push(build_record("a"))
+    previous_cursor = device.pull_page()["cursor"]
+
+    records = [build_record(record_id) for record_id in "abc"]
+    response = device.http.post("/sync/push", json={"records": records}).json()
+
+    assert response["previousCursor"] == previous_cursor
+    assert response["cursor"] == device.pull_page()["cursor"] != previous_cursor

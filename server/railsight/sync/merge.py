@@ -3,7 +3,7 @@ from contextlib import asynccontextmanager
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from railsight.auth.models import Token
+from railsight.auth.models import Token, User
 from railsight.auth.users import get_user
 from railsight.events.notifications import notify_devices
 from railsight.sync.repository import RecordKey, find_records, get_record_key, upsert_records
@@ -18,7 +18,8 @@ def get_write_order(record: SyncRecord) -> tuple[int, str]:
 class Merge:
     """Last-write-wins resolution of incoming records against the stored ones."""
 
-    def __init__(self, stored_records: dict[RecordKey, SyncRecord]) -> None:
+    def __init__(self, user: User, stored_records: dict[RecordKey, SyncRecord]) -> None:
+        self.user = user
         self.stored_records = stored_records
         self.changes: dict[RecordKey, SyncRecord] = {}
 
@@ -44,7 +45,7 @@ async def open_merge(
     """
     user = await get_user(session, token.user_id, for_update=True)
     keys = {get_record_key(record) for record in records}
-    merge = Merge(await find_records(session, user.id, keys))
+    merge = Merge(user, await find_records(session, user.id, keys))
     yield merge
     if merge.changes:
         await upsert_records(session, user.id, merge.changes.values(), user.sync_version + 1)

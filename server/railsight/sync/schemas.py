@@ -76,6 +76,11 @@ PushResult = Annotated[
 
 class PushResponse(ResponseModel):
     results: list[PushResult] = Field(description="One result per record, in request order.")
+    previous_cursor: str = Field(description="The cursor of the last change before this push.")
+    cursor: str = Field(
+        description="Replaces a client's cursor that equals `previousCursor`, so that its next "
+        "pull omits the pushed records."
+    )
 
 
 class PullResponse(ResponseModel):

@@ -27,7 +27,12 @@ async def push_records(
     async with open_merge(session, token, records) as merge:
         for record in records:
             merge.apply_record(record)
-    return PushResponse(results=[get_push_result(merge, value) for value in parsed_values])
+    user = merge.user
+    return PushResponse(
+        results=[get_push_result(merge, value) for value in parsed_values],
+        previous_cursor=format_cursor(user, user.sync_version - len(merge.changes)),
+        cursor=format_cursor(user, user.sync_version),
+    )
 
 
 def get_push_result(merge: Merge, value: SyncRecord | RejectedResult) -> PushResult:

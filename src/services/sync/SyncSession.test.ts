@@ -171,6 +171,27 @@ describe('push', () => {
     });
   });
 
+  it('does not pull the records that it pushed', async () => {
+    device.store.dispatch(saveRecords('attempt', Array(600).fill(ATTEMPT)));
+    await advanceTime(500);
+    api.pull.mockClear();
+    await device.client.syncNow();
+    expect((await api.pull.mock.results[0].value).records).toEqual([]);
+  });
+
+  it('pulls a change that another device made just before the push', async () => {
+    api.push.mockImplementationOnce(async (auth, batch) => {
+      await server.api.push(auth, [
+        {type: 'game', id: 'other', updatedAt: 1, revision: 'a', data: GAME},
+      ]);
+      return server.api.push(auth, batch);
+    });
+    saveGame();
+    await advanceTime(500);
+    await device.client.syncNow();
+    expect(device.getEntities('game')).toHaveLength(2);
+  });
+
   it('sends at most 500 records in a request', async () => {
     device.store.dispatch(saveRecords('attempt', Array(501).fill(ATTEMPT)));
     await advanceTime(500);

@@ -1,8 +1,9 @@
+import {cursorChanged, selectAccount} from 'data/account/slice';
 import type {TypedRecord} from 'data/records/types';
 import {selectPendingRecords} from 'data/sync/selectors';
 import {applyPushOutcomes, type PushOutcome} from 'data/sync/thunks';
 import {hasStatus} from '../api/ApiError';
-import type {PushResult} from '../api/types';
+import type {PushResponse, PushResult} from '../api/types';
 import type {Connection} from './Connection';
 import {fromSyncRecord, toSyncRecord} from './wireFormat';
 
@@ -39,6 +40,19 @@ function toOutcome(sent: TypedRecord, result: PushResult): PushOutcome {
   }
 }
 
+/** Makes the next pull omit the pushed records, unless another device's changes precede them. */
+function advanceCursor(
+  {auth, store}: Connection,
+  {previousCursor, cursor}: PushResponse,
+): void {
+  if (
+    !auth.signal.aborted &&
+    selectAccount(store.getState()).cursor === previousCursor
+  ) {
+    store.dispatch(cursorChanged(cursor));
+  }
+}
+
 /** Bisects a batch that is refused as a whole, so that only the cause fails. */
 async function sendBatch(
   connection: Connection,
@@ -46,8 +60,9 @@ async function sendBatch(
 ): Promise<PushOutcome[]> {
   try {
     const {api, auth} = connection;
-    const {results} = await api.push(auth, batch.map(toSyncRecord));
-    return batch.map((sent, index) => toOutcome(sent, results[index]));
+    const response = await api.push(auth, batch.map(toSyncRecord));
+    advanceCursor(connection, response);
+    return batch.map((sent, index) => toOutcome(sent, response.results[index]));
   } catch (error) {
     if (!hasStatus(error, ...REFUSAL_STATUSES)) {
       throw error;
