@@ -1,6 +1,7 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {createContext, useContext} from 'react';
-import type {TextStyle} from 'react-native';
-import {useTranslation} from 'react-i18next';
+import {StyleSheet, type TextStyle} from 'react-native';
+import {useFormatter} from 'i18n/useFormatter';
 import {
   getFontFamily,
   LIMITED_TEXT_SCALE,
@@ -28,20 +29,28 @@ interface FontProps {
   allowFontScaling: false;
 }
 
+// Every text on a screen calls this, and a stable style is not processed again.
+const getFontStyle = weakMapMemoize(
+  (variant: TextVariant, fontFamily: string, scale: number) =>
+    StyleSheet.create({
+      font: {
+        fontFamily,
+        fontSize: textVariants[variant].fontSize * scale,
+        lineHeight: textVariants[variant].lineHeight * scale,
+      },
+    }).font,
+);
+
 /** Returns the font props of a text variant in the current language and size. */
 export function useFontProps(
   variant: TextVariant,
   weight: FontWeight = textVariants[variant].weight,
   maxScale: number = textVariants[variant].maxScale,
 ): FontProps {
-  const {i18n} = useTranslation();
+  const {language} = useFormatter();
   const scale = Math.min(maxScale, useContext(TextScaleContext));
   return {
-    style: {
-      fontFamily: getFontFamily(weight, i18n.language),
-      fontSize: textVariants[variant].fontSize * scale,
-      lineHeight: textVariants[variant].lineHeight * scale,
-    },
+    style: getFontStyle(variant, getFontFamily(weight, language), scale),
     allowFontScaling: false,
   };
 }

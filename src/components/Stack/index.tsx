@@ -1,14 +1,29 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import type {ReactElement} from 'react';
-import {View, type FlexStyle, type ViewProps} from 'react-native';
+import {StyleSheet, View, type FlexStyle, type ViewProps} from 'react-native';
 import {spacing} from 'theme/tokens';
 
+type Gap = keyof typeof spacing | 'none';
+
 interface Props extends ViewProps {
-  gap?: keyof typeof spacing | 'none';
+  gap?: Gap;
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];
   /** Takes the remaining space of the parent. */
   isFlexible?: boolean;
 }
+
+// A stable style is not processed again on each render.
+const getLayoutStyle = weakMapMemoize(
+  (gap: Gap, alignItems: Props['align'], justifyContent: Props['justify']) =>
+    StyleSheet.create({
+      layout: {
+        gap: gap === 'none' ? 0 : spacing[gap],
+        alignItems,
+        justifyContent,
+      },
+    }).layout,
+);
 
 /** A column with uniform spacing. */
 export function Stack({
@@ -19,13 +34,16 @@ export function Stack({
   style,
   ...viewProps
 }: Props): ReactElement {
-  const layout: FlexStyle = {
-    gap: gap === 'none' ? 0 : spacing[gap],
-    alignItems: align,
-    justifyContent: justify,
-    flex: isFlexible ? 1 : undefined,
-  };
-  return <View {...viewProps} style={[layout, style]} />;
+  return (
+    <View
+      {...viewProps}
+      style={[
+        getLayoutStyle(gap, align, justify),
+        isFlexible && styles.flexible,
+        style,
+      ]}
+    />
+  );
 }
 
 /** A row with uniform spacing, centred vertically by default. */
@@ -34,11 +52,18 @@ export function Row({
   style,
   ...stackProps
 }: Props & {isWrapping?: boolean}): ReactElement {
-  const layout: FlexStyle = {
-    flexDirection: 'row',
-    flexWrap: isWrapping ? 'wrap' : 'nowrap',
-  };
   return (
-    <Stack gap="xs" align="center" {...stackProps} style={[layout, style]} />
+    <Stack
+      gap="xs"
+      align="center"
+      {...stackProps}
+      style={[styles.row, isWrapping && styles.wrapping, style]}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  flexible: {flex: 1},
+  row: {flexDirection: 'row'},
+  wrapping: {flexWrap: 'wrap'},
+});

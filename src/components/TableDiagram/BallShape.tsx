@@ -4,6 +4,9 @@ import type {BallColor} from 'domain/table/ballColors';
 import type {BallIndex, Point} from 'domain/table/coordinates';
 import {ballColors, colors} from 'theme/tokens';
 
+/** On a smaller ball, the shadow and highlight would be under one point wide. */
+const MIN_SHADED_RADIUS = 3;
+
 interface Props {
   centre: Point;
   radius: number;
@@ -43,6 +46,9 @@ export function BallShape({
         )}
       </G>
     );
+  }
+  if (radius < MIN_SHADED_RADIUS) {
+    return <Circle cx={x} cy={y} r={radius} fill={ballColors[color]} />;
   }
   return (
     <G>

@@ -1,9 +1,10 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {memo, useId, type ReactElement} from 'react';
 import {Defs, G, Path, RadialGradient, Rect, Stop} from 'react-native-svg';
 import {convertDiamondsToMetres, type Point} from 'domain/table/coordinates';
 import {DIAMOND_SETBACK, DIAMOND_SPACING} from 'domain/table/dimensions';
 import {colors} from 'theme/tokens';
-import {createPathData, FRAME_WIDTH} from './projection';
+import {createPathData, FRAME_WIDTH, type Projection} from './projection';
 import {useDiagramPalette, useProjection} from './ProjectionContext';
 
 /** The drawn width of the cushion in metres. */
@@ -28,10 +29,19 @@ function listDiamondLines(overhang: number): Point[][] {
 const GRID_LINES = listDiamondLines(0);
 const DIAMOND_POINTS = listDiamondLines(SETBACK_DIAMONDS).flat();
 
+// The thumbnails of a list share one projection, and so one copy of this data.
+const getMarkingPaths = weakMapMemoize((projection: Projection) => ({
+  grid: GRID_LINES.map(line => createPathData(projection, line)).join(''),
+  diamonds: DIAMOND_POINTS.map(
+    point => `${createPathData(projection, [point])}h0.01`,
+  ).join(''),
+}));
+
 /** The frame, cushions, cloth, grid and diamonds. */
 export const TableSurface = memo(function TableSurface(): ReactElement {
   const projection = useProjection();
   const palette = useDiagramPalette();
+  const markingPaths = getMarkingPaths(projection);
   const gradientId = useId();
   const {width, height, scale} = projection;
   const getInsetBounds = (
@@ -65,15 +75,9 @@ export const TableSurface = memo(function TableSurface(): ReactElement {
         {...getInsetBounds(FRAME_WIDTH * scale)}
         fill={`url(#${gradientId})`}
       />
+      <Path d={markingPaths.grid} stroke={palette.grid} strokeWidth={0.6} />
       <Path
-        d={GRID_LINES.map(line => createPathData(projection, line)).join('')}
-        stroke={palette.grid}
-        strokeWidth={0.6}
-      />
-      <Path
-        d={DIAMOND_POINTS.map(
-          point => `${createPathData(projection, [point])}h0.01`,
-        ).join('')}
+        d={markingPaths.diamonds}
         stroke={palette.diamond}
         strokeWidth={Math.max(1, 0.022 * scale)}
         strokeLinecap="round"

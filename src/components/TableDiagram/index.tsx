@@ -1,4 +1,5 @@
-import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
 import {useAppSelector} from 'data/hooks';
@@ -20,6 +21,15 @@ export interface TableDiagramProps {
   overlay?: ReactNode;
 }
 
+const getProjection = weakMapMemoize(
+  (
+    isVertical: boolean,
+    isTurned: boolean,
+    width: number,
+    isHighContrast: boolean,
+  ) => createProjection({isVertical, isTurned}, width, isHighContrast),
+);
+
 export function TableDiagram({
   accessibilityLabel,
   view: {isVertical, isTurned} = HORIZONTAL_VIEW,
@@ -32,10 +42,7 @@ export function TableDiagram({
   );
   const [measuredWidth, setMeasuredWidth] = useState(0);
   const width = fixedWidth ?? measuredWidth;
-  const projection = useMemo(
-    () => createProjection({isVertical, isTurned}, width, isHighContrast),
-    [isVertical, isTurned, width, isHighContrast],
-  );
+  const projection = getProjection(isVertical, isTurned, width, isHighContrast);
   const size = {width, height: projection.height};
   return (
     <View

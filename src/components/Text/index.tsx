@@ -1,5 +1,6 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import type {ReactElement} from 'react';
-import {Text as NativeText, type TextProps} from 'react-native';
+import {StyleSheet, Text as NativeText, type TextProps} from 'react-native';
 import {useFontProps} from 'theme/textScale';
 import {colors} from 'theme/tokens';
 import type {FontWeight, TextVariant} from 'theme/typography';
@@ -26,6 +27,11 @@ interface Props extends TextProps {
   maxScale?: number;
 }
 
+const getToneStyle = weakMapMemoize(
+  (tone: Tone, textAlign: Props['align']) =>
+    StyleSheet.create({tone: {color: TONE_COLORS[tone], textAlign}}).tone,
+);
+
 export function Text({
   variant = 'body',
   weight,
@@ -41,7 +47,7 @@ export function Text({
       lineBreakStrategyIOS="hangul-word"
       {...textProps}
       allowFontScaling={font.allowFontScaling}
-      style={[font.style, {color: TONE_COLORS[tone], textAlign: align}, style]}
+      style={[font.style, getToneStyle(tone, align), style]}
     />
   );
 }
