@@ -18,6 +18,8 @@ interface Props {
   min: number;
   max: number;
   step: number;
+  /** Limits the text of a slider that does not scroll. */
+  maxTextScale?: number;
   onChange(value: number): void;
 }
 
@@ -29,6 +31,7 @@ export function Slider({
   min,
   max,
   step,
+  maxTextScale,
   onChange,
 }: Props): ReactElement {
   const {t} = useTranslation();
@@ -45,10 +48,10 @@ export function Slider({
   return (
     <Stack gap="none">
       <Row justify="space-between" isWrapping>
-        <Text weight="bold" tone="secondary">
+        <Text weight="bold" tone="secondary" maxScale={maxTextScale}>
           {label}
         </Text>
-        <Text variant="label" style={styles.value}>
+        <Text variant="label" maxScale={maxTextScale} style={styles.value}>
           {valueText}
         </Text>
       </Row>

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Card} from 'components/Card';
-import {Text} from 'components/Text';
+import {Text, type Tone} from 'components/Text';
 import {spacing} from 'theme/tokens';
 import {LIMITED_TEXT_SCALE} from 'theme/typography';
 
@@ -15,6 +15,30 @@ interface Props {
   note?: string | null;
 }
 
+const MIN_TABLET_SIZE = 600;
+const TABLET_PICTURE_SCALE = 1.7;
+
+/** Returns the factor for a tile's picture, which is larger on a tablet. */
+export function useTileScale(): number {
+  const {width, height} = useWindowDimensions();
+  return Math.min(width, height) >= MIN_TABLET_SIZE ? TABLET_PICTURE_SCALE : 1;
+}
+
+/** The large number of a tile. */
+export function TileNumber({
+  tone,
+  text,
+}: {
+  tone: Tone;
+  text: string;
+}): ReactElement {
+  return (
+    <Text variant={useTileScale() > 1 ? 'display' : 'heading'} tone={tone}>
+      {text}
+    </Text>
+  );
+}
+
 /** One element of a stroke. Tiles share the length of their row or column. */
 export function Tile({
   title,
@@ -24,7 +48,7 @@ export function Tile({
   note,
 }: Props): ReactElement {
   const textProps = {
-    variant: 'caption',
+    variant: useTileScale() > 1 ? 'body' : 'caption',
     align: 'center',
     maxScale: LIMITED_TEXT_SCALE,
   } as const;
@@ -37,17 +61,19 @@ export function Tile({
       <Text {...textProps} tone="secondary">
         {title}
       </Text>
-      {children}
-      {lines.map(line => (
-        <Text key={line} {...textProps} weight="extraBold">
-          {line}
-        </Text>
-      ))}
-      {note ? (
-        <Text {...textProps} tone="secondary">
-          {note}
-        </Text>
-      ) : null}
+      <View style={styles.content}>
+        {children}
+        {lines.map(line => (
+          <Text key={line} {...textProps} weight="extraBold">
+            {line}
+          </Text>
+        ))}
+        {note ? (
+          <Text {...textProps} tone="secondary">
+            {note}
+          </Text>
+        ) : null}
+      </View>
     </Card>
   );
 }
@@ -55,10 +81,9 @@ export function Tile({
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
     gap: 0,
     paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.xs,
   },
+  content: {flexGrow: 1, alignItems: 'center', justifyContent: 'center'},
 });

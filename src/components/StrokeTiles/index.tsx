@@ -1,7 +1,6 @@
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Row, Stack} from 'components/Stack';
-import {Text} from 'components/Text';
 import type {ResolvedTable} from 'domain/calibration/resolveTable';
 import type {Shot} from 'domain/solver/types';
 import {countLagRails, type TipPosition} from 'domain/systems/strokeSetting';
@@ -15,7 +14,7 @@ import {useFormatter} from 'i18n/useFormatter';
 import {useStrokeText} from 'i18n/useStrokeText';
 import {SpeedBars} from './SpeedBars';
 import {ThicknessPicture} from './ThicknessPicture';
-import {Tile} from './Tile';
+import {Tile, TileNumber, useTileScale} from './Tile';
 import {TipPicture} from './TipPicture';
 
 export function TipTile({
@@ -27,12 +26,13 @@ export function TipTile({
 }): ReactElement {
   const {t} = useTranslation();
   const {listTipParts, formatClockPosition} = useStrokeText();
+  const scale = useTileScale();
   return (
     <Tile
       title={t('shot.tip.title')}
       lines={listTipParts(tip)}
       note={formatClockPosition(tip)}>
-      <TipPicture tip={tip} color={color} size={56} />
+      <TipPicture tip={tip} color={color} size={56 * scale} />
     </Tile>
   );
 }
@@ -71,6 +71,7 @@ function AimTile({
   const {t} = useTranslation();
   const formatter = useFormatter();
   const {formatEighths} = useStrokeText();
+  const scale = useTileScale();
   const {hit, plan} = shot;
   if (hit && plan.aim.systemId === 'ballFirst') {
     return (
@@ -84,7 +85,7 @@ function AimTile({
           hit={hit}
           cueColor={ballColors[0]}
           targetColor={ballColors[plan.aim.ballIndex]}
-          height={44}
+          height={44 * scale}
         />
       </Tile>
     );
@@ -96,9 +97,7 @@ function AimTile({
       valueText={aimText}
       lines={[]}
       note={t('shot.throughDiamond')}>
-      <Text variant="heading" tone="gold">
-        {aimText}
-      </Text>
+      <TileNumber tone="gold" text={aimText} />
     </Tile>
   );
 }

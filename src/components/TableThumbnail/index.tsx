@@ -21,7 +21,7 @@ export const TableThumbnail = memo(function TableThumbnail({
   ballColors,
   shot,
   view,
-  width = 108,
+  width = 96,
 }: Props): ReactElement {
   return (
     <TableDiagram accessibilityLabel={null} view={view} width={width}>

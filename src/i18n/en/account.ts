@@ -23,6 +23,7 @@ export const account = {
     title: 'Keep your progress',
     message: 'We email you a code. No password needed.',
     label: 'Email address',
+    placeholder: 'name@example.com',
     send: 'Send code',
     benefits: {
       backup: 'Games, drills and your streak are backed up.',

@@ -45,7 +45,7 @@ export const daily = {
     freezes_one: '{{count}} freeze',
     freezes_other: '{{count}} freezes',
     rules:
-      'Best streak: {{best}}. A freeze covers one missed day. You earn one every 7 days and can hold two.',
+      'Longest streak: {{best}}. A freeze covers one missed day. You earn one every 7 days and can hold two.',
     days: {
       played: 'answered',
       frozen: 'covered by a freeze',

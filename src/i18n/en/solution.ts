@@ -36,6 +36,7 @@ export const solution = {
     noRoute: 'Check where the balls are, or play a safety.',
     frozen:
       'The cue ball is frozen to the first ball, so you may not play into it. Play a rail or the other ball first, or have the balls spotted.',
+    outOfRange: 'Where it works: {{range}}',
     showBest: 'Show the best',
     clearConstraints: 'Solve freely',
   },

@@ -62,8 +62,8 @@ export const tables = {
       'A larger number is a thinner hit. Solve already allows for the table’s own part.',
     adjust: 'Adjust',
     tablePart: 'From the table’s settings and calibration',
-    manualPart: 'Your own correction',
-    reset: 'Remove my correction',
+    manualPart: 'Your own offset',
+    reset: 'Remove my offset',
   },
   calibration: {
     title: 'Calibration',
@@ -74,9 +74,9 @@ export const tables = {
     clear: 'Clear calibration',
     clearTitle: 'Clear this calibration?',
     clearMessage:
-      'The three marked arrivals are removed. Your own corrections stay.',
+      'The three marked arrivals are removed. Your own offsets stay.',
     shotTitle: 'Shot {{number}} of {{total}}',
-    line: 'From {{start}} through {{aim}}',
+    line: 'Start {{start}}, aim {{aim}}',
     instruction:
       'Put the cue ball on this line and play the stroke below a few times. Tap where it usually touches the third rail.',
     diagram:

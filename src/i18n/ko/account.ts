@@ -26,6 +26,7 @@ export const account: Translation<typeof source> = {
     title: '기록을 안전하게',
     message: '이메일로 인증 코드를 보내 드려요. 비밀번호는 필요 없어요.',
     label: '이메일 주소',
+    placeholder: 'name@example.com',
     send: '코드 받기',
     benefits: {
       backup: '경기, 연습 과제, 연속 기록을 백업해요.',

@@ -38,6 +38,7 @@ export const solution: Translation<typeof source> = {
     noRoute: '공 위치를 확인하거나 수비를 노려 보세요.',
     frozen:
       '수구가 1목적구에 붙어 있어서 그쪽으로는 칠 수 없어요. 쿠션이나 다른 공을 먼저 치거나 재배치를 요청하세요.',
+    outOfRange: '적용 범위: {{range}}',
     showBest: '추천 보기',
     clearConstraints: '조건 없이 풀기',
   },

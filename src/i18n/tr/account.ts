@@ -14,7 +14,7 @@ export const account: Translation<typeof source> = {
       'Kayıtlarınız bu telefonda. Yedeklemek ve diğer cihazlarınızda kullanmak için giriş yapın.',
   },
   expired: {
-    title: 'Eşitleme duraklatıldı',
+    title: 'Eşitleme durdu',
     message:
       'Oturumunuz kapandı. Kayıtlarınız hâlâ bu telefonda. Eşitlemek için yeniden giriş yapın.',
   },
@@ -26,6 +26,7 @@ export const account: Translation<typeof source> = {
     title: 'Gelişiminizi koruyun',
     message: 'E-postanıza bir kod göndeririz. Şifre gerekmez.',
     label: 'E-posta adresi',
+    placeholder: 'ad@example.com',
     send: 'Kodu gönder',
     benefits: {
       backup: 'Maçlarınız, alıştırmalarınız ve günlük seriniz yedeklenir.',
@@ -75,15 +76,15 @@ export const account: Translation<typeof source> = {
       description: 'Son kayıtlarınız alınıyor.',
     },
     retrying: {
-      title: 'Eşitlenemedi, tekrar denenecek',
+      title: 'Hata oldu, tekrar denenecek',
       description: 'Kayıtlarınız bu telefonda güvende.',
     },
     offline: {
-      title: 'Çevrimdışısınız',
+      title: 'Bağlantı yok',
       description: 'Bağlantı gelince eşitleme devam eder.',
     },
-    pending_one: '{{number}} değişiklik gönderilmeyi bekliyor.',
-    pending_other: '{{number}} değişiklik gönderilmeyi bekliyor.',
+    pending_one: '{{number}} değişiklik sırada bekliyor.',
+    pending_other: '{{number}} değişiklik sırada bekliyor.',
     syncNow: 'Şimdi eşitle',
   },
   failed: {

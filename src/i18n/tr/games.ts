@@ -19,7 +19,7 @@ export const games: Translation<typeof source> = {
   inningCount_one: '{{count}} isteka',
   inningCount_other: '{{count}} isteka',
   averageValue: 'Ortalama {{average}}',
-  highRunValue: 'En yüksek seri {{highRun}}',
+  highRunValue: 'Seri {{highRun}}',
   form: {
     editTitle: 'Maçı düzenle',
     date: 'Tarih',
@@ -60,6 +60,6 @@ export const games: Translation<typeof source> = {
     discard: 'Maçı iptal et',
     discardTitle: 'Bu maç iptal edilsin mi?',
     discardMessage: 'Skor silinir ve Geçmiş’e hiçbir şey eklenmez.',
-    keepPlaying: 'Oynamaya devam et',
+    keepPlaying: 'Maça devam et',
   },
 };

@@ -28,8 +28,8 @@ export const practice: Translation<typeof source> = {
     S: 'Alt bantta {{aim}}',
     W: 'Sol bantta {{aim}}',
     E: 'Sağ bantta {{aim}}',
-    left: 'Soldan {{thickness}}, {{angle}} kesme',
-    right: 'Sağdan {{thickness}}, {{angle}} kesme',
+    left: 'Soldan {{thickness}}; {{angle}} kesme',
+    right: 'Sağdan {{thickness}}; {{angle}} kesme',
   },
   withFineAim: '{{equation}}. Hassas hedef {{aim}}.',
   plan: {

@@ -38,6 +38,7 @@ export const solution: Translation<typeof source> = {
     noRoute: 'Topların yerini kontrol edin ya da karot oynayın.',
     frozen:
       'Vuruş topu ilk topa yapışık, bu yüzden ona doğru vuramazsınız. Önce banda veya diğer topa oynayın ya da topları noktalarına dizdirin.',
+    outOfRange: 'Geçerli aralık: {{range}}',
     showBest: 'En iyisini göster',
     clearConstraints: 'Serbest çöz',
   },
@@ -88,7 +89,7 @@ export const solution: Translation<typeof source> = {
     saved: 'Pozisyon Geçmiş’e kaydedildi.',
   },
   log: {
-    title: 'Deneme ekle',
+    title: 'Sonucu gir',
     madeLogged: 'Sayı kaydedildi.',
     missLogged: 'Kaçan vuruş kaydedildi.',
   },

@@ -16,7 +16,7 @@ export const systems: Translation<typeof source> = {
   arithmetic: {
     corner5: 'çıkış {{start}} − varış {{arrival}}',
     plus: 'varış {{arrival}} − çıkış {{start}}',
-    reverse: '(çıkış {{start}} + 2. bant {{arrival}} − {{constant}}) × 2/3',
+    reverse: '(çıkış {{start}} + ikinci bant {{arrival}} − {{constant}}) × 2/3',
     crossTable: 'çıkış {{start}} − ({{start}} − varış {{arrival}}) ÷ 3',
     endRail: 'çıkış {{start}} × varış {{arrival}}{{divisor}}',
   },

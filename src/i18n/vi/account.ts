@@ -26,6 +26,7 @@ export const account: Translation<typeof source> = {
     title: 'Giữ lại thành tích',
     message: 'Chúng tôi gửi mã qua email. Không cần mật khẩu.',
     label: 'Địa chỉ email',
+    placeholder: 'ten@example.com',
     send: 'Gửi mã',
     benefits: {
       backup: 'Trận đấu, bài tập và chuỗi ngày được sao lưu.',
@@ -86,8 +87,8 @@ export const account: Translation<typeof source> = {
     syncNow: 'Đồng bộ ngay',
   },
   failed: {
-    row_one: '{{number}} mục chưa đồng bộ được',
-    row_other: '{{number}} mục chưa đồng bộ được',
+    row_one: '{{number}} mục chưa đồng bộ',
+    row_other: '{{number}} mục chưa đồng bộ',
     title: 'Các mục chưa đồng bộ',
     message:
       'Máy chủ không nhận các mục này. Chúng vẫn còn trên máy. Hãy sửa rồi lưu để gửi lại, hoặc thử lại tất cả.',

@@ -45,13 +45,13 @@ export const daily: Translation<typeof source> = {
     unit: 'ngày liên tiếp',
     dayCount_one: '{{count}} ngày',
     dayCount_other: '{{count}} ngày',
-    freezes_one: '{{count}} lượt giữ chuỗi',
-    freezes_other: '{{count}} lượt giữ chuỗi',
+    freezes_one: '{{count}} lượt bù',
+    freezes_other: '{{count}} lượt bù',
     rules:
-      'Chuỗi dài nhất: {{best}} ngày. Mỗi lượt giữ chuỗi bù một ngày bỏ lỡ. Cứ 7 ngày bạn được một lượt, tối đa hai lượt.',
+      'Chuỗi dài nhất: {{best}} ngày. Mỗi lượt bù giữ chuỗi khi bạn bỏ lỡ một ngày. Cứ 7 ngày bạn được một lượt, tối đa hai lượt.',
     days: {
       played: 'đã trả lời',
-      frozen: 'đã dùng lượt giữ chuỗi',
+      frozen: 'đã dùng lượt bù',
       open: 'chưa trả lời',
       empty: 'không trả lời',
     },

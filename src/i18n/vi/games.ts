@@ -19,7 +19,7 @@ export const games: Translation<typeof source> = {
   inningCount_one: '{{count}} lượt cơ',
   inningCount_other: '{{count}} lượt cơ',
   averageValue: 'Hiệu suất {{average}}',
-  highRunValue: 'Sê-ri cao nhất {{highRun}}',
+  highRunValue: 'Sê-ri {{highRun}}',
   form: {
     editTitle: 'Sửa trận đấu',
     date: 'Ngày',
@@ -42,7 +42,7 @@ export const games: Translation<typeof source> = {
     title: 'Trận đang đấu',
     startTitle: 'Tính điểm trận đấu',
     startMessage: 'Bảng điểm hai người',
-    resume: 'Tiếp tục trận đấu',
+    resume: 'Đánh tiếp',
     start: 'Bắt đầu trận',
     playerTarget: 'Điểm đích của bạn',
     opponentTarget: 'Điểm đích đối thủ',

@@ -8,7 +8,7 @@ export const home: Translation<typeof source> = {
   findShot: 'Tìm đường bi',
   seeResult: 'Xem lời giải',
   resumeDrill: 'Tiếp tục bài đang tập',
-  nextInPlan: 'Bài tiếp theo trong kế hoạch',
+  nextInPlan: 'Theo kế hoạch',
   learnSystem: 'Tìm hiểu cách tính',
   accuracy: 'Tỉ lệ trúng của bạn {{accuracy}}',
   welcome: {

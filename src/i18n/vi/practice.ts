@@ -52,7 +52,7 @@ export const practice: Translation<typeof source> = {
     },
     accuracyGoal: 'Cho mục tiêu tỉ lệ trúng {{target}}',
     averageGoal: 'Cho mục tiêu hiệu suất {{target}}',
-    weeklyFocus: 'Bộ số trọng tâm tuần này',
+    weeklyFocus: 'Trọng tâm tuần này',
     basics: 'Bài cơ bản ai cũng cần',
   },
   filters: {

@@ -38,6 +38,7 @@ export const solution: Translation<typeof source> = {
     noRoute: 'Hãy kiểm tra vị trí bi, hoặc đánh phòng thủ.',
     frozen:
       'Bi chủ dính bi 1 nên không được đánh thẳng vào nó. Hãy đánh băng hoặc bi còn lại trước, hoặc xin đặt lại bi.',
+    outOfRange: 'Phạm vi áp dụng: {{range}}',
     showBest: 'Xem đường tốt nhất',
     clearConstraints: 'Giải tự do',
   },
@@ -97,7 +98,7 @@ export const solution: Translation<typeof source> = {
     arrival: 'Về',
     margin: 'Sai số',
     chance: 'Trúng',
-    use: 'Dùng {{name}}',
+    use: 'Chọn: {{name}}',
     legend:
       'Với bi trước, số ngắm là độ dày. Về là nơi đường bi được vẽ đi tới. Sai số là mức ngắm lệch mà vẫn trúng.',
   },

@@ -4,11 +4,12 @@ import type {Translation} from '../types';
 export const systems: Translation<typeof source> = {
   formulas: {
     ballFirst: 'độ dày = 1 − sin(góc cắt)',
-    corner5: 'điểm ngắm = điểm đầu − điểm về',
-    plus: 'điểm ngắm = điểm về − điểm đầu',
-    reverse: 'điểm ngắm = (điểm đầu + băng 2 − {{constant}}) × 2/3',
-    crossTable: 'điểm ngắm = điểm đầu − (điểm đầu − điểm về) ÷ 3',
-    endRail: 'điểm ngắm = điểm đầu × điểm về{{divisor}}',
+    corner5: 'điểm\u00a0ngắm = điểm\u00a0đầu − điểm\u00a0về',
+    plus: 'điểm\u00a0ngắm = điểm\u00a0về − điểm\u00a0đầu',
+    reverse: 'điểm\u00a0ngắm = (điểm\u00a0đầu + băng 2 − {{constant}}) × 2/3',
+    crossTable:
+      'điểm\u00a0ngắm = điểm\u00a0đầu − (điểm\u00a0đầu − điểm\u00a0về) ÷ 3',
+    endRail: 'điểm\u00a0ngắm = điểm\u00a0đầu × điểm\u00a0về{{divisor}}',
     ticky: 'điểm ngắm = nửa bi vào ảnh gương của bi 1 qua một băng',
     umbrella: 'điểm ngắm = nửa bi vào ảnh gương của bi 1 qua hai băng',
   },

@@ -9,6 +9,7 @@ import {Row, Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useAppSelector} from 'data/hooks';
 import {selectFailedRecords, selectUnsyncedCount} from 'data/sync/selectors';
+import {addEmailBreakPoint} from 'i18n/addBreakPoints';
 import {useFormatter} from 'i18n/useFormatter';
 import {sizes} from 'theme/tokens';
 import {LIMITED_TEXT_SCALE} from 'theme/typography';
@@ -43,7 +44,7 @@ export function SignedInCard({email}: {email: string}): ReactElement {
           </Text>
           <Text variant="label" maxScale={LIMITED_TEXT_SCALE}>
             {/* A long address wraps at the zero-width space, not inside a word. */}
-            {email.replace('@', '\u200b@')}
+            {addEmailBreakPoint(email)}
           </Text>
         </Stack>
       </Row>
@@ -111,7 +112,9 @@ export function SignedInCard({email}: {email: string}): ReactElement {
       {openSheet === 'delete' && (
         <ConfirmSheet
           title={t('account.delete.title')}
-          message={t('account.delete.message', {email})}
+          message={t('account.delete.message', {
+            email: addEmailBreakPoint(email),
+          })}
           confirmLabel={t('account.delete.action')}
           isBusy={isBusy}
           onConfirm={model.deleteAccount}

@@ -10,6 +10,7 @@ import {selectFailedRecords, selectPendingRecords} from 'data/sync/selectors';
 import {selectSyncPhase, type SyncPhase} from 'data/sync/slice';
 import {useFormatter} from 'i18n/useFormatter';
 import {useSyncClient} from 'services/sync/SyncContext';
+import {useIsTextLarge} from 'theme/textScale';
 import {colors, radii, spacing} from 'theme/tokens';
 
 type SyncStatus = SyncPhase | 'partial';
@@ -39,6 +40,7 @@ function getSyncStatus(
 export function SyncStatusRow(): ReactElement {
   const {t} = useTranslation();
   const {formatNumber} = useFormatter();
+  const isTextLarge = useIsTextLarge();
   const client = useSyncClient();
   const phase = useAppSelector(selectSyncPhase);
   const pendingCount = useAppSelector(
@@ -50,8 +52,8 @@ export function SyncStatusRow(): ReactElement {
   const status = getSyncStatus(phase, pendingCount, failedCount);
   const {icon, tone} = APPEARANCES[status];
   return (
-    <Row gap="sm" style={styles.row}>
-      <Icon name={icon} color={TONE_COLORS[tone]} />
+    <Row gap={isTextLarge ? 'none' : 'sm'} style={styles.row}>
+      {!isTextLarge && <Icon name={icon} color={TONE_COLORS[tone]} />}
       <Stack gap="none" isFlexible accessible>
         <Text weight="extraBold">{t(`account.status.${status}.title`)}</Text>
         <Text tone="secondary">

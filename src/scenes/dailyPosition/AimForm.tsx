@@ -15,6 +15,7 @@ import type {Aim} from 'domain/systems/types';
 import {useFormatter} from 'i18n/useFormatter';
 import {usePracticeText} from 'i18n/usePracticeText';
 import {colors} from 'theme/tokens';
+import {LIMITED_TEXT_SCALE} from 'theme/typography';
 import {AimDiagram} from './AimDiagram';
 import {DirectionPicker} from './DirectionPicker';
 import {SystemGrid, SystemPicker} from './SystemChoice';
@@ -72,6 +73,7 @@ export function AimForm({puzzle, onSubmit}: Props): ReactElement {
               min={0}
               max={draft.groups[draft.groupIndex].aims.length - 1}
               step={1}
+              maxTextScale={LIMITED_TEXT_SCALE}
               onChange={model.chooseAim}
             />
             <Button

@@ -58,10 +58,13 @@ export const PositionCard = memo(function PositionCard({
         onPress={openInSolve}
         style={styles.positionButton}>
         <Layout gap="sm">
-          <TableThumbnail
-            balls={convertFromStoredLayout(position)}
-            ballColors={getBallColors(position)}
-          />
+          <Row>
+            {' '}
+            <TableThumbnail
+              balls={convertFromStoredLayout(position)}
+              ballColors={getBallColors(position)}
+            />
+          </Row>
           <Stack gap="none" isFlexible={!isTextLarge}>
             <Text weight="extraBold" numberOfLines={2}>
               {title}

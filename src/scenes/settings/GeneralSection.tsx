@@ -26,7 +26,7 @@ export function GeneralSection(): ReactElement {
     const [start, arrival, aim] = [5, 2, 3].map(diamonds =>
       notation === 'tens' ? diamonds * 10 : formatter.formatNumber(diamonds, 1),
     );
-    return `${start} − ${arrival} = ${aim}`;
+    return [start, '−', arrival, '=', aim].join('\u00a0');
   }
 
   return (

@@ -2,6 +2,7 @@ import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Stack} from 'components/Stack';
+import {addEmailBreakPoint} from 'i18n/addBreakPoints';
 import {useServices} from 'services/ServicesContext';
 import {CodeField} from './CodeField';
 import {StepScreen} from './StepScreen';
@@ -36,7 +37,9 @@ export function CodeStep({model, sentCode}: Props): ReactElement {
     <StepScreen
       icon="email-outline"
       title={t('account.code.title')}
-      message={t('account.code.message', {email: sentCode.email})}
+      message={t('account.code.message', {
+        email: addEmailBreakPoint(sentCode.email),
+      })}
       footer={
         <Button
           label={t('account.code.verify')}

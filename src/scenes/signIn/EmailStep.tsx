@@ -36,7 +36,7 @@ export function EmailStep({model}: {model: SignInViewModel}): ReactElement {
         error={model.error}
         onChangeText={model.changeEmailText}
         onSubmitEditing={model.sendCode}
-        placeholder="name@example.com"
+        placeholder={t('account.email.placeholder')}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

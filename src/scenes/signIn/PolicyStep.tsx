@@ -9,6 +9,7 @@ import {selectAccount, type LocalRecordPolicy} from 'data/account/slice';
 import {useAppSelector} from 'data/hooks';
 import {selectUnsyncedCount} from 'data/sync/selectors';
 import {useAnnouncement} from 'hooks/useAnnouncement';
+import {addEmailBreakPoint} from 'i18n/addBreakPoints';
 import {useFormatter} from 'i18n/useFormatter';
 import {colors} from 'theme/tokens';
 import {StepScreen} from './StepScreen';
@@ -33,7 +34,9 @@ export function PolicyStep({model, email}: Props): ReactElement {
   function renderOption(policy: LocalRecordPolicy): ReactElement {
     const isSelected = policy === selectedPolicy;
     const title = t(`account.policy.${policy}.title`);
-    const description = t(`account.policy.${policy}.description`, {email});
+    const description = t(`account.policy.${policy}.description`, {
+      email: addEmailBreakPoint(email),
+    });
     const warning =
       policy === 'replace' &&
       unsyncedCount > 0 &&
@@ -74,7 +77,9 @@ export function PolicyStep({model, email}: Props): ReactElement {
     <StepScreen
       icon="account-switch-outline"
       title={t('account.policy.title')}
-      message={t('account.policy.message', {email: owner?.email})}
+      message={t('account.policy.message', {
+        email: owner && addEmailBreakPoint(owner.email),
+      })}
       footer={
         <Button
           label={t(`account.policy.${selectedPolicy}.action`)}

@@ -2,8 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Icon} from 'components/Icon';
 import {GOOD_PROBABILITY} from 'components/StatusBadge';
-import {Tile} from 'components/StrokeTiles/Tile';
-import {Text} from 'components/Text';
+import {Tile, TileNumber} from 'components/StrokeTiles/Tile';
 import type {Solution} from 'domain/solver/types';
 import {useSystemText} from 'i18n/useSystemText';
 import {colors} from 'theme/tokens';
@@ -28,11 +27,10 @@ export function ChanceTile({solution}: {solution: Solution}): ReactElement {
       valueText={chance}
       lines={[]}
       note={t('solution.margin', {margin: formatMargin(solution)})}>
-      <Text
-        variant="heading"
-        tone={successProbability >= GOOD_PROBABILITY ? 'success' : 'primary'}>
-        {chance}
-      </Text>
+      <TileNumber
+        tone={successProbability >= GOOD_PROBABILITY ? 'success' : 'primary'}
+        text={chance}
+      />
     </Tile>
   );
 }

@@ -10,6 +10,7 @@ import {useAppDispatch} from 'data/hooks';
 import {MISS_TYPES, type MissType} from 'domain/records/schemas';
 import type {SystemId} from 'domain/systems/systemIds';
 import {useServices} from 'services/ServicesContext';
+import {styles} from './styles';
 
 interface Props {
   systemId: SystemId;
@@ -52,7 +53,7 @@ export function LogAttemptSheet({systemId, onDismiss}: Props): ReactElement {
         />
       }>
       <Text tone="secondary">{t('common.missPrompt')}</Text>
-      <Row isWrapping>
+      <Row isWrapping gap="xxs">
         {MISS_TYPES.map(missType => (
           <Button
             key={missType}
@@ -60,6 +61,7 @@ export function LogAttemptSheet({systemId, onDismiss}: Props): ReactElement {
             variant="secondary"
             label={t(`common.missTypes.${missType}`)}
             onPress={() => submitAttempt(missType)}
+            style={styles.missButton}
           />
         ))}
       </Row>

@@ -77,7 +77,7 @@ function NoPointNotice({viewModel}: Props): ReactElement | null {
   function getReason(): string {
     const [cueBall, firstBall] = viewModel.request.balls;
     if (status === 'outOfRange') {
-      return formatRange(systemId);
+      return t('solution.noPoint.outOfRange', {range: formatRange(systemId)});
     }
     if (areBallsTouching(cueBall, firstBall)) {
       return t('solution.noPoint.frozen');

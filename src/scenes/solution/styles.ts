@@ -23,12 +23,13 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     paddingRight: spacing.xs,
   },
-  noticeText: {flexGrow: 1, flexShrink: 1, flexBasis: 200},
+  noticeText: {flexGrow: 1, flexShrink: 1, flexBasis: 170},
   route: {
     flexDirection: 'row',
     alignItems: 'center',
     padding: spacing.xs,
     paddingRight: spacing.sm,
   },
+  missButton: {paddingHorizontal: spacing.xxs},
   alternativeRoute: {borderColor: colors.success},
 });
