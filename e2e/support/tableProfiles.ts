@@ -4,16 +4,14 @@ import {
 } from 'components/TableDiagram/projection';
 import {GUIDED_SHOTS} from 'domain/calibration/guidedShots';
 import {getArrivalContact} from 'domain/calibration/markedArrival';
+import {STANDARD_SETTINGS} from 'domain/calibration/resolveTable';
 import type {SystemId} from 'domain/systems/systemIds';
 import {HORIZONTAL_VIEW} from 'domain/table/tableView';
 import type {AppDriver} from './AppDriver';
 
 export const CLUB_PROFILE = {
   name: 'Club table 3',
-  clothSpeed: 3,
-  cushionResponse: 3,
-  observedArrivals: null,
-  offsets: {},
+  ...STANDARD_SETTINGS,
   cornerPoints: null,
 };
 

@@ -1,13 +1,11 @@
 import JSON5 from 'json5';
 import {z} from 'zod';
-import {resolveTable} from 'domain/calibration/resolveTable';
+import {resolveTable, STANDARD_SETTINGS} from 'domain/calibration/resolveTable';
 import {tableProfileSchema} from 'domain/records/schemas';
 import {solvePosition} from 'domain/solver/solve';
 import {SYSTEM_IDS} from 'domain/systems/systemIds';
 import {PlacementError} from 'domain/table/placement';
 import {formatSolutions, type SolutionOutput} from './formatSolutions';
-
-const REFERENCE_LEVEL = 3;
 
 /** Accepts NaN and infinities, so that placement validation can name the ball. */
 const coordinateSchema = z.custom<number>(value => typeof value === 'number', {
@@ -50,12 +48,7 @@ export function solveLine(line: string, lineNumber: number): LineOutput {
     const row: unknown = JSON5.parse(line);
     id = identifiedSchema.safeParse(row).data?.id ?? null;
     const {balls, systemId, offsets} = positionSchema.parse(row);
-    const table = resolveTable({
-      clothSpeed: REFERENCE_LEVEL,
-      cushionResponse: REFERENCE_LEVEL,
-      observedArrivals: null,
-      offsets: offsets ?? {},
-    });
+    const table = resolveTable({...STANDARD_SETTINGS, offsets: offsets ?? {}});
     const startMs = performance.now();
     const result = solvePosition({balls, table, systemId});
     const elapsedMs = Math.round(performance.now() - startMs);

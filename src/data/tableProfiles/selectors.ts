@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {STANDARD_SETTINGS} from 'domain/calibration/resolveTable';
 import type {RecordData} from 'domain/records/schemas';
 import {selectActiveProfile} from '../editor/selectors';
 import {selectEntities} from '../records/selectors';
@@ -8,10 +9,7 @@ export type ProfileValues = Omit<RecordData<'tableProfile'>, 'name'>;
 
 /** The standard table, from which every new profile starts. */
 export const STANDARD_PROFILE_VALUES: ProfileValues = {
-  clothSpeed: 3,
-  cushionResponse: 3,
-  observedArrivals: null,
-  offsets: {},
+  ...STANDARD_SETTINGS,
   cornerPoints: null,
 };
 

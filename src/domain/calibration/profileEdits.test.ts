@@ -5,14 +5,8 @@ import {
   replaceObservations,
   setTotalOffset,
 } from './profileEdits';
-import {resolveTable} from './resolveTable';
+import {resolveTable, STANDARD_SETTINGS} from './resolveTable';
 
-const SETTINGS = {
-  clothSpeed: 3,
-  cushionResponse: 3,
-  observedArrivals: null,
-  offsets: {},
-};
 const LONG_ARRIVALS = GUIDED_SHOTS.map(({arrival}) => arrival + 0.3);
 
 test('a typed total stores only the part that calibration does not give', () => {
@@ -26,7 +20,7 @@ test('a total equal to the calibrated offset removes the manual offset', () => {
 });
 
 test('the base offset does not depend on the manual offset', () => {
-  const calibrated = {...SETTINGS, observedArrivals: LONG_ARRIVALS};
+  const calibrated = {...STANDARD_SETTINGS, observedArrivals: LONG_ARRIVALS};
   const edited = {...calibrated, offsets: {corner5: -1}};
   expect(getBaseOffset(edited, resolveTable(edited), 'corner5')).toBe(
     getTotalOffset(resolveTable(calibrated), 'corner5'),
@@ -35,7 +29,7 @@ test('the base offset does not depend on the manual offset', () => {
 
 test('a calibration replaces the manual Corner-5 offset', () => {
   const settings = replaceObservations(
-    {...SETTINGS, offsets: {corner5: 0.5}},
+    {...STANDARD_SETTINGS, offsets: {corner5: 0.5}},
     LONG_ARRIVALS,
   );
   expect(settings.offsets).toEqual({});
@@ -43,7 +37,7 @@ test('a calibration replaces the manual Corner-5 offset', () => {
 
 test('a calibration keeps the total of another system that was set by hand', () => {
   const settings = replaceObservations(
-    {...SETTINGS, offsets: {plus: 0.4}},
+    {...STANDARD_SETTINGS, offsets: {plus: 0.4}},
     LONG_ARRIVALS,
   );
   expect(getTotalOffset(resolveTable(settings), 'plus')).toBe(0.4);

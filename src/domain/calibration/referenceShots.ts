@@ -17,6 +17,7 @@ import {
   listTracks,
   readArrival,
   simulateArrival,
+  type Track,
 } from 'domain/systems/track';
 import type {
   DiamondSystemDef,
@@ -24,7 +25,7 @@ import type {
   MirrorSystemId,
 } from 'domain/systems/types';
 import {convertDiamondsToMetres, type Point} from 'domain/table/coordinates';
-import {ORIENTATIONS} from 'domain/table/orientation';
+import {BASE_ORIENTATION} from 'domain/table/orientation';
 
 /**
  * Plays a typical shot of a system with `offset` added to its aim. Returns where
@@ -62,22 +63,24 @@ function getCentres([cueX, cueY, x, y]: Placement): [Point, Point] {
   ];
 }
 
-function listDiamondShots(system: DiamondSystemDef): ReferenceShot[] {
-  return listTracks(system, TRACK_GRID_SIZE).map(({start, arrival}) => {
-    const aim = system.computeAim(start, arrival);
-    return (offset, constants) =>
-      simulateArrival(system, start, aim + offset, constants);
-  });
+/** The shot returns its arrival number. */
+export function createTrackShot(
+  system: DiamondSystemDef,
+  {start, arrival}: Track,
+): ReferenceShot {
+  const aim = system.computeAim(start, arrival);
+  return (offset, constants) =>
+    simulateArrival(system, start, aim + offset, constants);
 }
 
-/** Measures how far the cue ball passes from the first ball's centre after the system's rails. */
-function createMirrorShot(
+/** The shot returns the cue ball's signed distance in metres from `ball` after the system's rails. */
+export function createMirrorShot(
   system: MirrorSystemDef,
-  placement: Placement,
+  cue: Point,
+  ball: Point,
 ): ReferenceShot {
-  const [cue, ball] = getCentres(placement);
   const balls = [cue, ball, ball] as const;
-  const [{aim}] = readMirrorSystem(balls, system, ORIENTATIONS[0]);
+  const [{aim}] = readMirrorSystem(balls, system, BASE_ORIENTATION);
   const railCount = system.rails.length;
   return (offset, constants) => {
     const directionRad = convertAimToDirection(balls, {
@@ -129,10 +132,12 @@ export function listReferenceShots(systemId: SystemId): ReferenceShot[] {
     case 'ballFirst':
       return [playBallFirstShot];
     case 'railFirst':
-      return listDiamondShots(system);
+      return listTracks(system, TRACK_GRID_SIZE).map(track =>
+        createTrackShot(system, track),
+      );
     default:
       return MIRROR_PLACEMENTS[system.id].map(placement =>
-        createMirrorShot(system, placement),
+        createMirrorShot(system, ...getCentres(placement)),
       );
   }
 }

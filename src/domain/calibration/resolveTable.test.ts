@@ -4,18 +4,11 @@ import {simulateShot} from 'domain/physics/simulateShot';
 import {CORNER5} from 'domain/systems/corner5';
 import {simulateArrival} from 'domain/systems/track';
 import {GUIDED_SHOTS} from './guidedShots';
-import {resolveTable, STANDARD_TABLE} from './resolveTable';
-
-const REFERENCE = {
-  clothSpeed: 3,
-  cushionResponse: 3,
-  observedArrivals: null,
-  offsets: {},
-};
+import {resolveTable, STANDARD_SETTINGS, STANDARD_TABLE} from './resolveTable';
 
 function resolveDeviation(deviation) {
   const observedArrivals = GUIDED_SHOTS.map(shot => shot.arrival + deviation);
-  return resolveTable({...REFERENCE, observedArrivals});
+  return resolveTable({...STANDARD_SETTINGS, observedArrivals});
 }
 
 function getLagDuration(settings) {
@@ -25,12 +18,12 @@ function getLagDuration(settings) {
     sideOffset: 0,
     verticalOffset: 0.3,
   };
-  const {constants} = resolveTable({...REFERENCE, ...settings});
+  const {constants} = resolveTable({...STANDARD_SETTINGS, ...settings});
   return simulateShot([{x: 0.7, y: 0.7}], stroke, constants).duration;
 }
 
 test('the reference levels give the standard table', () => {
-  expect(resolveTable(REFERENCE)).toEqual(STANDARD_TABLE);
+  expect(resolveTable(STANDARD_SETTINGS)).toEqual(STANDARD_TABLE);
 });
 
 test('arrivals as expected give the standard table', () => {
@@ -72,16 +65,18 @@ test.each([-1, 1.5])(
 );
 
 test('a manual offset changes nothing but that offset', () => {
-  expect(resolveTable({...REFERENCE, offsets: {corner5: 0.5}})).toEqual({
-    ...STANDARD_TABLE,
-    manualOffsets: {...STANDARD_TABLE.manualOffsets, corner5: 0.5},
-  });
+  expect(resolveTable({...STANDARD_SETTINGS, offsets: {corner5: 0.5}})).toEqual(
+    {
+      ...STANDARD_TABLE,
+      manualOffsets: {...STANDARD_TABLE.manualOffsets, corner5: 0.5},
+    },
+  );
 });
 
 test('inconsistent arrivals are ignored', () => {
-  expect(resolveTable({...REFERENCE, observedArrivals: [3, 4, 3]})).toEqual(
-    STANDARD_TABLE,
-  );
+  expect(
+    resolveTable({...STANDARD_SETTINGS, observedArrivals: [3, 4, 3]}),
+  ).toEqual(STANDARD_TABLE);
 });
 
 test('every valid profile gives bounded constants and offsets', () => {

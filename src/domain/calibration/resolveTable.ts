@@ -16,7 +16,7 @@ export type TableSettings = Pick<
 >;
 
 /** Changes of aim in diamonds, or in degrees of cut angle for `ballFirst`. */
-export type SystemOffsets = Readonly<Record<SystemId, number>>;
+type SystemOffsets = Readonly<Record<SystemId, number>>;
 
 export interface ResolvedTable {
   /** The constants with which every shot on this table is simulated. */
@@ -27,7 +27,13 @@ export interface ResolvedTable {
   readonly manualOffsets: SystemOffsets;
 }
 
-const REFERENCE_LEVEL = 3;
+export const STANDARD_SETTINGS: TableSettings = {
+  clothSpeed: 3,
+  cushionResponse: 3,
+  observedArrivals: null,
+  offsets: {},
+};
+
 /** Relative changes per level of cloth speed or cushion response. */
 const SLIDING_FRICTION_PER_LEVEL = -0.05;
 const ROLLING_FRICTION_PER_LEVEL = -0.15;
@@ -40,8 +46,9 @@ function createOffsets(getOffset: (id: SystemId) => number): SystemOffsets {
 }
 
 function scaleConstants(settings: TableSettings): PhysicsConstants {
-  const clothStep = settings.clothSpeed - REFERENCE_LEVEL;
-  const cushionStep = settings.cushionResponse - REFERENCE_LEVEL;
+  const clothStep = settings.clothSpeed - STANDARD_SETTINGS.clothSpeed;
+  const cushionStep =
+    settings.cushionResponse - STANDARD_SETTINGS.cushionResponse;
   const {slidingFriction, rollingFriction, cushionRestitution} =
     STANDARD_CONSTANTS;
   return {

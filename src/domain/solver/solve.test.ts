@@ -1,5 +1,9 @@
 import fc from 'fast-check';
-import {resolveTable, STANDARD_TABLE} from 'domain/calibration/resolveTable';
+import {
+  resolveTable,
+  STANDARD_SETTINGS,
+  STANDARD_TABLE,
+} from 'domain/calibration/resolveTable';
 import {simulateShot} from 'domain/physics/simulateShot';
 import {isCleanPoint} from 'domain/physics/verdict';
 import {convertAimToDirection} from 'domain/systems/aim';
@@ -23,10 +27,7 @@ function listScoring({ranking, otherRoutes, swappedSolution}) {
 
 function createTable(settings) {
   return resolveTable({
-    clothSpeed: 3,
-    cushionResponse: 3,
-    observedArrivals: null,
-    offsets: {},
+    ...STANDARD_SETTINGS,
     ...settings,
   });
 }
