@@ -1,19 +1,16 @@
 import {millisecondsInDay} from 'date-fns/constants';
+import {createRandom} from 'testing/random';
+
+const SEED = 20_270_111;
 
 /** A seeded source of random values and of instants in the sample's period. */
 export class Sampler {
-  private state = 20_270_111;
+  readonly getRandom = createRandom(SEED);
 
   constructor(
     readonly now: Date,
     private readonly dayCount: number,
   ) {}
-
-  /** The Park-Miller generator, in (0, 1). */
-  getRandom(): number {
-    this.state = (this.state * 48_271) % 2_147_483_647;
-    return this.state / 2_147_483_647;
-  }
 
   pickItem<Item>(items: readonly Item[]): Item {
     return items[Math.floor(this.getRandom() * items.length)];

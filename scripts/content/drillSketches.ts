@@ -4,7 +4,7 @@ import type {ShotFamily} from 'domain/solver/shotFamily';
 import type {SystemId} from 'domain/systems/systemIds';
 
 /** x and y in diamonds, in the orientation in which the systems are defined. */
-export type Diamonds = readonly [number, number];
+type Diamonds = readonly [number, number];
 
 interface BaseSketch {
   readonly missType: MissType;

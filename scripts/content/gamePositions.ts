@@ -10,16 +10,6 @@ import {BREAK_LAYOUT, separateBalls} from 'domain/table/placement';
 const MILLIMETRE = 0.001;
 const TURNS_PER_GAME = 60;
 
-/** Returns a seeded source of uniform values in (0, 1): the Park-Miller generator. */
-export function createRandom(seed: number): () => number {
-  const modulus = 2 ** 31 - 1;
-  let state = seed;
-  return () => {
-    state = (state * 48271) % modulus;
-    return state / modulus;
-  };
-}
-
 /** Plays a plausible ball-first stroke and returns the next player's position. */
 function playTurn(balls: BallLayout, getRandom: () => number): BallLayout {
   const directionRad = getHitDirection(

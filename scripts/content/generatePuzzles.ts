@@ -19,7 +19,8 @@ import {getDistance, type BallLayout} from 'domain/table/coordinates';
 import {BALL_DIAMETER, DIAMOND_SPACING} from 'domain/table/dimensions';
 import {isWithinRange} from 'domain/table/numbers';
 import {clampToTable} from 'domain/table/placement';
-import {createRandom, generateGamePositions} from './gamePositions';
+import {createRandom} from 'testing/random';
+import {generateGamePositions} from './gamePositions';
 import {
   getSuccessProbability,
   isSystemPoint,

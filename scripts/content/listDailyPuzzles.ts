@@ -1,8 +1,5 @@
 import {getPuzzle, type Puzzle} from 'domain/daily/puzzle';
-import {
-  convertDateToDayNumber,
-  convertDayNumberToDate,
-} from 'domain/daily/utcDate';
+import {listDates} from 'testing/dates';
 
 /** Returns the puzzles of `dayCount` consecutive dates. The engine test runs it under Hermes. */
 export function listDailyPuzzles({
@@ -12,8 +9,5 @@ export function listDailyPuzzles({
   firstDate: string;
   dayCount: number;
 }): Puzzle[] {
-  const firstDay = convertDateToDayNumber(firstDate);
-  return Array.from({length: dayCount}, (_, index) =>
-    getPuzzle(convertDayNumberToDate(firstDay + index)),
-  );
+  return listDates(firstDate, dayCount).map(getPuzzle);
 }

@@ -2,13 +2,13 @@
 import type {PhotoSize} from '../domain/camera/photoSize';
 import {
   getCrossProduct,
-  getDotProduct,
   getLength,
   scaleVector,
   subtractVectors,
   type Vector,
 } from '../domain/camera/vector';
 import type {Point} from '../domain/table/coordinates';
+import {getDotProduct} from '../domain/table/numbers';
 
 /** Positions are in table metres, with z up from the cloth. */
 export interface PinholeCamera {

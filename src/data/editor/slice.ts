@@ -6,12 +6,12 @@ import {BREAK_LAYOUT} from 'domain/table/placement';
 /** The built-in table. It has no record, and stands in for a deleted profile. */
 export const STANDARD_PROFILE_ID = 'standard';
 
-export const NO_STROKE_CONSTRAINTS = {
+export const NO_CONSTRAINTS = {
+  systemId: null,
   spin: null,
   speedLevel: null,
   thicknessEighths: null,
 };
-export const NO_CONSTRAINTS = {...NO_STROKE_CONSTRAINTS, systemId: null};
 
 interface EditorState {
   setup: ShotSetup;

@@ -29,8 +29,8 @@ test('the other parameters still converge when one is at its bound', () => {
   const [x, y] = fitLeastSquares({
     ...ROSENBROCK,
     bounds: [
-      [-2, 0.5],
-      [-2, 2],
+      {min: -2, max: 0.5},
+      {min: -2, max: 2},
     ],
   }).parameters;
   expect(x).toBe(0.5);

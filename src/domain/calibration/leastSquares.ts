@@ -1,10 +1,12 @@
+import {clampToRange, getDotProduct, type Range} from 'domain/table/numbers';
+
 export interface LeastSquaresProblem {
   /** Must return the same number of residuals for all parameters. */
   readonly getResiduals: (parameters: readonly number[]) => number[];
   readonly initialParameters: readonly number[];
   /** The finite-difference step of each parameter. */
   readonly steps: readonly number[];
-  readonly bounds?: readonly (readonly [min: number, max: number])[];
+  readonly bounds?: readonly Range[];
   readonly maxIterationCount: number;
 }
 
@@ -19,13 +21,6 @@ const MIN_RELATIVE_IMPROVEMENT = 1e-5;
 const MAX_DAMPING = 1e4;
 /** Gives a column of zeros the coefficient zero. */
 const MIN_PIVOT = 1e-12;
-
-export function getDotProduct(
-  left: readonly number[],
-  right: readonly number[],
-): number {
-  return left.reduce((sum, value, index) => sum + value * right[index], 0);
-}
 
 /**
  * Returns the coefficients with which `columns` best add up to `values`.
@@ -69,16 +64,14 @@ export function getJacobian(
 /** Finds a local minimum by the Levenberg-Marquardt method, within `bounds`. Deterministic. */
 export function fitLeastSquares(problem: LeastSquaresProblem): LeastSquaresFit {
   const {getResiduals, steps, bounds, maxIterationCount} = problem;
-  const evaluate = (parameters: readonly number[]): LeastSquaresFit => {
+  const evaluateFit = (parameters: readonly number[]): LeastSquaresFit => {
     const residuals = getResiduals(parameters);
     return {parameters, residuals, cost: getDotProduct(residuals, residuals)};
   };
-  const clamp = (value: number, index: number): number =>
-    bounds
-      ? Math.min(Math.max(value, bounds[index][0]), bounds[index][1])
-      : value;
+  const clampParameter = (value: number, index: number): number =>
+    bounds ? clampToRange(value, bounds[index]) : value;
 
-  let fit = evaluate(problem.initialParameters);
+  let fit = evaluateFit(problem.initialParameters);
   let damping = 1e-3;
   for (let iteration = 0; iteration < maxIterationCount; iteration++) {
     const {parameters, residuals, cost} = fit;
@@ -88,15 +81,18 @@ export function fitLeastSquares(problem: LeastSquaresProblem): LeastSquaresFit {
         const descent =
           -Math.sign(getDotProduct(column, residuals)) * steps[index];
         const isBlocked =
-          clamp(parameters[index] + descent, index) === parameters[index];
+          clampParameter(parameters[index] + descent, index) ===
+          parameters[index];
         return isBlocked ? column.fill(0) : column;
       },
     );
 
     while (fit.cost >= cost && damping <= MAX_DAMPING) {
       const changes = solveLinearLeastSquares(columns, residuals, damping);
-      const candidate = evaluate(
-        parameters.map((value, index) => clamp(value - changes[index], index)),
+      const candidate = evaluateFit(
+        parameters.map((value, index) =>
+          clampParameter(value - changes[index], index),
+        ),
       );
       const isBetter = candidate.cost < cost;
       fit = isBetter ? candidate : fit;

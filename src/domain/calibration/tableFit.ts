@@ -61,7 +61,10 @@ export function fitTable(
     ],
     initialParameters: MULTIPLIERS.map(() => 0),
     steps: MULTIPLIERS.map(() => 0.005),
-    bounds: MULTIPLIERS.map(({maxChange}) => [-maxChange, maxChange]),
+    bounds: MULTIPLIERS.map(({maxChange}) => ({
+      min: -maxChange,
+      max: maxChange,
+    })),
     maxIterationCount: 8,
   });
   const residuals = getArrivalResiduals(parameters);

@@ -1,11 +1,10 @@
 import type {Point} from 'domain/table/coordinates';
-import {divideRange} from 'domain/table/numbers';
+import {divideRange, getDotProduct} from 'domain/table/numbers';
 import type {Homography} from './homography';
 import {getDiagonal, type PhotoSize} from './photoSize';
 import {
   decomposeVector,
   getCrossProduct,
-  getDotProduct,
   getLength,
   scaleVector,
   type Vector,

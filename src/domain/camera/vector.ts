@@ -1,8 +1,6 @@
-export type Vector = readonly [x: number, y: number, z: number];
+import {getDotProduct} from 'domain/table/numbers';
 
-export function getDotProduct(left: Vector, right: Vector): number {
-  return left[0] * right[0] + left[1] * right[1] + left[2] * right[2];
-}
+export type Vector = readonly [x: number, y: number, z: number];
 
 export function getCrossProduct(left: Vector, right: Vector): Vector {
   return [

@@ -3,6 +3,7 @@ import {
   FINE_AIM_STEP,
   FORMULA_STEP,
   getAimPoint,
+  isSameRailRoute,
   readRailAim,
 } from 'domain/systems/aim';
 import {BALL_FIRST} from 'domain/systems/ballFirst';
@@ -16,7 +17,7 @@ import {
   type Point,
 } from 'domain/table/coordinates';
 import {DIAMOND_SPACING, TABLE_WIDTH} from 'domain/table/dimensions';
-import {clampToRange, roundToStep, type Range} from 'domain/table/numbers';
+import {clampToRange, listSteps} from 'domain/table/numbers';
 import {
   ORIENTATIONS,
   orientPoint,
@@ -43,15 +44,9 @@ export interface AimSelection {
   readonly aimIndex: number;
 }
 
-function listValues({min, max}: Range, step: number): number[] {
-  return Array.from({length: Math.round((max - min) / step) + 1}, (_, index) =>
-    roundToStep(min + index * step, step),
-  );
-}
-
 /** From the thinnest hit on the left, through a full hit, to the thinnest on the right. */
 function listBallAims(): BallAim[] {
-  const values = listValues(BALL_FIRST.aimRange, FINE_AIM_STEP);
+  const values = listSteps(BALL_FIRST.aimRange, FINE_AIM_STEP);
   const createAim = (side: BallAim['side'], value: number): BallAim => ({
     systemId: 'ballFirst',
     ballIndex: 1,
@@ -75,9 +70,8 @@ function isReachable(cue: Point, aim: RailAim): boolean {
     // A line along an axis belongs to two orientations.
     Math.min(Math.abs(aimPoint.x - cue.x), Math.abs(aimPoint.y - cue.y)) >
       0.001 &&
-    readAim?.rail === aim.rail &&
-    readAim.orientation.isXFlipped === aim.orientation.isXFlipped &&
-    readAim.orientation.isYFlipped === aim.orientation.isYFlipped
+    readAim !== null &&
+    isSameRailRoute(readAim, aim)
   );
 }
 
@@ -92,10 +86,7 @@ function listRailAims(
   return [...SYSTEMS[systemId].aimScales]
     .reverse()
     .flatMap(scale =>
-      listValues(
-        {min: scale[0].value, max: scale[scale.length - 1].value},
-        step,
-      )
+      listSteps({min: scale[0].value, max: scale[scale.length - 1].value}, step)
         .slice(1, -1)
         .map(value => ({
           systemId,

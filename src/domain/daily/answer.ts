@@ -2,7 +2,7 @@ import {STANDARD_TABLE} from 'domain/calibration/resolveTable';
 import type {RecordData} from 'domain/records/schemas';
 import {playShot} from 'domain/solver/playShot';
 import type {Shot} from 'domain/solver/types';
-import {convertDirectionToAim} from 'domain/systems/aim';
+import {convertDirectionToAim, isSameRailRoute} from 'domain/systems/aim';
 import {convertThicknessToCutAngle} from 'domain/systems/ballFirst';
 import type {Aim, BallAim} from 'domain/systems/types';
 import {roundToStep} from 'domain/table/numbers';
@@ -42,12 +42,7 @@ export function getAimDifference(aim: Aim, answer: Aim): number | null {
         )
       : null;
   }
-  const isSameRoute =
-    aim.systemId === answer.systemId &&
-    aim.rail === answer.rail &&
-    aim.orientation.isXFlipped === answer.orientation.isXFlipped &&
-    aim.orientation.isYFlipped === answer.orientation.isYFlipped;
-  return isSameRoute
+  return aim.systemId === answer.systemId && isSameRailRoute(aim, answer)
     ? roundToStep(Math.abs(aim.value - answer.value), 0.01)
     : null;
 }

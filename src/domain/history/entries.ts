@@ -1,6 +1,6 @@
 import {summarizeGames, type GameSummary} from 'domain/progress/average';
 import {compareStrings} from 'domain/progress/ordering';
-import {getCalendarDate} from 'domain/records/calendarDate';
+import {getCalendarDate, getMonth} from 'domain/records/calendarDate';
 import type {Game, Position} from 'domain/records/schemas';
 
 /** `date` is a local `yyyy-mm-dd` date. */
@@ -46,7 +46,7 @@ export function listHistoryEntries(
 export function groupByMonth(entries: readonly HistoryEntry[]): HistoryRow[] {
   const entriesByMonth = new Map<string, HistoryEntry[]>();
   entries.forEach(entry => {
-    const month = entry.date.slice(0, 7);
+    const month = getMonth(entry.date);
     const monthEntries = entriesByMonth.get(month) ?? [];
     monthEntries.push(entry);
     entriesByMonth.set(month, monthEntries);

@@ -3,7 +3,7 @@ import type {BallEvent, ShotEvent} from './types';
 
 export const REQUIRED_RAIL_COUNT = 3;
 /** A shot that reaches this many rails without a point is a miss. */
-export const MAX_RAIL_COUNT = 7;
+const MAX_RAIL_COUNT = 7;
 
 export interface Verdict {
   /** True for a point by the rules, with or without a kiss. */

@@ -1,3 +1,4 @@
+import {getMonth} from 'domain/records/calendarDate';
 import type {Attempt, DrillResult} from 'domain/records/schemas';
 import type {SystemId} from 'domain/systems/systemIds';
 import {addToTally, type Tally} from './accuracy';
@@ -14,10 +15,6 @@ interface MonthBucket extends Tally {
  * months that it spans, since sorting all records takes too long on Hermes.
  */
 export type AttemptIndex = Partial<Record<SystemId, Map<string, MonthBucket>>>;
-
-function getMonth(instant: string): string {
-  return instant.slice(0, 7);
-}
 
 /** Indexes the records of `systemIds` only. */
 export function createAttemptIndex(

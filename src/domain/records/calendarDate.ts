@@ -4,3 +4,8 @@ import {formatISO} from 'date-fns/formatISO';
 export function getCalendarDate(instant: Date | string): string {
   return formatISO(new Date(instant), {representation: 'date'});
 }
+
+/** Returns the `yyyy-mm` prefix of an ISO date or instant. */
+export function getMonth(isoDate: string): string {
+  return isoDate.slice(0, 7);
+}

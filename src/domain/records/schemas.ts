@@ -5,7 +5,7 @@ import {LIMITS} from './limits';
 export const MISS_TYPES = ['short', 'long', 'thin', 'thick', 'kiss'] as const;
 export type MissType = (typeof MISS_TYPES)[number];
 
-export const STARS = ['none', 'bronze', 'silver', 'gold'] as const;
+const STARS = ['none', 'bronze', 'silver', 'gold'] as const;
 export type Star = (typeof STARS)[number];
 
 function createTextSchema(maxLength: number): z.ZodString {
@@ -44,7 +44,7 @@ export const shotSetupSchema = z.object({
   thicknessEighths: z.int().min(1).max(8).nullable(),
 });
 
-export const positionSchema = shotSetupSchema.extend({
+const positionSchema = shotSetupSchema.extend({
   note: createTextSchema(LIMITS.maxNoteLength),
   createdAt: instantSchema,
 });
@@ -64,7 +64,7 @@ export const tableProfileSchema = z.object({
   cornerPoints: z.array(z.number().min(0).max(1)).length(8).nullable(),
 });
 
-export const attemptSchema = z.object({
+const attemptSchema = z.object({
   positionId: idSchema.nullable(),
   systemId: systemIdSchema,
   made: z.boolean(),
@@ -72,7 +72,7 @@ export const attemptSchema = z.object({
   date: instantSchema,
 });
 
-export const drillResultSchema = z.object({
+const drillResultSchema = z.object({
   drillId: idSchema,
   systemId: systemIdSchema,
   date: instantSchema,
@@ -82,7 +82,7 @@ export const drillResultSchema = z.object({
   star: z.enum(STARS),
 });
 
-export const gameSchema = z.object({
+const gameSchema = z.object({
   date: calendarDateSchema,
   opponent: createTextSchema(LIMITS.maxNameLength),
   points: pointCountSchema,
@@ -103,7 +103,7 @@ export const goalSchema = z.object({
   createdAt: instantSchema,
 });
 
-export const dailyEntrySchema = z.object({
+const dailyEntrySchema = z.object({
   /** The puzzle's UTC date, which is also the record id. */
   date: calendarDateSchema,
   systemId: systemIdSchema,
@@ -114,7 +114,7 @@ export const dailyEntrySchema = z.object({
   correct: z.boolean(),
 });
 
-export const streakSchema = z.object({
+const streakSchema = z.object({
   current: z.int().min(0).max(100_000),
   best: z.int().min(0).max(100_000),
   freezes: z.int().min(0).max(LIMITS.maxFreezeCount),
@@ -148,4 +148,3 @@ export type DrillResult = Entity<'drillResult'>;
 export type Game = Entity<'game'>;
 export type Goal = Entity<'goal'>;
 export type DailyEntry = Entity<'dailyEntry'>;
-export type Streak = Entity<'streak'>;

@@ -1,3 +1,4 @@
+import {getOppositeSide} from 'domain/systems/ballFirst';
 import {orientSetting} from 'domain/systems/strokeSetting';
 import type {Aim} from 'domain/systems/types';
 import type {BallLayout} from 'domain/table/coordinates';
@@ -22,8 +23,9 @@ export function orientLayout(
 
 export function orientAim(aim: Aim, orientation: Orientation): Aim {
   if (aim.systemId === 'ballFirst') {
-    const otherSide = aim.side === 'left' ? 'right' : 'left';
-    return isMirrored(orientation) ? {...aim, side: otherSide} : aim;
+    return isMirrored(orientation)
+      ? {...aim, side: getOppositeSide(aim.side)}
+      : aim;
   }
   return {
     ...aim,

@@ -12,6 +12,7 @@ import {
 import {
   convertCutAngleToThickness,
   convertThicknessToCutAngle,
+  getOppositeSide,
 } from 'domain/systems/ballFirst';
 import {SYSTEMS} from 'domain/systems/registry';
 import {createStroke} from 'domain/systems/strokeSetting';
@@ -49,10 +50,9 @@ function describeHit(aim: BallAim, offsetDeg: number): BallHit {
     FINE_AIM_STEP,
   );
   const eighths = Math.round(thickness * 8);
-  // An offset past a full hit continues on the other side of the ball.
-  const otherSide = aim.side === 'left' ? 'right' : 'left';
   return {
-    side: signedCutDeg < 0 ? otherSide : aim.side,
+    // An offset past a full hit continues on the other side of the ball.
+    side: signedCutDeg < 0 ? getOppositeSide(aim.side) : aim.side,
     thickness,
     eighths,
     isWholeEighth: thickness === convertEighthsToThickness(eighths),

@@ -2,6 +2,7 @@ import {
   STANDARD_TABLE,
   type ResolvedTable,
 } from 'domain/calibration/resolveTable';
+import {isSameRailRoute} from 'domain/systems/aim';
 import {readSystem} from 'domain/systems/readSystem';
 import type {RailAim, SystemReading} from 'domain/systems/types';
 import type {BallLayout} from 'domain/table/coordinates';
@@ -24,11 +25,8 @@ const SCAN_STEP = 0.03;
 function findReading(balls: BallLayout, aim: RailAim): SystemReading | null {
   const getDistance = (reading: SystemReading): number =>
     Math.abs(reading.aim.value - aim.value) + (reading.isInRange ? 0 : 1);
-  const readings = readSystem(balls, aim.systemId).filter(
-    ({aim: {rail, orientation}}) =>
-      rail === aim.rail &&
-      orientation.isXFlipped === aim.orientation.isXFlipped &&
-      orientation.isYFlipped === aim.orientation.isYFlipped,
+  const readings = readSystem(balls, aim.systemId).filter(reading =>
+    isSameRailRoute(reading.aim, aim),
   );
   readings.sort((left, right) => getDistance(left) - getDistance(right));
   return readings[0] ?? null;

@@ -81,6 +81,15 @@ export function convertDirectionToAim(
   );
 }
 
+/** Returns true if two aims are at the same rail in the same orientation. */
+export function isSameRailRoute(aim: RailAim, other: RailAim): boolean {
+  return (
+    aim.rail === other.rail &&
+    aim.orientation.isXFlipped === other.orientation.isXFlipped &&
+    aim.orientation.isYFlipped === other.orientation.isYFlipped
+  );
+}
+
 /** Returns a copy of `aim` with `value` rounded to a displayable step. */
 export function setAimValue<Type extends Aim>(aim: Type, value: number): Type {
   return {...aim, value: roundToStep(value, FINE_AIM_STEP)};

@@ -25,6 +25,10 @@ export function convertCutAngleToThickness(cutAngleDeg: number): number {
   return 1 - Math.sin(convertToRadians(cutAngleDeg));
 }
 
+export function getOppositeSide(side: HitSide): HitSide {
+  return side === 'left' ? 'right' : 'left';
+}
+
 /** Returns the direction from `cue` that hits `side` of `ball` at `thickness`. */
 export function getHitDirection(
   cue: Point,

@@ -9,7 +9,7 @@ import {
 import {isLongRail} from 'domain/table/rails';
 
 /** A system number and its point on the diamond line. */
-export interface ScaleAnchor {
+interface ScaleAnchor {
   readonly value: number;
   readonly point: Point;
   readonly rail: Rail;

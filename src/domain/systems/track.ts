@@ -11,6 +11,7 @@ import {DIAMOND_SPACING} from 'domain/table/dimensions';
 import {
   divideRange,
   isWithinRange,
+  listSteps,
   roundToStep,
   type Range,
 } from 'domain/table/numbers';
@@ -75,12 +76,8 @@ export function isTrackInRange(
 
 function combineTracks(
   system: DiamondSystemDef,
-  countValues: (range: Range) => number,
+  listValues: (range: Range) => number[],
 ): Track[] {
-  const listValues = (range: Range): number[] =>
-    divideRange(range, countValues(range)).map(value =>
-      roundToStep(value, FORMULA_STEP),
-    );
   return listValues(system.startRange)
     .flatMap(start =>
       listValues(system.arrivalRange).map(arrival => ({start, arrival})),
@@ -93,15 +90,14 @@ export function listTracks(
   system: DiamondSystemDef,
   gridSize: number,
 ): Track[] {
-  return combineTracks(system, () => gridSize);
+  return combineTracks(system, range =>
+    divideRange(range, gridSize).map(value => roundToStep(value, FORMULA_STEP)),
+  );
 }
 
 /** Returns every in-range track that the app can display. */
 export function listAllTracks(system: DiamondSystemDef): Track[] {
-  return combineTracks(
-    system,
-    ({min, max}) => Math.round((max - min) / FORMULA_STEP) + 1,
-  );
+  return combineTracks(system, range => listSteps(range, FORMULA_STEP));
 }
 
 /** Returns the cue ball and direction of the line from `start` through `aim`. */

@@ -9,7 +9,7 @@ import type {SystemId} from './systemIds';
 
 export type RailSystemId = Exclude<SystemId, 'ballFirst'>;
 export type MirrorSystemId = 'ticky' | 'umbrella';
-export type DiamondSystemId = Exclude<RailSystemId, MirrorSystemId>;
+type DiamondSystemId = Exclude<RailSystemId, MirrorSystemId>;
 
 /**
  * Every system is defined in the base orientation, in which the cue ball

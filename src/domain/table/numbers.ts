@@ -24,10 +24,28 @@ export function divideRange(range: Range, count: number): number[] {
   return Array.from({length: count}, (_, index) => range.min + index * step);
 }
 
+/** Returns the multiples of `step` from `range.min` to `range.max`. */
+export function listSteps({min, max}: Range, step: number): number[] {
+  return Array.from({length: Math.round((max - min) / step) + 1}, (_, index) =>
+    roundToStep(min + index * step, step),
+  );
+}
+
 export function convertToDegrees(angleRad: number): number {
   return (angleRad * 180) / Math.PI;
 }
 
 export function convertToRadians(angleDeg: number): number {
   return (angleDeg * Math.PI) / 180;
+}
+
+export function getDotProduct(
+  left: readonly number[],
+  right: readonly number[],
+): number {
+  let sum = 0;
+  for (let index = 0; index < left.length; index++) {
+    sum += left[index] * right[index];
+  }
+  return sum;
 }

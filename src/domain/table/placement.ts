@@ -14,12 +14,16 @@ import {
   TABLE_LENGTH,
   TABLE_WIDTH,
 } from './dimensions';
+import {clampToRange} from './numbers';
 
 /** Coordinates rounded to 0.1 mm can put a frozen ball this far inside a cushion or ball. */
 const ROUNDING_TOLERANCE = 0.0002;
 /** Keeps a moved ball clear of its neighbour despite floating-point error. */
 const TOUCHING_DISTANCE = BALL_DIAMETER + 1e-9;
 const MAX_SEPARATION_PASS_COUNT = 64;
+/** The bounds of a ball's centre. */
+const X_RANGE = {min: BALL_RADIUS, max: TABLE_LENGTH - BALL_RADIUS};
+const Y_RANGE = {min: BALL_RADIUS, max: TABLE_WIDTH - BALL_RADIUS};
 const BREAK_SPOT_OFFSET = 0.1825;
 const BALL_NAMES = ['cue ball', 'first object ball', 'second object ball'];
 
@@ -46,8 +50,8 @@ export class PlacementError extends Error {
 /** Returns the nearest ball centre that is inside the cushions. */
 export function clampToTable(point: Point): Point {
   return {
-    x: Math.min(Math.max(point.x, BALL_RADIUS), TABLE_LENGTH - BALL_RADIUS),
-    y: Math.min(Math.max(point.y, BALL_RADIUS), TABLE_WIDTH - BALL_RADIUS),
+    x: clampToRange(point.x, X_RANGE),
+    y: clampToRange(point.y, Y_RANGE),
   };
 }
 
@@ -152,8 +156,7 @@ function formatProblem(
     return `${subject} has a non-finite coordinate.`;
   }
   if (problem === 'offTable') {
-    const {x, y} = clampToTable({x: Infinity, y: Infinity});
-    return `${subject} is off the table: x must be ${BALL_RADIUS} to ${x.toFixed(5)} m and y ${BALL_RADIUS} to ${y.toFixed(5)} m.`;
+    return `${subject} is off the table: x must be ${BALL_RADIUS} to ${X_RANGE.max.toFixed(5)} m and y ${BALL_RADIUS} to ${Y_RANGE.max.toFixed(5)} m.`;
   }
   const overlappedBalls = BALL_INDICES.filter(
     index =>

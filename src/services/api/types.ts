@@ -3,9 +3,9 @@ import type {components} from './schema';
 
 type Schemas = components['schemas'];
 
-export type CodeRequest = Schemas['CodeRequest'];
-export type CodeResponse = Schemas['CodeResponse'];
-export type VerifyRequest = Schemas['VerifyRequest'];
+type CodeRequest = Schemas['CodeRequest'];
+type CodeResponse = Schemas['CodeResponse'];
+type VerifyRequest = Schemas['VerifyRequest'];
 export type VerifyResponse = Schemas['VerifyResponse'];
 export type SyncRecord = Schemas['SyncRecord'];
 export type PushResponse = Schemas['PushResponse'];
