@@ -43,6 +43,23 @@ test('every English plural has both forms', () => {
   expect(getStems('_one')).toEqual(getStems('_other'));
 });
 
+function findMatchingKeys(resources, pattern) {
+  return flattenStrings(resources)
+    .filter(([, text]) => pattern.test(text))
+    .map(([key]) => key);
+}
+
+test('no Korean particle depends on the last sound of a placeholder', () => {
+  // An angle always ends in a degree sign, so its particle is fixed.
+  const variableParticle =
+    /(?<!angle)}}(은|는|이|가|을|를|과|와|으로|로|이에요|예요)(?![가-힣])/;
+  expect(findMatchingKeys(ko, variableParticle)).toEqual([]);
+});
+
+test('no Turkish suffix depends on the vowels of a placeholder', () => {
+  expect(findMatchingKeys(tr, /\}\}['’\p{L}]/u)).toEqual([]);
+});
+
 test('the first supported device language is the default', () => {
   expect(findSupportedLanguage(['de', 'tr', 'en'])).toBe('tr');
 });

@@ -2,7 +2,7 @@ import type {camera as source} from '../en/camera';
 import type {Translation} from '../types';
 
 export const camera: Translation<typeof source> = {
-  title: '카메라 배치',
+  title: '카메라로 배치',
   allow: '카메라 허용',
   placeByHand: '직접 공 놓기',
   undetermined: {

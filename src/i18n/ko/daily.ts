@@ -29,7 +29,7 @@ export const daily: Translation<typeof source> = {
     close: '득점은 아니지만 정답으로 인정돼요. 차이: {{difference}}',
     wrongAim: '시스템은 맞았지만 조준이 빗나갔어요. 차이: {{difference}}',
     wrongRoute: '시스템은 맞았지만 방향이 달라요. 두 샷을 비교해 보세요.',
-    wrongSystem: '이 배치에 {{system}} 방식은 맞지 않아요.',
+    wrongSystem: '{{system}}에 맞는 배치가 아니에요.',
   },
   yourShot: '내 샷: {{system}}',
   solution: '풀이: {{system}}',

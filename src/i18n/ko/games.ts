@@ -29,7 +29,7 @@ export const games: Translation<typeof source> = {
     highRunRange: '이 점수라면 하이런은 {{min}}~{{max}} 사이예요.',
     linkedDrills: '연결한 연습 과제',
     linkedDrillsHint:
-      '이 경기를 위해 친 연습 과제를 연결하면 성장 탭에서 효과를 볼 수 있어요.',
+      '이 경기 전에 한 연습 과제를 연결하면 성장 탭에서 효과를 볼 수 있어요.',
     chooseDrills: '연습 과제 고르기',
     saved: '경기를 저장했어요',
     delete: '경기 삭제',
@@ -40,7 +40,7 @@ export const games: Translation<typeof source> = {
   live: {
     title: '실시간 경기',
     startTitle: '점수판 열기',
-    startMessage: '두 사람을 위한 점수판',
+    startMessage: '두 사람의 점수를 세어요',
     resume: '경기 이어 하기',
     start: '경기 시작',
     playerTarget: '내 목표 점수',

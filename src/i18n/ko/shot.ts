@@ -6,7 +6,7 @@ export const shot: Translation<typeof source> = {
   play: '샷 재생',
   stop: '재생 멈추기',
   aim: '조준',
-  throughDiamond: '포인트를 보고',
+  throughDiamond: '포인트 기준',
   thickness: '두께',
   hitSides: {
     left: '왼쪽 면',

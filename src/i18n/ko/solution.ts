@@ -44,7 +44,7 @@ export const solution: Translation<typeof source> = {
   },
   swap: {
     title: '{{color}} 공을 먼저 노려 보세요',
-    message: '득점 확률은 {{chance}}예요.',
+    message: '득점 확률 {{chance}}',
     action: '바꾸기',
   },
   explanation: {

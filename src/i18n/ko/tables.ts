@@ -4,7 +4,7 @@ import type {Translation} from '../types';
 export const tables: Translation<typeof source> = {
   title: '내 당구대',
   intro:
-    '당구대마다 구름이 조금씩 달라요. 풀이는 여기서 고른 당구대를 기준으로 해요.',
+    '당구대마다 공 구름이 조금씩 달라요. 풀이는 여기서 고른 당구대를 기준으로 해요.',
   add: '당구대 추가',
   editNamed: '{{name}} 수정',
   standardDescription: '대대 기준, 보정 없음',
