@@ -8,7 +8,7 @@ import {
   tapPixels,
 } from './support/cameraAlign';
 import {expect, test} from './support/fixtures';
-import {getDiagram} from './support/solveEditor';
+import {expectBall} from './support/solveEditor';
 import {launchWithClubTable} from './support/tableProfiles';
 
 /** The preview camera's balls, as the player who took the photo sees them. */
@@ -23,10 +23,7 @@ async function launchWithPhoto(app: AppDriver) {
 
 async function expectEditorToShow(app: AppDriver, descriptions: string[]) {
   for (const description of descriptions) {
-    await expect(getDiagram(app)).toHaveAttribute(
-      'aria-label',
-      new RegExp(description),
-    );
+    await expectBall(app, description);
   }
 }
 

@@ -5,6 +5,7 @@ import {expect, test} from './support/fixtures';
 import {
   chooseSystem,
   dragBall,
+  expectBall,
   getDiagram,
   getPagePoint,
   holdDrag,
@@ -13,10 +14,6 @@ import {
 
 const BREAK_CUE_BALL =
   'Cue ball, white: 2.5 diamonds from the left, 2.0 from the bottom.';
-
-async function expectBall(app, description) {
-  await expect(getDiagram(app)).toHaveAccessibleName(new RegExp(description));
-}
 
 test.beforeEach(async ({app}) => {
   await app.launch();

@@ -24,7 +24,7 @@ const WALL_X = -6;
 const NEIGHBOUR_ORIGINS = [-2.9, 0, 2.9].map(y => ({x: -4.6, y}));
 const ORIGIN = {x: 0, y: 0};
 
-function project(
+function projectToCanvas(
   x: number,
   y: number,
   height: number,
@@ -85,10 +85,10 @@ function listOutline(origin: Point, outset: number, height: number): Point[] {
   const [minX, maxX] = [origin.x - outset, origin.x + TABLE_LENGTH + outset];
   const [minY, maxY] = [origin.y - outset, origin.y + TABLE_WIDTH + outset];
   return [
-    project(minX, minY, height),
-    project(minX, maxY, height),
-    project(maxX, maxY, height),
-    project(maxX, minY, height),
+    projectToCanvas(minX, minY, height),
+    projectToCanvas(minX, maxY, height),
+    projectToCanvas(maxX, maxY, height),
+    projectToCanvas(maxX, minY, height),
   ];
 }
 
@@ -107,18 +107,19 @@ function fillNearSide(
 
 function drawRoom(context: Context): void {
   const {width, height} = SCENE_CAMERA.size;
-  context.fillStyle = createGlow(context, project(2, 0.7, FLOOR_HEIGHT), 950, [
-    '#5b4a41',
-    '#3a2f2b',
-    '#191514',
-  ]);
+  context.fillStyle = createGlow(
+    context,
+    projectToCanvas(2, 0.7, FLOOR_HEIGHT),
+    950,
+    ['#5b4a41', '#3a2f2b', '#191514'],
+  );
   context.fillRect(0, 0, width, height);
   context.strokeStyle = 'rgba(0,0,0,0.22)';
   context.lineWidth = 2;
   for (let y = -6; y <= 7; y += 0.3) {
     context.beginPath();
     for (const x of [WALL_X, 4.2]) {
-      const pixel = project(x, y, FLOOR_HEIGHT);
+      const pixel = projectToCanvas(x, y, FLOOR_HEIGHT);
       context.lineTo(pixel.x, pixel.y);
     }
     context.stroke();
@@ -127,23 +128,26 @@ function drawRoom(context: Context): void {
     fillPolygon(
       context,
       [
-        project(WALL_X, -9, FLOOR_HEIGHT),
-        project(WALL_X, 10, FLOOR_HEIGHT),
-        project(WALL_X, 10, top),
-        project(WALL_X, -9, top),
+        projectToCanvas(WALL_X, -9, FLOOR_HEIGHT),
+        projectToCanvas(WALL_X, 10, FLOOR_HEIGHT),
+        projectToCanvas(WALL_X, 10, top),
+        projectToCanvas(WALL_X, -9, top),
       ],
       fill,
     );
   fillWall(
     4,
-    createGlow(context, project(WALL_X, 0.7, 0.5), 700, ['#46413d', '#161515']),
+    createGlow(context, projectToCanvas(WALL_X, 0.7, 0.5), 700, [
+      '#46413d',
+      '#161515',
+    ]),
   );
   fillWall(0.2, '#2a1d17');
 }
 
 function drawDiamonds(context: Context, origin: Point): void {
   const drawDiamond = (x: number, y: number): void => {
-    const pixel = project(origin.x + x, origin.y + y, RAIL_HEIGHT);
+    const pixel = projectToCanvas(origin.x + x, origin.y + y, RAIL_HEIGHT);
     fillEllipse(context, pixel, 0.007 * pixel.scale, 0.55, '#ece6d6');
   };
   for (let index = 0; index <= 8; index++) {
@@ -158,7 +162,7 @@ function drawDiamonds(context: Context, origin: Point): void {
 }
 
 function drawTable(context: Context, origin: Point): void {
-  const centre = project(origin.x + 1.6, origin.y + TABLE_WIDTH / 2, 0);
+  const centre = projectToCanvas(origin.x + 1.6, origin.y + TABLE_WIDTH / 2, 0);
   const lightRadius = 1.7 * centre.scale;
   context.filter = 'blur(24px)';
   fillPolygon(
@@ -216,12 +220,12 @@ function drawLamp(context: Context, origin: Point): void {
 }
 
 function drawBall(context: Context, ball: Point, color: string): void {
-  const centre = project(ball.x, ball.y, BALL_RADIUS);
+  const centre = projectToCanvas(ball.x, ball.y, BALL_RADIUS);
   const radius = BALL_RADIUS * centre.scale;
   const highlight = {x: centre.x - 0.15 * radius, y: centre.y - 0.55 * radius};
   fillEllipse(
     context,
-    project(ball.x, ball.y, 0),
+    projectToCanvas(ball.x, ball.y, 0),
     1.1 * radius,
     0.45,
     'rgba(3,18,48,0.6)',

@@ -85,3 +85,7 @@ export async function launchWithExample(
 export function getAimValue(app: AppDriver) {
   return app.page.getByTestId('aim-value');
 }
+
+export async function expectBall(app: AppDriver, description: string) {
+  await expect(getDiagram(app)).toHaveAccessibleName(new RegExp(description));
+}

@@ -4,7 +4,7 @@ import {resolveTable, STANDARD_SETTINGS} from 'domain/calibration/resolveTable';
 import {tableProfileSchema} from 'domain/records/schemas';
 import {solvePosition} from 'domain/solver/solve';
 import {SYSTEM_IDS} from 'domain/systems/systemIds';
-import {PlacementError} from 'domain/table/placement';
+import {PlacementError} from 'domain/table/validateLayout';
 import {formatSolutions, type SolutionOutput} from './formatSolutions';
 
 /** Accepts NaN and infinities, so that placement validation can name the ball. */

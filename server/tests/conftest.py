@@ -84,11 +84,11 @@ def sign_in(client, database, mailbox):
 def create_device(api_url, database):
     devices = []
 
-    def create(email=EMAIL, url=api_url):
+    def create_signed_in_device(email=EMAIL, url=api_url):
         devices.append(Device(url, insert_token(database, email, os.environ["TOKEN_SECRET"])))
         return devices[-1]
 
-    yield create
+    yield create_signed_in_device
     for created_device in devices:
         created_device.http.close()
 

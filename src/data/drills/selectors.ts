@@ -2,7 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {getUtcDate} from 'domain/daily/utcDate';
 import {findDrill, type Drill} from 'domain/drills/catalogue';
 import {createPlanItems, type PlanItem} from 'domain/drills/plan';
-import {summariseResults} from 'domain/drills/stars';
+import {summarizeResults} from 'domain/drills/stars';
 import {getWeekId, getWeeklyFocus} from 'domain/drills/weeklyFocus';
 import {getCalendarDate} from 'domain/records/calendarDate';
 import {
@@ -28,7 +28,7 @@ export interface Plan {
 
 export const selectDrillSummaries = createSelector(
   [(state: RootState) => selectEntities(state, 'drillResult')],
-  summariseResults,
+  summarizeResults,
 );
 
 export const selectUnfinishedDrills = createSelector(

@@ -25,7 +25,7 @@ async function createPlayer(storage = createMemoryStorage()) {
   const store = await createTestStore({storage, clock});
   return {
     store,
-    play: (outcomes, drill = DRILL) =>
+    recordAttempts: (outcomes, drill = DRILL) =>
       outcomes
         .map(outcome => store.dispatch(recordDrillAttempt(drill, outcome)))
         .at(-1),
@@ -39,8 +39,8 @@ async function createPlayer(storage = createMemoryStorage()) {
 
 describe('a drill in progress', () => {
   test('the tenth attempt saves one result and ends the session', async () => {
-    const {play, getResults, getAttempts} = await createPlayer();
-    play(SEVEN_MADE);
+    const {recordAttempts, getResults, getAttempts} = await createPlayer();
+    recordAttempts(SEVEN_MADE);
     expect(getResults()).toMatchObject([
       {
         drillId: DRILL.id,
@@ -54,8 +54,8 @@ describe('a drill in progress', () => {
 
   test('attempts survive a restart', async () => {
     const storage = createMemoryStorage();
-    const {store, play} = await createPlayer(storage);
-    play(['made', 'thin']);
+    const {store, recordAttempts} = await createPlayer(storage);
+    recordAttempts(['made', 'thin']);
     await store.flush();
     expect((await createPlayer(storage)).getAttempts()).toEqual([
       'made',
@@ -64,30 +64,31 @@ describe('a drill in progress', () => {
   });
 
   test('starting another drill keeps the attempts', async () => {
-    const {play, getAttempts} = await createPlayer();
-    play(['made']);
-    play(['long'], findDrill('plus-1'));
+    const {recordAttempts, getAttempts} = await createPlayer();
+    recordAttempts(['made']);
+    recordAttempts(['long'], findDrill('plus-1'));
     expect(getAttempts()).toEqual(['made']);
   });
 
   test('undo removes the last attempt', async () => {
-    const {store, play, getAttempts} = await createPlayer();
-    play(['made', 'long']);
+    const {store, recordAttempts, getAttempts} = await createPlayer();
+    recordAttempts(['made', 'long']);
     store.dispatch(undoDrillAttempt(DRILL));
     expect(getAttempts()).toEqual(['made']);
   });
 
   test('reopening deletes the result and restores nine attempts', async () => {
-    const {store, play, getAttempts, getResults} = await createPlayer();
-    store.dispatch(reopenDrill(DRILL, play(SEVEN_MADE)));
+    const {store, recordAttempts, getAttempts, getResults} =
+      await createPlayer();
+    store.dispatch(reopenDrill(DRILL, recordAttempts(SEVEN_MADE)));
     expect(getResults()).toEqual([]);
     expect(getAttempts()).toEqual(SEVEN_MADE.slice(0, 9));
   });
 
   test('a result reports the best before it', async () => {
-    const {play} = await createPlayer();
-    expect(play(SEVEN_MADE).previousBestCount).toBeNull();
-    expect(play(Array(10).fill('made')).previousBestCount).toBe(7);
+    const {recordAttempts} = await createPlayer();
+    expect(recordAttempts(SEVEN_MADE).previousBestCount).toBeNull();
+    expect(recordAttempts(Array(10).fill('made')).previousBestCount).toBe(7);
   });
 });
 
@@ -95,8 +96,8 @@ describe('the plan', () => {
   const listIds = entries => entries.map(entry => entry.drillId);
 
   test('an item is done once its drill is played', async () => {
-    const {play, getEntries} = await createPlayer();
-    play(SEVEN_MADE, getEntries()[1].drill);
+    const {recordAttempts, getEntries} = await createPlayer();
+    recordAttempts(SEVEN_MADE, getEntries()[1].drill);
     expect(getEntries().map(entry => entry.isDone)).toEqual([
       false,
       true,
@@ -107,9 +108,9 @@ describe('the plan', () => {
   });
 
   test('new statistics do not reorder a started plan', async () => {
-    const {store, play, getEntries} = await createPlayer();
+    const {store, recordAttempts, getEntries} = await createPlayer();
     const entries = getEntries();
-    play(SEVEN_MADE, entries[0].drill);
+    recordAttempts(SEVEN_MADE, entries[0].drill);
     store.dispatch(
       saveRecords('attempt', Array(9).fill({...ATTEMPT, systemId: 'ticky'})),
     );
@@ -117,8 +118,10 @@ describe('the plan', () => {
   });
 
   test('the last item finishes the plan, and a new one follows', async () => {
-    const {play, getEntries} = await createPlayer();
-    const results = getEntries().map(({drill}) => play(SEVEN_MADE, drill));
+    const {recordAttempts, getEntries} = await createPlayer();
+    const results = getEntries().map(({drill}) =>
+      recordAttempts(SEVEN_MADE, drill),
+    );
     expect(results.map(result => result.isPlanFinished)).toEqual([
       false,
       false,
@@ -132,7 +135,7 @@ describe('the plan', () => {
   });
 
   test('a result from before the plan completes no item', async () => {
-    const {store, play, getEntries} = await createPlayer();
+    const {store, recordAttempts, getEntries} = await createPlayer();
     const result = {
       drillId: 'corner5-1',
       systemId: 'corner5',
@@ -142,7 +145,7 @@ describe('the plan', () => {
       star: 'none',
     };
     store.dispatch(saveRecord('drillResult', result));
-    play(SEVEN_MADE, findDrill('umbrella-8'));
+    recordAttempts(SEVEN_MADE, findDrill('umbrella-8'));
     expect(
       getEntries().find(entry => entry.drillId === 'corner5-1').isDone,
     ).toBe(false);
@@ -154,8 +157,8 @@ describe('the plan', () => {
   ])(
     'a new week makes a new plan: at %s, %i item is done',
     async (instant, doneCount) => {
-      const {play, getEntries} = await createPlayer();
-      play(SEVEN_MADE, getEntries()[0].drill);
+      const {recordAttempts, getEntries} = await createPlayer();
+      recordAttempts(SEVEN_MADE, getEntries()[0].drill);
       expect(
         getEntries(new Date(instant)).filter(entry => entry.isDone),
       ).toHaveLength(doneCount);

@@ -81,13 +81,14 @@ test('inconsistent arrivals are ignored', () => {
 
 test('every valid profile gives bounded constants and offsets', () => {
   const level = fc.integer({min: 1, max: 5});
-  const tenths = (min, max) => fc.integer({min, max}).map(value => value / 10);
+  const createTenthsArbitrary = (min, max) =>
+    fc.integer({min, max}).map(value => value / 10);
   fc.assert(
     fc.property(
       level,
       level,
-      tenths(-20, 60),
-      fc.array(tenths(0, 7), {minLength: 3, maxLength: 3}),
+      createTenthsArbitrary(-20, 60),
+      fc.array(createTenthsArbitrary(0, 7), {minLength: 3, maxLength: 3}),
       (clothSpeed, cushionResponse, deviation, noise) => {
         const observedArrivals = GUIDED_SHOTS.map(
           ({arrival}, index) => arrival + deviation + noise[index],

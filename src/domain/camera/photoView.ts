@@ -63,16 +63,16 @@ export function listGridLines(view: PhotoView): [Point, Point][] {
       {length: Math.round(railLength / DIAMOND_SPACING) - 1},
       (_, index) => (index + 1) * DIAMOND_SPACING,
     );
-  const project = (x: number, y: number): Point =>
+  const getPixel = (x: number, y: number): Point =>
     projectToPhoto(view.homography, {x, y});
   return [
     ...listDiamonds(TABLE_LENGTH).map((x): [Point, Point] => [
-      project(x, 0),
-      project(x, TABLE_WIDTH),
+      getPixel(x, 0),
+      getPixel(x, TABLE_WIDTH),
     ]),
     ...listDiamonds(TABLE_WIDTH).map((y): [Point, Point] => [
-      project(0, y),
-      project(TABLE_LENGTH, y),
+      getPixel(0, y),
+      getPixel(TABLE_LENGTH, y),
     ]),
   ];
 }

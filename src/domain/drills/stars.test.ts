@@ -2,7 +2,7 @@ import {
   findNextThreshold,
   getBestStar,
   getStar,
-  summariseResults,
+  summarizeResults,
 } from './stars';
 
 test.each([
@@ -34,11 +34,11 @@ const RESULTS = [
 ];
 
 test('a worse result keeps the best star', () => {
-  expect(getBestStar(summariseResults(RESULTS), 'plus-1')).toBe('silver');
+  expect(getBestStar(summarizeResults(RESULTS), 'plus-1')).toBe('silver');
 });
 
 test('the last play is the latest date in any order of results', () => {
-  expect(summariseResults(RESULTS).get('plus-1').lastPlayedAt).toBe(
+  expect(summarizeResults(RESULTS).get('plus-1').lastPlayedAt).toBe(
     RESULTS[0].date,
   );
 });

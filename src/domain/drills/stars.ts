@@ -39,7 +39,7 @@ interface DrillSummary {
 /** Keyed by drill id. A drill without a result is absent. */
 export type DrillSummaries = ReadonlyMap<string, DrillSummary>;
 
-export function summariseResults(
+export function summarizeResults(
   results: readonly DrillResult[],
 ): DrillSummaries {
   const summaries = new Map<string, DrillSummary>();

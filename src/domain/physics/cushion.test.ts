@@ -1,7 +1,7 @@
 import {STANDARD_CONSTANTS} from './constants';
 import {resolveCushionImpact} from './cushion';
 
-function rebound(state, constants = STANDARD_CONSTANTS) {
+function simulateRebound(state, constants = STANDARD_CONSTANTS) {
   const ball = {
     time: 0,
     x: 1,
@@ -25,21 +25,25 @@ test('an elastic cushion without friction is an exact mirror', () => {
     cushionRestitutionLoss: 0,
     cushionFriction: 0,
   };
-  expect(rebound(spin, constants)).toMatchObject({vx: 1, vy: -2, ...spin});
+  expect(simulateRebound(spin, constants)).toMatchObject({
+    vx: 1,
+    vy: -2,
+    ...spin,
+  });
 });
 
 test('right spin sends a square hit to the right of the line of play', () => {
-  expect(rebound({vx: 0, sideSpin: 1.5}).vx).toBeGreaterThan(0.3);
+  expect(simulateRebound({vx: 0, sideSpin: 1.5}).vx).toBeGreaterThan(0.3);
 });
 
 test('a faster ball loses a larger share of its speed', () => {
-  expect(-rebound({vx: 0, vy: 4}).vy / 4).toBeLessThan(
-    -rebound({vx: 0, vy: 1}).vy,
+  expect(-simulateRebound({vx: 0, vy: 4}).vy / 4).toBeLessThan(
+    -simulateRebound({vx: 0, vy: 1}).vy,
   );
 });
 
 test('a slow ball with strong follow spin stays on the cushion', () => {
-  const ball = rebound({vx: 0, vy: 0.02, rollY: 1});
+  const ball = simulateRebound({vx: 0, vy: 0.02, rollY: 1});
   expect(ball.vy).toBeCloseTo(0, 12);
   expect(ball.rollY).toBeCloseTo(0, 12);
 });

@@ -14,7 +14,7 @@ import {judgeShot} from './verdict';
 const RUNS = {seed: 1, numRuns: 200};
 const TO_REST = {until: 'rest'};
 const anyShotArbitrary = fc.oneof(shotArbitrary, crowdedShotArbitrary);
-/** The liveliest table that a profile can produce. */
+/** The most elastic constants that a profile can produce. */
 const LIVELY_CONSTANTS = {
   ...STANDARD_CONSTANTS,
   cushionGrip: 1.3 * STANDARD_CONSTANTS.cushionGrip,
@@ -104,7 +104,7 @@ test('every ball comes to rest', () => {
 });
 
 test('a mirrored position gives the mirrored path', () => {
-  const mirror = ({x, y}) => ({x, y: TABLE_WIDTH - y});
+  const mirrorPoint = ({x, y}) => ({x, y: TABLE_WIDTH - y});
   fc.assert(
     fc.property(shotArbitrary, ({balls, stroke}) => {
       const mirroredStroke = {
@@ -114,14 +114,14 @@ test('a mirrored position gives the mirrored path', () => {
       };
       const shot = simulateShot(balls, stroke, STANDARD_CONSTANTS, TO_REST);
       const {events} = simulateShot(
-        balls.map(mirror),
+        balls.map(mirrorPoint),
         mirroredStroke,
         STANDARD_CONSTANTS,
         TO_REST,
       );
       expect(events).toHaveLength(shot.events.length);
       const distances = events.map((event, index) =>
-        getDistance(mirror(event), shot.events[index]),
+        getDistance(mirrorPoint(event), shot.events[index]),
       );
       expect(Math.max(...distances)).toBeLessThan(1e-6);
     }),

@@ -8,7 +8,7 @@ import {isCleanPoint} from './verdict';
 
 const CENTRE = {x: 1.42, y: 0.71};
 
-function play(balls, stroke, options) {
+function playStroke(balls, stroke, options) {
   const defaults = {
     speed: 2.1,
     directionRad: 0,
@@ -40,7 +40,7 @@ function getLegMidpoint(shot, eventIndex) {
 describe('degenerate placements', () => {
   test('a ball sent exactly into a corner makes two contacts and comes out', () => {
     const cue = {x: MIN_X + 0.5, y: MIN_Y + 0.5};
-    const shot = play([cue], {
+    const shot = playStroke([cue], {
       directionRad: getDirection(cue, {x: MIN_X, y: MIN_Y}),
     });
     const [first, second] = shot.events;
@@ -53,13 +53,17 @@ describe('degenerate placements', () => {
   test.each([0, 0.0001, -0.0001])(
     'a frozen ball (gap %d m) played into the cushion rebounds but earns no contact',
     gap => {
-      const shot = play([{x: 1, y: MIN_Y + gap}], {directionRad: -Math.PI / 2});
+      const shot = playStroke([{x: 1, y: MIN_Y + gap}], {
+        directionRad: -Math.PI / 2,
+      });
       expect(listNames(shot).slice(0, 2)).toEqual(['N', 'S']);
     },
   );
 
   test('a ball 1 mm off the cushion earns the contact', () => {
-    const shot = play([{x: 1, y: MIN_Y + 0.001}], {directionRad: -Math.PI / 2});
+    const shot = playStroke([{x: 1, y: MIN_Y + 0.001}], {
+      directionRad: -Math.PI / 2,
+    });
     expect(listNames(shot)[0]).toBe('S');
   });
 
@@ -70,7 +74,7 @@ describe('degenerate placements', () => {
   ])(
     'a frozen ball played along the cushion at $directionRad rad first reaches $rail',
     ({y, directionRad, rail}) => {
-      const {events} = play([{x: 1, y}], {directionRad});
+      const {events} = playStroke([{x: 1, y}], {directionRad});
       expect(events[0].rail).toBe(rail);
       expect(events[0].y).toBeCloseTo(y, 9);
       expect(events[1].rail).toBe(rail === 'E' ? 'W' : 'E');
@@ -82,7 +86,7 @@ describe('degenerate placements', () => {
       x: 1 + index * BALL_DIAMETER,
       y: 0.7,
     }));
-    const shot = play(balls, {}, {until: 'rest'});
+    const shot = playStroke(balls, {}, {until: 'rest'});
     expect(listNames(shot).slice(0, 2)).toEqual(['01', '12']);
     expect(shot.events[1].time).toBeCloseTo(0, 9);
     expect(getPositionAt(shot, 2, 0.3).x).toBeGreaterThan(1.5);
@@ -92,7 +96,7 @@ describe('degenerate placements', () => {
     'a stroke at %d rad does not move a touching ball',
     directionRad => {
       const balls = [CENTRE, {x: CENTRE.x + BALL_DIAMETER, y: CENTRE.y}];
-      expect(play(balls, {directionRad}).events[0].type).toBe('cushion');
+      expect(playStroke(balls, {directionRad}).events[0].type).toBe('cushion');
     },
   );
 
@@ -106,7 +110,7 @@ describe('degenerate placements', () => {
         {x: 0.3, y: 0.7},
         {x: 2, y: 0.7 + diameters * BALL_DIAMETER},
       ];
-      expect(listNames(play(balls, {speed: 4.6}))[0]).toBe(expected);
+      expect(listNames(playStroke(balls, {speed: 4.6}))[0]).toBe(expected);
     },
   );
 });
@@ -120,18 +124,18 @@ describe('a three-rail route', () => {
     sideOffset: -0.375,
     verticalOffset: 0.15,
   };
-  const route = play([cue, first], stroke, {ignoresKisses: true});
+  const route = playStroke([cue, first], stroke, {ignoresKisses: true});
   const second = getLegMidpoint(route, 3);
 
   test('scores on a ball after the third rail, and stops there', () => {
-    const shot = play([cue, first, second], stroke);
+    const shot = playStroke([cue, first, second], stroke);
     expect(listNames(shot)).toEqual(['01', 'N', 'W', 'S', '02']);
     expect(isCleanPoint(shot.verdict)).toBe(true);
     expect(shot.duration).toBe(shot.verdict.endEvent.time);
   });
 
   test('does not score on a ball after the second rail', () => {
-    const shot = play([cue, first, getLegMidpoint(route, 2)], stroke, {
+    const shot = playStroke([cue, first, getLegMidpoint(route, 2)], stroke, {
       until: 'rest',
     });
     expect(listNames(shot).slice(0, 4)).toEqual(['01', 'N', 'W', '02']);
@@ -139,11 +143,9 @@ describe('a three-rail route', () => {
   });
 
   test('stops at maxRailCount', () => {
-    expect(listNames(play([cue, first], stroke, {maxRailCount: 2}))).toEqual([
-      '01',
-      'N',
-      'W',
-    ]);
+    expect(
+      listNames(playStroke([cue, first], stroke, {maxRailCount: 2})),
+    ).toEqual(['01', 'N', 'W']);
   });
 
   test.each([0.2, 0.07, 0.05, 0, -0.05, -0.07, -0.2])(
@@ -152,7 +154,9 @@ describe('a three-rail route', () => {
       const {vx, vy} = route.events[4];
       const scale = offset / Math.hypot(vx, vy);
       const target = {x: second.x - vy * scale, y: second.y + vx * scale};
-      const shot = play([cue, first, target], stroke, {ignoresKisses: true});
+      const shot = playStroke([cue, first, target], stroke, {
+        ignoresKisses: true,
+      });
       expect(shot.missDistances[0]).toBeCloseTo(offset, 6);
       expect(shot.verdict.isPoint).toBe(Math.abs(offset) < BALL_DIAMETER);
     },
@@ -164,10 +168,12 @@ describe('a three-rail route', () => {
       first,
       getPositionAt(route, 1, route.events[0].time + 0.3),
     ];
-    expect(play(balls, stroke).verdict.kiss).toMatchObject({
+    expect(playStroke(balls, stroke).verdict.kiss).toMatchObject({
       ball: 1,
       otherBall: 2,
     });
-    expect(play(balls, stroke, {ignoresKisses: true}).verdict.kiss).toBeNull();
+    expect(
+      playStroke(balls, stroke, {ignoresKisses: true}).verdict.kiss,
+    ).toBeNull();
   });
 });

@@ -1,7 +1,7 @@
 import {isCleanPoint, judgeShot} from './verdict';
 
 /** Parses rails (`N`) and ball pairs (`01`) separated by spaces. Times are indices. */
-function judge(text) {
+function judgeContacts(text) {
   return judgeShot(
     text.split(' ').map((name, time) =>
       name.length === 1
@@ -25,7 +25,7 @@ test.each([
   ['six rails', '01 N W S E N W 02'],
   ['object balls that meet after the point', '01 N W S 02 12'],
 ])('%s is a clean point', (_name, text) => {
-  expect(isCleanPoint(judge(text))).toBe(true);
+  expect(isCleanPoint(judgeContacts(text))).toBe(true);
 });
 
 test.each([
@@ -35,7 +35,7 @@ test.each([
   ['rails alone', 'N W S E'],
   ['the second ball after the seventh rail', '01 N W S E N W S 02'],
 ])('%s is no point', (_name, text) => {
-  expect(judge(text).isPoint).toBe(false);
+  expect(judgeContacts(text).isPoint).toBe(false);
 });
 
 test.each([
@@ -44,14 +44,14 @@ test.each([
 ])(
   'a first ball that meets %s is a kiss, and the point stands',
   (_name, text) => {
-    const verdict = judge(text);
+    const verdict = judgeContacts(text);
     expect(verdict).toMatchObject({isPoint: true, kiss: {time: 2}});
     expect(isCleanPoint(verdict)).toBe(false);
   },
 );
 
 test('the rail count stops at the second ball', () => {
-  expect(judge('01 N W S E 02 N W')).toMatchObject({
+  expect(judgeContacts('01 N W S E 02 N W')).toMatchObject({
     railCount: 4,
     endEvent: {time: 5},
   });

@@ -55,9 +55,9 @@ export function* findSwappedSolution(
   search: Search,
   best: Solution,
 ): Steps<Solution | null> {
-  const isOnlyChance = best.status !== 'scores';
+  const hasNoScoringShot = best.status !== 'scores';
   const minScore = getRequiredScore(best);
-  const minProbability = isOnlyChance
+  const minProbability = hasNoScoringShot
     ? 0
     : best.successProbability + SIGNIFICANT_ADVANTAGE;
   if (minProbability > 1) {
@@ -65,7 +65,7 @@ export function* findSwappedSolution(
   }
   let pool = createBallPool(search, 2, BUDGETS.swappedScan);
   yield* pool.scanLines();
-  if (isOnlyChance) {
+  if (hasNoScoringShot) {
     pool = yield* scanUntilScoring(search, pool, 2);
   }
   const budget = BUDGETS.swappedRefinement * search.effort;

@@ -25,7 +25,7 @@ export interface Candidate {
   isExpanded: boolean;
 }
 
-/** A route is told apart by its first ball and three rails, and by its length. */
+/** A route is identified by its first ball and three rails, and by its length. */
 export const ROUTE_PREFIX_LENGTH = 4;
 const LONG_ROUTE_RAIL_COUNT = 5;
 
@@ -38,7 +38,7 @@ export function getRoute({events}: ShotResult): string {
 
 /** The scoring plans of one system. */
 export class CandidatePool {
-  /** `real` holds clean points; `kissFree` holds plans that only a kiss spoils. */
+  /** `real` holds clean points; `kissFree` holds plans that score only without their kiss. */
   readonly candidates: Record<SimulationMode, Candidate[]> = {
     real: [],
     kissFree: [],

@@ -18,7 +18,7 @@ import type {
   SolveRequest,
 } from './types';
 
-/** Disjoint from the errors that choose the shot, which would flatter it. */
+/** Disjoint from the errors that choose the shot, to avoid selection bias. */
 const DISPLAY_ERRORS = createStrokeErrors(1000, 120);
 const DISPLAY_BATCH_SIZE = 30;
 const MAX_MARGIN_STEP_COUNT = 50;

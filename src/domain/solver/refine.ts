@@ -10,24 +10,24 @@ const SEARCH_ERRORS = createStrokeErrors(1, 96);
 const BATCH_SIZE_RANGE = {min: 2, max: 8};
 /** The trials that a candidate needs before its neighbours are tried. */
 const EXPANSION_TRIAL_COUNT = 16;
-/** How many standard deviations of optimism exploration allows. */
+/** The upper confidence bound of exploration, in standard deviations. */
 const EXPLORATION_DEVIATION_COUNT = 1.7;
-/** Each expansion lowers its route's priority, so that other routes get a turn. */
+/** Each expansion lowers its route's priority, so that other routes are expanded too. */
 const CROWDING_PENALTY = 0.02;
-/** The share of the budget that goes into telling the best candidates apart. */
+/** The fraction of the budget that `racePool` spends. */
 const RACE_SHARE = 0.15;
 /** In thickness or diamonds. */
-const AIM_NUDGE = 0.02;
+const NEIGHBOUR_AIM_STEP = 0.02;
 /** How far half a step of speed or spin is expected to move the scoring window. */
 const RECENTRING_RADIUS = 0.08;
 
 /**
- * Returns a bound on the candidate's ranking score: optimistic for a positive
- * `deviationCount`, and cautious for a negative one.
+ * Returns a bound on the candidate's ranking score: upper for a positive
+ * `deviationCount`, and lower for a negative one.
  */
 function getScoreBound(candidate: Candidate, deviationCount: number): number {
   const {successCount, trialCount, bonus, penalty} = candidate;
-  // Two prior trials at 25% keep a lucky start from looking certain.
+  // A prior of two trials at 25% shrinks the estimate of a small sample.
   const probability = (successCount + 0.5) / (trialCount + 2);
   const deviation = 0.5 / Math.sqrt(trialCount + 1);
   return probability + deviationCount * deviation + bonus - penalty;
@@ -55,8 +55,8 @@ function expandCandidate(
   const {value} = plan.aim;
   candidate.isExpanded = true;
   for (const other of [
-    value - AIM_NUDGE,
-    value + AIM_NUDGE,
+    value - NEIGHBOUR_AIM_STEP,
+    value + NEIGHBOUR_AIM_STEP,
     line.getEasiestAim(value),
   ]) {
     if (isWithinRange(other, line.range)) {
@@ -75,8 +75,8 @@ function expandCandidate(
 }
 
 /**
- * Best-first search: the most promising candidate gets more trials and, once it
- * has proved itself, its neighbours join the pool.
+ * Best-first search: the candidate with the highest upper bound gets more trials
+ * and, after `EXPANSION_TRIAL_COUNT`, its neighbours join the pool.
  */
 function* explorePool(
   pool: CandidatePool,
@@ -89,7 +89,7 @@ function* explorePool(
   const endCount = simulator.simulationCount + simulationCount;
   const expansionCounts: Partial<Record<string, number>> = {};
   const queue = new PriorityQueue<Candidate>();
-  const enqueue = (candidate: Candidate): void => {
+  const enqueueCandidate = (candidate: Candidate): void => {
     const bound = getScoreBound(candidate, EXPLORATION_DEVIATION_COUNT);
     const expansionCount = expansionCounts[candidate.routeKey] ?? 0;
     if (!candidate.isExpanded && bound >= minScore) {
@@ -97,7 +97,7 @@ function* explorePool(
     }
   };
 
-  candidates.forEach(enqueue);
+  candidates.forEach(enqueueCandidate);
   yield null;
   while (simulator.simulationCount < endCount) {
     const candidate = queue.removeHighest();
@@ -106,13 +106,13 @@ function* explorePool(
     }
     if (candidate.trialCount < EXPANSION_TRIAL_COUNT) {
       runTrials(pool, candidate, mode);
-      enqueue(candidate);
+      enqueueCandidate(candidate);
     } else {
       const {routeKey} = candidate;
       const knownCount = candidates.length;
       expandCandidate(pool, candidate, mode);
       expansionCounts[routeKey] = (expansionCounts[routeKey] ?? 0) + 1;
-      candidates.slice(knownCount).forEach(enqueue);
+      candidates.slice(knownCount).forEach(enqueueCandidate);
     }
     if (simulator.takeYieldRequest()) {
       yield null;
@@ -130,7 +130,7 @@ function* racePool(
   const {simulator} = pool;
   const endCount = simulator.simulationCount + simulationCount;
   const queue = new PriorityQueue<Candidate>();
-  const enqueue = (candidate: Candidate): void => {
+  const enqueueCandidate = (candidate: Candidate): void => {
     const {trialCount} = candidate;
     const bound = getScoreBound(candidate, 1);
     if (
@@ -142,7 +142,7 @@ function* racePool(
     }
   };
 
-  pool.candidates[mode].forEach(enqueue);
+  pool.candidates[mode].forEach(enqueueCandidate);
   yield null;
   while (simulator.simulationCount < endCount) {
     const candidate = queue.removeHighest();
@@ -150,7 +150,7 @@ function* racePool(
       return;
     }
     runTrials(pool, candidate, mode);
-    enqueue(candidate);
+    enqueueCandidate(candidate);
     if (simulator.takeYieldRequest()) {
       yield null;
     }
@@ -205,22 +205,22 @@ export function* compareWithEasiestAim(
   const {line, plan} = candidate;
   const value = line.getEasiestAim(plan.aim.value);
   pool.addPlan(line, plan.setting, value);
-  const rival = pool.candidates.real.find(
+  const easiestCandidate = pool.candidates.real.find(
     other =>
       other.line === line &&
       other.plan.aim.value === value &&
       isSameSetting(other.plan.setting, plan.setting),
   );
-  if (!rival || rival === candidate) {
+  if (!easiestCandidate || easiestCandidate === candidate) {
     return candidate;
   }
-  for (const contender of [candidate, rival]) {
-    while (contender.trialCount < SEARCH_ERRORS.length) {
-      runTrials(pool, contender, 'real');
+  for (const comparedCandidate of [candidate, easiestCandidate]) {
+    while (comparedCandidate.trialCount < SEARCH_ERRORS.length) {
+      runTrials(pool, comparedCandidate, 'real');
       yield null;
     }
   }
-  return getScoreBound(rival, 0) > getScoreBound(candidate, 0)
-    ? rival
+  return getScoreBound(easiestCandidate, 0) > getScoreBound(candidate, 0)
+    ? easiestCandidate
     : candidate;
 }

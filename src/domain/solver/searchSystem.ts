@@ -8,7 +8,7 @@ import type {SystemId} from 'domain/systems/systemIds';
 import type {RailSystemId, SystemReading} from 'domain/systems/types';
 import {clampToRange, roundToStep} from 'domain/table/numbers';
 import {ORIENTATIONS} from 'domain/table/orientation';
-import {validateLayout} from 'domain/table/placement';
+import {validateLayout} from 'domain/table/validateLayout';
 import {createBallLines, EIGHTH} from './ballLines';
 import {BUDGETS} from './budgets';
 import {CandidatePool, type Candidate} from './candidates';

@@ -10,12 +10,13 @@ import {convertAimToDirection} from 'domain/systems/aim';
 import {createStroke, getTipCount} from 'domain/systems/strokeSetting';
 import {SYSTEM_IDS} from 'domain/systems/systemIds';
 import {BALL_DIAMETER, BALL_RADIUS} from 'domain/table/dimensions';
-import {BREAK_LAYOUT, PlacementError} from 'domain/table/placement';
+import {BREAK_LAYOUT} from 'domain/table/placement';
+import {PlacementError} from 'domain/table/validateLayout';
 import {layoutArbitrary} from 'testing/shotArbitraries';
 import {EXAMPLE_LAYOUTS} from './examples';
 import {solveInSteps, solvePosition, solveSystem} from './solve';
 
-function solve(balls, overrides = {}) {
+function solveLayout(balls, overrides = {}) {
   return solvePosition({balls, table: STANDARD_TABLE, ...overrides});
 }
 
@@ -37,7 +38,7 @@ describe('on random positions', () => {
   beforeAll(() => {
     cases = fc
       .sample(layoutArbitrary, {seed: 3, numRuns: 25})
-      .map(balls => ({balls, result: solve(balls)}));
+      .map(balls => ({balls, result: solveLayout(balls)}));
   });
 
   test('some shot scores', () => {
@@ -109,7 +110,7 @@ describe('on random positions', () => {
 });
 
 test('the same request gives the same result', () => {
-  expect(solve(BREAK_LAYOUT)).toEqual(solve(BREAK_LAYOUT));
+  expect(solveLayout(BREAK_LAYOUT)).toEqual(solveLayout(BREAK_LAYOUT));
 });
 
 test('solving one system agrees with solving all', () => {
@@ -126,7 +127,7 @@ test('an illegal layout is refused before the first step', () => {
 
 test('a cue ball frozen in a corner has a scoring shot', () => {
   const cue = {x: BALL_RADIUS, y: BALL_RADIUS};
-  const {selected} = solve([cue, BREAK_LAYOUT[1], BREAK_LAYOUT[2]]);
+  const {selected} = solveLayout([cue, BREAK_LAYOUT[1], BREAK_LAYOUT[2]]);
   expect(selected.status).toBe('scores');
 });
 
@@ -138,7 +139,7 @@ describe('when the cue ball touches the first ball', () => {
   ];
 
   test('ball-first plays the other ball instead', () => {
-    expect(solve(balls, {systemId: 'ballFirst'})).toMatchObject({
+    expect(solveLayout(balls, {systemId: 'ballFirst'})).toMatchObject({
       selected: {status: 'noPoint', shot: null},
       swappedSolution: {status: 'scores'},
     });
@@ -147,7 +148,7 @@ describe('when the cue ball touches the first ball', () => {
 
 describe('constraints', () => {
   test('the requested system is selected even when it is not the best', () => {
-    const result = solve(EXAMPLE_LAYOUTS.corner5, {systemId: 'ticky'});
+    const result = solveLayout(EXAMPLE_LAYOUTS.corner5, {systemId: 'ticky'});
     expect(result.selected).toMatchObject({
       systemId: 'ticky',
       status: 'outOfRange',
@@ -156,14 +157,17 @@ describe('constraints', () => {
 
   test('a fixed spin and speed apply to every system', () => {
     const spin = {sideTips: -2, verticalTips: 1};
-    const {ranking} = solve(EXAMPLE_LAYOUTS.corner5, {spin, speedLevel: 2.5});
+    const {ranking} = solveLayout(EXAMPLE_LAYOUTS.corner5, {
+      spin,
+      speedLevel: 2.5,
+    });
     for (const {shot} of ranking.filter(solution => solution.shot)) {
       expect(shot.plan.setting).toEqual({...spin, speedLevel: 2.5});
     }
   });
 
   test('a fixed thickness applies to ball-first', () => {
-    const {selected} = solve(BREAK_LAYOUT, {
+    const {selected} = solveLayout(BREAK_LAYOUT, {
       systemId: 'ballFirst',
       thicknessEighths: 3,
     });
@@ -172,8 +176,8 @@ describe('constraints', () => {
 
   test('a stroke that forces a kiss gets the warning', () => {
     const balls = EXAMPLE_LAYOUTS.kiss;
-    const {hit, plan} = solve(balls).kissWarning.solution.shot;
-    const {selected, kissWarning} = solve(balls, {
+    const {hit, plan} = solveLayout(balls).kissWarning.solution.shot;
+    const {selected, kissWarning} = solveLayout(balls, {
       systemId: 'ballFirst',
       spin: plan.setting,
       speedLevel: plan.setting.speedLevel,

@@ -95,8 +95,8 @@ function listScanDirections(system: DiamondSystemDef, cue: Point): number[] {
   return divideRange(range, SCAN_DIRECTION_COUNT);
 }
 
-/** Returns the paths from `low` up to `high`, closing in on where the rail order changes. */
-function subdivide(
+/** Returns the paths from `low` up to `high`, bisecting where the rail order changes. */
+function subdivideInterval(
   low: Path,
   high: Path,
   simulatePath: (directionRad: number) => Path,
@@ -107,8 +107,8 @@ function subdivide(
   }
   const middle = simulatePath((low.directionRad + high.directionRad) / 2);
   return [
-    ...subdivide(low, middle, simulatePath, depth - 1),
-    ...subdivide(middle, high, simulatePath, depth - 1),
+    ...subdivideInterval(low, middle, simulatePath, depth - 1),
+    ...subdivideInterval(middle, high, simulatePath, depth - 1),
   ];
 }
 
@@ -174,7 +174,7 @@ export function readDiamondSystem(
   const paths = listScanDirections(system, cue)
     .map(simulatePath)
     .flatMap((path, index, scanned) =>
-      subdivide(
+      subdivideInterval(
         path,
         scanned[index + 1] ?? path,
         simulatePath,

@@ -22,10 +22,9 @@ const ROUNDING_TOLERANCE = 0.0002;
 const TOUCHING_DISTANCE = BALL_DIAMETER + 1e-9;
 const MAX_SEPARATION_PASS_COUNT = 64;
 /** The bounds of a ball's centre. */
-const X_RANGE = {min: BALL_RADIUS, max: TABLE_LENGTH - BALL_RADIUS};
-const Y_RANGE = {min: BALL_RADIUS, max: TABLE_WIDTH - BALL_RADIUS};
+export const X_RANGE = {min: BALL_RADIUS, max: TABLE_LENGTH - BALL_RADIUS};
+export const Y_RANGE = {min: BALL_RADIUS, max: TABLE_WIDTH - BALL_RADIUS};
 const BREAK_SPOT_OFFSET = 0.1825;
-const BALL_NAMES = ['cue ball', 'first object ball', 'second object ball'];
 
 /** The opening position. The first object ball is the red. */
 export const BREAK_LAYOUT: BallLayout = [
@@ -35,17 +34,6 @@ export const BREAK_LAYOUT: BallLayout = [
 ];
 
 export type PlacementProblem = 'nonFinite' | 'offTable' | 'overlap';
-
-export class PlacementError extends Error {
-  constructor(
-    readonly ballIndex: BallIndex,
-    readonly problem: PlacementProblem,
-    message: string,
-  ) {
-    super(message);
-    this.name = 'PlacementError';
-  }
-}
 
 /** Returns the nearest ball centre that is inside the cushions. */
 export function clampToTable(point: Point): Point {
@@ -139,47 +127,4 @@ export function separateBalls(balls: BallLayout): BallLayout {
       ),
     [clampToTable(balls[0]), clampToTable(balls[1]), clampToTable(balls[2])],
   );
-}
-
-function formatBall(balls: BallLayout, ballIndex: BallIndex): string {
-  const {x, y} = balls[ballIndex];
-  return `${BALL_NAMES[ballIndex]} (balls[${ballIndex}]) at (${x}, ${y})`;
-}
-
-function formatProblem(
-  balls: BallLayout,
-  ballIndex: BallIndex,
-  problem: PlacementProblem,
-): string {
-  const subject = `The ${formatBall(balls, ballIndex)}`;
-  if (problem === 'nonFinite') {
-    return `${subject} has a non-finite coordinate.`;
-  }
-  if (problem === 'offTable') {
-    return `${subject} is off the table: x must be ${BALL_RADIUS} to ${X_RANGE.max.toFixed(5)} m and y ${BALL_RADIUS} to ${Y_RANGE.max.toFixed(5)} m.`;
-  }
-  const overlappedBalls = BALL_INDICES.filter(
-    index =>
-      index !== ballIndex &&
-      getDistance(balls[index], balls[ballIndex]) < BALL_DIAMETER,
-  ).map(index => formatBall(balls, index));
-  return `${subject} overlaps the ${overlappedBalls.join(' and the ')}: centres must be at least ${BALL_DIAMETER} m apart.`;
-}
-
-/**
- * Returns `balls` with rounding overlaps removed.
- * @throws PlacementError if a ball is non-finite, off the table or overlapping.
- */
-export function validateLayout(balls: BallLayout): BallLayout {
-  for (const index of BALL_INDICES) {
-    const problem = findPlacementProblem(balls, index, balls[index]);
-    if (problem) {
-      throw new PlacementError(
-        index,
-        problem,
-        formatProblem(balls, index, problem),
-      );
-    }
-  }
-  return separateBalls(balls);
 }

@@ -1,12 +1,11 @@
 import {useMemo, useState} from 'react';
+import {listAimGroups, type AimGroup} from 'domain/daily/aimOptions';
 import {
-  listAimGroups,
   selectInitialAim,
   selectNeutralAim,
   selectTouchedAim,
-  type AimGroup,
   type AimSelection,
-} from 'domain/daily/aimOptions';
+} from 'domain/daily/aimSelection';
 import {playPuzzleShot} from 'domain/daily/answer';
 import type {Puzzle} from 'domain/daily/puzzle';
 import type {Shot} from 'domain/solver/types';

@@ -7,7 +7,7 @@ import type {ApiClient, Authorization, EventListener} from './types';
 const REQUEST_TIMEOUT_MS = 10_000;
 const FILE_TRANSFER_TIMEOUT_MS = 120_000;
 
-function authorize({token, signal}: Authorization): AxiosRequestConfig {
+function createAuthConfig({token, signal}: Authorization): AxiosRequestConfig {
   return {headers: {Authorization: `Bearer ${token}`}, signal};
 }
 
@@ -42,7 +42,7 @@ export function createApiClient(apiUrl: string): ApiClient {
     validateStatus: null,
   });
 
-  async function send<Body>(
+  async function sendRequest<Body>(
     method: 'get' | 'post' | 'delete',
     url: string,
     config: AxiosRequestConfig,
@@ -61,19 +61,26 @@ export function createApiClient(apiUrl: string): ApiClient {
   }
 
   return {
-    requestCode: data => send('post', '/auth/request-code', {data}),
-    verifyCode: data => send('post', '/auth/verify', {data}),
-    signOut: auth => send('post', '/auth/sign-out', authorize(auth)),
+    requestCode: data => sendRequest('post', '/auth/request-code', {data}),
+    verifyCode: data => sendRequest('post', '/auth/verify', {data}),
+    signOut: auth =>
+      sendRequest('post', '/auth/sign-out', createAuthConfig(auth)),
     push: (auth, records) =>
-      send('post', '/sync/push', {...authorize(auth), data: {records}}),
+      sendRequest('post', '/sync/push', {
+        ...createAuthConfig(auth),
+        data: {records},
+      }),
     pull: (auth, cursor) =>
-      send('get', '/sync/pull', {...authorize(auth), params: {since: cursor}}),
+      sendRequest('get', '/sync/pull', {
+        ...createAuthConfig(auth),
+        params: {since: cursor},
+      }),
     subscribeToEvents: (token, listener) =>
       openEventSocket(baseURL, token, listener),
     exportAccount: async auth =>
       JSON.stringify(
-        await send('get', '/account/export', {
-          ...authorize(auth),
+        await sendRequest('get', '/account/export', {
+          ...createAuthConfig(auth),
           timeout: FILE_TRANSFER_TIMEOUT_MS,
         }),
       ),
@@ -81,8 +88,8 @@ export function createApiClient(apiUrl: string): ApiClient {
       const data = new FormData();
       // React Native's FormData also accepts a file descriptor.
       data.append('file', file.formPart as Blob);
-      const config = authorize(auth);
-      return send('post', '/account/import', {
+      const config = createAuthConfig(auth);
+      return sendRequest('post', '/account/import', {
         ...config,
         data,
         // Without this, axios labels the body as URL-encoded on Android.
@@ -90,6 +97,7 @@ export function createApiClient(apiUrl: string): ApiClient {
         timeout: FILE_TRANSFER_TIMEOUT_MS,
       });
     },
-    deleteAccount: auth => send('delete', '/account', authorize(auth)),
+    deleteAccount: auth =>
+      sendRequest('delete', '/account', createAuthConfig(auth)),
   };
 }

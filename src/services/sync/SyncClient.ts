@@ -114,7 +114,9 @@ export class SyncClient {
   async exportAccount(): Promise<string> {
     const session = this.getSession();
     await session.syncOrThrow();
-    return session.authorize(({api, auth}) => api.exportAccount(auth));
+    return session.runAuthorizedRequest(({api, auth}) =>
+      api.exportAccount(auth),
+    );
   }
 
   async importAccount(file: PickedFile): Promise<ImportResponse> {
@@ -124,7 +126,7 @@ export class SyncClient {
     const session = this.getSession();
     // The server can restore a deleted record only after it has the tombstone.
     await session.syncOrThrow();
-    const result = await session.authorize(({api, auth}) =>
+    const result = await session.runAuthorizedRequest(({api, auth}) =>
       api.importAccount(auth, file),
     );
     await session.syncNow();
@@ -134,7 +136,7 @@ export class SyncClient {
   /** Deletes the server's copy. This device keeps its records, as if never signed in. */
   async deleteAccount(): Promise<void> {
     const {store} = this.options;
-    await this.getSession().authorize(({api, auth: {token}}) =>
+    await this.getSession().runAuthorizedRequest(({api, auth: {token}}) =>
       // No abort signal: the deletion itself revokes the token and ends the session.
       api.deleteAccount({token}),
     );

@@ -96,7 +96,7 @@ export class SyncSession {
   }
 
   /** Runs `request` with the session's token. A 401 ends the session. */
-  async authorize<Result>(
+  async runAuthorizedRequest<Result>(
     request: (connection: Connection) => Promise<Result>,
   ): Promise<Result> {
     const {api, store, readToken, onUnauthorized} = this.options;
@@ -140,7 +140,7 @@ export class SyncSession {
   private async runCycle(): Promise<void> {
     this.setPhase('syncing');
     try {
-      await this.authorize(async connection => {
+      await this.runAuthorizedRequest(async connection => {
         // Pulling first stores a cursor before any record counts as synced, so
         // that a later database restore is always detected.
         await pullChanges(connection);

@@ -2,7 +2,8 @@ import {getAimPoint} from 'domain/systems/aim';
 import {SYSTEM_IDS} from 'domain/systems/systemIds';
 import {listDates} from 'testing/dates';
 import {getAimLine} from './aimLine';
-import {listAimGroups, selectInitialAim, selectTouchedAim} from './aimOptions';
+import {listAimGroups} from './aimOptions';
+import {selectInitialAim, selectTouchedAim} from './aimSelection';
 import {getPuzzle} from './puzzle';
 
 const BALLS = [
