@@ -14,6 +14,7 @@ const UNTRANSPILED_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   modulePathIgnorePatterns: ['<rootDir>/server'],
+  resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['**/*.test.ts', '**/*.test.tsx'],
   testTimeout: 60_000,
   transformIgnorePatterns: [

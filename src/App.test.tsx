@@ -1,0 +1,169 @@
+import 'testing/nativeEnvironment';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
+import {getAnimatedStyle} from 'react-native-reanimated';
+import {createI18n} from 'i18n/createI18n';
+import {createMemoryServices} from 'testing/memoryServices';
+import {App} from './App';
+
+const {t} = createI18n('en');
+const LAYOUT = {x: 0, y: 0, width: 358, height: 520};
+
+let services: ReturnType<typeof createMemoryServices>;
+let consoleError: jest.SpyInstance;
+
+async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Sends the layout events on which diagrams wait, and runs the due timers. */
+async function settleScreen() {
+  await advanceTime(100);
+  screen.UNSAFE_root.findAll(
+    node => typeof node.type === 'string' && node.props.onLayout,
+  ).forEach(node =>
+    act(() => {
+      node.props.onLayout({nativeEvent: {layout: LAYOUT}, persist() {}});
+    }),
+  );
+  await advanceTime(100);
+}
+
+/** Presses each control in turn. A label is a part of the accessibility label. */
+async function pressControls(...labels: string[]) {
+  for (const label of labels) {
+    const [control] = [
+      ...screen.queryAllByLabelText(label),
+      ...screen.getAllByLabelText(label, {exact: false}),
+    ];
+    fireEvent.press(control);
+    await settleScreen();
+  }
+}
+
+function expectRoute(routeName: string) {
+  expect(services.crashReporter.recordNavigation).toHaveBeenLastCalledWith(
+    routeName,
+  );
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers({now: new Date('2026-03-04T12:00:00Z')});
+  consoleError = jest.spyOn(console, 'error').mockClear();
+  services = createMemoryServices();
+  render(<App services={services} />);
+  await settleScreen();
+});
+
+afterEach(() => {
+  expect(consoleError).not.toHaveBeenCalled();
+});
+
+const SOLVE_LABELS = [
+  t('common.tabs.Solve'),
+  t('solve.examples'),
+  t('solve.summaries.corner5'),
+];
+
+async function solveExample() {
+  await pressControls(...SOLVE_LABELS, t('solve.submit'));
+  await advanceTime(2000);
+}
+
+test.each([
+  ['Practice', [t('common.tabs.Practice'), t('practice.sections.sets')]],
+  ['Progress', [t('common.tabs.Progress')]],
+  ['History', [t('common.tabs.History')]],
+  [
+    'DailyPosition',
+    [t('home.findShot'), t('solve.summaries.corner5'), t('daily.submit')],
+  ],
+  ['SystemDetail', [t('practice.weeklyFocus')]],
+  ['Drill', [t('home.nextInPlan'), t('common.made')]],
+  ['LiveGame', [t('games.live.startTitle'), t('games.live.start')]],
+  ['GoalForm', [t('common.tabs.Progress'), t('progress.goals.add')]],
+  ['CameraAlign', [t('common.tabs.Solve'), t('camera.title')]],
+  ['SignIn', [t('account.offer.title')]],
+  ['About', [t('settings.title'), t('settings.about.title')]],
+  [
+    'Calibration',
+    [
+      t('settings.title'),
+      t('settings.tableProfiles'),
+      t('tables.calibration.start'),
+    ],
+  ],
+])('opens %s', async (routeName, labels) => {
+  await pressControls(...labels);
+
+  expectRoute(routeName);
+});
+
+test('solves a position and plays the shot to its end', async () => {
+  await solveExample();
+  await pressControls(t('shot.play'));
+  const getCueBallStyle = () =>
+    getAnimatedStyle(
+      screen.getByTestId('moving-ball-0', {includeHiddenElements: true}),
+    );
+  const startStyle = getCueBallStyle();
+
+  await advanceTime(500);
+  expect(getCueBallStyle().transform).not.toEqual(startStyle.transform);
+
+  await advanceTime(15_000);
+  expect(screen.getByLabelText(t('shot.play'))).toBeOnTheScreen();
+});
+
+test('compares the systems of a solved position', async () => {
+  await solveExample();
+  await pressControls(t('solution.compare.title'));
+
+  expectRoute('Compare');
+});
+
+test('a screen reader moves a slider by one step and hears the value', async () => {
+  await solveExample();
+  await pressControls(t('solution.whatIf.open'));
+  const getSlider = () =>
+    screen.getByRole('adjustable', {name: t('shot.speed.title')});
+  const stepIndex = getSlider().props['aria-valuenow'];
+
+  fireEvent(getSlider(), 'accessibilityAction', {
+    nativeEvent: {actionName: 'increment'},
+  });
+
+  expect(getSlider()).toHaveAccessibilityValue({now: stepIndex + 1});
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    getSlider().props['aria-valuetext'],
+  );
+});
+
+test('shows a logged game in History and Progress', async () => {
+  await pressControls(t('common.tabs.History'), t('games.log'));
+  fireEvent.changeText(screen.getByLabelText(t('games.points')), '15');
+  fireEvent.changeText(screen.getByLabelText(t('games.innings')), '20');
+
+  await pressControls(t('common.save'));
+  expect(screen.getByLabelText(/0\.750/)).toBeOnTheScreen();
+
+  await pressControls(t('common.tabs.Progress'));
+  expect(screen.getByTestId('average')).toHaveTextContent('0.750');
+});
+
+test('reports a crashed screen and returns to Home', async () => {
+  const error = new Error('keepAwake.activate failed');
+  services.keepAwake.activate = () => {
+    throw error;
+  };
+  consoleError.mockImplementationOnce(() => {});
+
+  await pressControls(t('home.nextInPlan'));
+  expect(screen.getByText(t('common.crash.title'))).toBeOnTheScreen();
+  expect(services.crashReporter.captureError).toHaveBeenCalledWith(error);
+  consoleError.mockClear();
+
+  await pressControls(t('common.crash.action'));
+  expectRoute('Home');
+  expect(screen.getByLabelText(t('home.findShot'))).toBeOnTheScreen();
+});
