@@ -89,7 +89,7 @@ test.each([
     'Calibration',
     [
       t('settings.title'),
-      t('settings.tableProfiles'),
+      t('tables.title'),
       t('tables.calibration.start'),
     ],
   ],
