@@ -75,7 +75,6 @@ export function Sheet({
               ref={scrollRef}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
-              style={styles.viewport}
               contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
@@ -107,8 +106,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   header: {padding: spacing.xs, paddingLeft: spacing.md},
-  // With ScrollView's default flexGrow, Yoga stretches the sheet to the full height.
-  viewport: {flexGrow: 0},
   content: {gap: spacing.sm, paddingHorizontal: spacing.md},
   footer: {paddingHorizontal: spacing.md, paddingTop: spacing.md},
 });
