@@ -3,7 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {colors, radii, spacing} from 'theme/tokens';
 
 interface Props {
-  accessibilityLabel: string;
+  /** Null for a bar that the enclosing element already describes. */
+  accessibilityLabel: string | null;
   /** From 0 to 1. */
   ratio: number;
   color?: string;
@@ -17,12 +18,16 @@ export function ProgressBar({
   const percent = Math.round(100 * Math.min(1, Math.max(0, ratio)));
   return (
     <View
-      accessible
-      role="progressbar"
-      aria-label={accessibilityLabel}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
+      {...(accessibilityLabel === null
+        ? {'aria-hidden': true}
+        : {
+            accessible: true,
+            role: 'progressbar',
+            'aria-label': accessibilityLabel,
+            'aria-valuemin': 0,
+            'aria-valuemax': 100,
+            'aria-valuenow': percent,
+          })}
       style={styles.track}>
       <View
         style={[styles.bar, {width: `${percent}%`, backgroundColor: color}]}

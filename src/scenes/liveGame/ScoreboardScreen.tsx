@@ -8,7 +8,7 @@ import {Screen} from 'components/Screen';
 import {Row, Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
-import {SIDES, type LiveGame} from 'domain/liveGame/liveGame';
+import {type LiveGame} from 'domain/liveGame/liveGame';
 import {LIMITED_TEXT_SCALE} from 'theme/typography';
 import {ScoreSheet} from './ScoreSheet';
 import {SidePanels} from './SidePanels';
@@ -22,12 +22,9 @@ const BUTTON_HEIGHT_RATIO = 0.15;
 export function ScoreboardScreen({game}: {game: LiveGame}): ReactElement {
   const {t} = useTranslation();
   const {height} = useWindowDimensions();
-  const {board, names, ...actions} = useScoreboardViewModel(game);
+  const {board, names, targetText, ...actions} = useScoreboardViewModel(game);
   const [isDiscarding, setIsDiscarding] = useState(false);
-  const finishedNames = SIDES.filter(
-    side => board.scores[side].hasReachedTarget,
-  ).map(side => names[side]);
-  const isTargetReached = finishedNames.length > 0;
+  const isTargetReached = targetText !== null;
   const activeName = names[board.activeSide];
 
   const footer = (
@@ -100,7 +97,7 @@ export function ScoreboardScreen({game}: {game: LiveGame}): ReactElement {
             tone="gold"
             align="center"
             maxScale={LIMITED_TEXT_SCALE}>
-            {t('games.live.targetReached', {name: finishedNames.join(', ')})}
+            {targetText}
           </Text>
           {board.canEndTurn && (
             <Text tone="secondary" align="center" maxScale={LIMITED_TEXT_SCALE}>

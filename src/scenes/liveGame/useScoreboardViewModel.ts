@@ -1,7 +1,5 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo} from 'react-native';
 import {useAppDispatch} from 'data/hooks';
 import {
   addLivePoint,
@@ -11,10 +9,12 @@ import {
 } from 'data/liveGame/slice';
 import {
   getScoreboard,
+  SIDES,
   type LiveGame,
   type Scoreboard,
   type Side,
 } from 'domain/liveGame/liveGame';
+import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useKeepAwake} from 'hooks/useKeepAwake';
 import {useAppNavigation} from 'navigation/routes';
 import {useServices} from 'services/ServicesContext';
@@ -23,6 +23,8 @@ import {getSideNames} from './sides';
 interface ScoreboardViewModel {
   board: Scoreboard;
   names: Record<Side, string>;
+  /** Null until a side has reached its target. */
+  targetText: string | null;
   addPoint(): void;
   endTurn(): void;
   undoAction(): void;
@@ -39,14 +41,24 @@ export function useScoreboardViewModel(game: LiveGame): ScoreboardViewModel {
 
   const board = getScoreboard(game);
   const names = getSideNames(game, t);
-  const announcement = [
-    names[board.activeSide],
-    t('games.pointCount', {count: board.scores[board.activeSide].points}),
-    t('games.live.currentRun', {run: board.currentRun}),
-  ].join(', ');
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  const finishedNames = SIDES.filter(
+    side => board.scores[side].hasReachedTarget,
+  ).map(side => names[side]);
+  const targetText =
+    finishedNames.length > 0
+      ? t('games.live.targetReached', {name: finishedNames.join(', ')})
+      : null;
+
+  useAnnouncement(
+    [
+      names[board.activeSide],
+      t('games.pointCount', {count: board.scores[board.activeSide].points}),
+      t('games.live.currentRun', {run: board.currentRun}),
+      targetText,
+    ]
+      .filter(Boolean)
+      .join(', '),
+  );
 
   function dispatchWithFeedback(action: UnknownAction): void {
     haptics.trigger('selection');
@@ -56,6 +68,7 @@ export function useScoreboardViewModel(game: LiveGame): ScoreboardViewModel {
   return {
     board,
     names,
+    targetText,
     addPoint: () => dispatchWithFeedback(addLivePoint()),
     endTurn: () => dispatchWithFeedback(endLiveTurn()),
     undoAction: () => dispatchWithFeedback(undoLiveAction()),

@@ -52,7 +52,7 @@ function AccuracyRow({system}: {system: SystemStatistics}): ReactElement {
           {percent}
         </Text>
       </Row>
-      <ProgressBar accessibilityLabel={name} ratio={accuracy ?? 0} />
+      <ProgressBar accessibilityLabel={null} ratio={accuracy ?? 0} />
     </Stack>
   );
 }

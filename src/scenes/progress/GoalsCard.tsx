@@ -62,7 +62,7 @@ function GoalRow({
         </Text>
         <Badge label={statusLabel} tone={tone} icon={icon} />
       </Row>
-      <ProgressBar accessibilityLabel={title} ratio={ratio} color={color} />
+      <ProgressBar accessibilityLabel={null} ratio={ratio} color={color} />
       <Text variant="caption" tone="secondary">
         {details}
       </Text>

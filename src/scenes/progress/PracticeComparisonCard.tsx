@@ -46,7 +46,7 @@ export const PracticeComparisonCard = memo(function PracticeComparisonCard({
               </Text>
             </Row>
             <ProgressBar
-              accessibilityLabel={label}
+              accessibilityLabel={null}
               ratio={average ? average / maxAverage : 0}
               color={GROUP_COLORS[group]}
             />

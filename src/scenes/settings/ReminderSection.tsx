@@ -7,6 +7,7 @@ import {DateField} from 'components/DateField';
 import {Field} from 'components/Field';
 import {SwitchRow} from 'components/SwitchRow';
 import {Text} from 'components/Text';
+import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useServices} from 'services/ServicesContext';
 import {useReminderViewModel} from './useReminderViewModel';
 import {WeekdayPicker} from './WeekdayPicker';
@@ -20,6 +21,7 @@ export function ReminderSection(): ReactElement {
   const {reminder, isDenied, ...actions} = useReminderViewModel();
   const daysLabel = t('settings.reminders.days');
   const hasWeekday = reminder.weekdays.length > 0;
+  useAnnouncement(isDenied ? t('settings.reminders.deniedTitle') : null);
   return (
     <Card title={t('settings.reminders.title')}>
       <SwitchRow
