@@ -10,6 +10,7 @@
 
 @font-face {
   font-family: 'Nunito-ExtraBold';
+  font-weight: 800;
   src: url('../../src/assets/fonts/Nunito-ExtraBold.ttf');
 }
 

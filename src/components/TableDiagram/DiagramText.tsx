@@ -36,7 +36,9 @@ export function DiagramText({
       y={centre.y + fontSize * BASELINE_OFFSET}
       fontSize={fontSize}
       fontFamily={getFontFamily('extraBold')}
-      textAnchor="middle"
+      // Without a weight, iOS replaces the named font with its regular weight.
+fontWeight="800"
+textAnchor="middle"
       fill={color}>
       {text}
     </Text>
