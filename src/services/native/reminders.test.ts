@@ -36,6 +36,9 @@ beforeEach(() => {
   jest.useFakeTimers({now: MONDAY_NOON});
   triggers.clear();
   Object.assign(NativeModules.NotifeeApiModule, {
+    getNotificationSettings: async () => ({
+      authorizationStatus: AuthorizationStatus.AUTHORIZED,
+    }),
     createChannel: jest.fn(async () => {}),
     cancelTriggerNotifications: async () => triggers.clear(),
     createTriggerNotification: async ({id}, trigger) =>
@@ -43,6 +46,16 @@ beforeEach(() => {
   });
 });
 afterEach(() => jest.useRealTimers());
+
+it('schedules nothing without permission', async () => {
+  NativeModules.NotifeeApiModule.getNotificationSettings = async () => ({
+    authorizationStatus: AuthorizationStatus.DENIED,
+  });
+
+  await createReminders().replaceSchedule(SCHEDULE);
+
+  expect(listTriggerDates()).toEqual([]);
+});
 
 it('schedules each weekday at its next occurrence', async () => {
   await createReminders().replaceSchedule({...SCHEDULE, weekdays: [0, 1, 4]});

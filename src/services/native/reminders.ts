@@ -33,9 +33,15 @@ function getNextOccurrence(
   return occurrence > earliestDate ? occurrence : set(addWeeks(day, 1), time);
 }
 
+async function getPermissionStatus(): Promise<PermissionStatus> {
+  const settings = await notifee.getNotificationSettings();
+  return PERMISSION_STATUSES[settings.authorizationStatus];
+}
+
 async function applySchedule(schedule: ReminderSchedule | null): Promise<void> {
   await notifee.cancelTriggerNotifications();
-  if (schedule === null) {
+  // iOS can reject a notification that is scheduled without permission.
+  if (schedule === null || (await getPermissionStatus()) !== 'granted') {
     return;
   }
   await notifee.createChannel({id: CHANNEL_ID, name: schedule.channelName});
@@ -69,10 +75,7 @@ export function createReminders(): ReminderService {
   let lastUpdate = Promise.resolve();
 
   return {
-    async getPermissionStatus() {
-      const settings = await notifee.getNotificationSettings();
-      return PERMISSION_STATUSES[settings.authorizationStatus];
-    },
+    getPermissionStatus,
     async requestPermission() {
       const settings = await notifee.requestPermission({badge: false});
       return PERMISSION_STATUSES[settings.authorizationStatus] === 'granted';
