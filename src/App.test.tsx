@@ -1,12 +1,14 @@
 import 'testing/nativeEnvironment';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, Dimensions} from 'react-native';
 import {getAnimatedStyle} from 'react-native-reanimated';
 import {createI18n} from 'i18n/createI18n';
 import {createMemoryServices} from 'testing/memoryServices';
+import {LIMITED_TEXT_SCALE, textVariants} from 'theme/typography';
 import {App} from './App';
 
 const {t} = createI18n('en');
+const WINDOW = {width: 390, height: 844, scale: 3, fontScale: 1};
 const LAYOUT = {x: 0, y: 0, width: 358, height: 520};
 
 let services: ReturnType<typeof createMemoryServices>;
@@ -50,6 +52,7 @@ function expectRoute(routeName: string) {
 beforeEach(async () => {
   jest.useFakeTimers({now: new Date('2026-03-04T12:00:00Z')});
   consoleError = jest.spyOn(console, 'error').mockClear();
+  Dimensions.set({window: WINDOW});
   services = createMemoryServices();
   render(<App services={services} />);
   await settleScreen();
@@ -87,11 +90,7 @@ test.each([
   ['About', [t('settings.title'), t('settings.about.title')]],
   [
     'Calibration',
-    [
-      t('settings.title'),
-      t('tables.title'),
-      t('tables.calibration.start'),
-    ],
+    [t('settings.title'), t('tables.title'), t('tables.calibration.start')],
   ],
 ])('opens %s', async (routeName, labels) => {
   await pressControls(...labels);
@@ -149,6 +148,16 @@ test('shows a logged game in History and Progress', async () => {
 
   await pressControls(t('common.tabs.Progress'));
   expect(screen.getByTestId('average')).toHaveTextContent('0.750');
+});
+
+test('the system font scale enlarges a line only up to its bound', () => {
+  act(() => Dimensions.set({window: {...WINDOW, fontScale: 2}}));
+
+  const title = screen.getByText(t('home.title'));
+  expect(title).toHaveStyle({
+    lineHeight: textVariants.title.lineHeight * LIMITED_TEXT_SCALE,
+  });
+  expect(title).toHaveProp('allowFontScaling', false);
 });
 
 test('reports a crashed screen and returns to Home', async () => {
