@@ -9,6 +9,8 @@ import {useDiagramPalette, useProjection} from './ProjectionContext';
 
 /** The drawn width of the cushion in metres. */
 const CUSHION_WIDTH = 0.035;
+/** In points per metre. On a thumbnail the grid would hide the path. */
+const MIN_GRID_SCALE = 60;
 const SETBACK_DIAMONDS = DIAMOND_SETBACK / DIAMOND_SPACING;
 
 /** Returns the lines that join opposite diamonds, extended past the noses by `overhang`. */
@@ -75,7 +77,9 @@ export const TableSurface = memo(function TableSurface(): ReactElement {
         {...getInsetBounds(FRAME_WIDTH * scale)}
         fill={`url(#${gradientId})`}
       />
-      <Path d={markingPaths.grid} stroke={palette.grid} strokeWidth={0.6} />
+      {scale >= MIN_GRID_SCALE && (
+        <Path d={markingPaths.grid} stroke={palette.grid} strokeWidth={0.6} />
+      )}
       <Path
         d={markingPaths.diamonds}
         stroke={palette.diamond}

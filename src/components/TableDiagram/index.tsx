@@ -72,13 +72,16 @@ export function TableDiagram({
                   'aria-label': accessibilityLabel,
                 })}
             style={StyleSheet.absoluteFill}>
-            {/* A separate surface is not redrawn when the layers change. */}
             <Svg {...size}>
               <TableSurface />
+              {!overlay && children}
             </Svg>
-            <Svg {...size} style={StyleSheet.absoluteFill}>
-              {children}
-            </Svg>
+            {/* An interactive diagram changes often, and its surface is not redrawn. */}
+            {overlay && (
+              <Svg {...size} style={StyleSheet.absoluteFill}>
+                {children}
+              </Svg>
+            )}
           </View>
           {overlay}
         </ProjectionContext>

@@ -1,7 +1,8 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
 import {memo, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {CardList} from 'components/CardList';
 import {LiveGameCard} from 'components/LiveGameCard';
 import {SegmentedControl} from 'components/SegmentedControl';
 import {Stack} from 'components/Stack';
@@ -47,7 +48,7 @@ export const HistoryList = memo(function HistoryList({
   }
 
   return (
-    <FlashList
+    <CardList
       ref={listRef}
       data={rows}
       keyExtractor={getRowKey}

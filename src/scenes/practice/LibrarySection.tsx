@@ -1,8 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from 'components/Button';
+import {CardList} from 'components/CardList';
 import {DrillCard} from 'components/DrillCard';
 import {EmptyState} from 'components/EmptyState';
 import {OptionSheet, type Option} from 'components/OptionSheet';
@@ -99,7 +99,7 @@ export function LibrarySection(): ReactElement {
         />
       </Row>
       {/* The key returns the list to its top when a filter changes. */}
-      <FlashList
+      <CardList
         key={`${level}-${systemId}`}
         data={drills}
         keyExtractor={drill => drill.id}
