@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {IconButton} from 'components/IconButton';
 import {Row, Stack} from 'components/Stack';
 import {Text} from 'components/Text';
+import {clampToRange} from 'domain/table/numbers';
 import {useChangeAnnouncement} from 'hooks/useAnnouncement';
 import {colors, sizes} from 'theme/tokens';
 
@@ -42,7 +43,7 @@ export function Slider({
   function changeToNearestStep(nextValue: number): void {
     const steppedValue = min + countSteps(nextValue) * step;
     // toFixed removes the binary rounding error of a decimal step.
-    onChange(Math.min(max, Math.max(min, Number(steppedValue.toFixed(6)))));
+    onChange(clampToRange(Number(steppedValue.toFixed(6)), {min, max}));
   }
 
   return (

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {format} from 'date-fns/format';
 import {showToast} from 'components/Toast';
+import {getCalendarDate} from 'domain/records/calendarDate';
 import {useFormatter} from 'i18n/useFormatter';
 import type {ImportResponse} from 'services/api/types';
 import {useServices} from 'services/ServicesContext';
@@ -34,7 +34,7 @@ export function useAccountViewModel(): AccountViewModel {
 
   async function exportRecords(): Promise<void> {
     const content = await client.exportAccount();
-    const fileName = `railsight-${format(clock.getNow(), 'yyyy-MM-dd')}.json`;
+    const fileName = `railsight-${getCalendarDate(clock.getNow())}.json`;
     if (await files.saveJsonFile(fileName, content)) {
       showToast('success', t('account.export.done'));
     }
