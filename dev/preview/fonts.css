@@ -54,6 +54,7 @@
 
 @font-face {
   font-family: 'Nunito-ExtraBold';
+  font-weight: 800;
   src: url('../../src/assets/fonts/GothicA1-Bold.ttf');
   unicode-range: U+AC00-D7AF;
 }

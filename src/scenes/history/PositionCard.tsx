@@ -59,7 +59,6 @@ export const PositionCard = memo(function PositionCard({
         style={styles.positionButton}>
         <Layout gap="sm">
           <Row>
-            {' '}
             <TableThumbnail
               balls={convertFromStoredLayout(position)}
               ballColors={getBallColors(position)}
