@@ -150,6 +150,19 @@ test('shows a logged game in History and Progress', async () => {
   expect(screen.getByTestId('average')).toHaveTextContent('0.750');
 });
 
+test('shows a saved position in History', async () => {
+  await solveExample();
+
+  await pressControls(
+    t('solution.save.title'),
+    t('common.save'),
+    t('common.back'),
+    t('common.tabs.History'),
+  );
+
+  expect(screen.getByText(t('history.untitledPosition'))).toBeOnTheScreen();
+});
+
 test('the system font scale enlarges a line only up to its bound', () => {
   act(() => Dimensions.set({window: {...WINDOW, fontScale: 2}}));
 
