@@ -74,7 +74,7 @@ test.describe('with the Corner-5 example solved', () => {
   test('What if shows a miss without side spin', async ({app}) => {
     await app.press('What if I play it differently?');
     await expect(app.getText('It is a point.')).toBeVisible();
-    for (let step = 0; step < 4; step++) {
+    for (let step = 0; step < 5; step++) {
       await app.press('Move the tip right');
     }
     await expect(app.getText('It is not a point.')).toBeVisible();

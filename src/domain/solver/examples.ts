@@ -16,7 +16,7 @@ function createLayout(cue: Centre, first: Centre, second: Centre): BallLayout {
 export const EXAMPLE_LAYOUTS: Readonly<Record<SystemId | 'kiss', BallLayout>> =
   {
     ballFirst: createLayout([1.75, 0.51], [0.825, 0.68], [2.68, 1.235]),
-    corner5: createLayout([2.695, 0.09], [1.18, 0.285], [1.13, 0.37]),
+    corner5: createLayout([2.695, 0.09], [1.205, 0.32], [1.095, 0.32]),
     plus: createLayout([0.64, 0.22], [2.315, 0.3], [2.29, 0.395]),
     reverse: createLayout([1.2, 0.425], [0.175, 1.045], [0.09, 1.09]),
     crossTable: createLayout([1.575, 1.095], [0.16, 0.315], [0.05, 0.315]),
