@@ -14,7 +14,7 @@ const BACKGROUND_COLORS = {
   info: colors.infoTint,
 };
 
-export type BadgeTone = keyof typeof BACKGROUND_COLORS;
+type BadgeTone = keyof typeof BACKGROUND_COLORS;
 
 interface Props {
   label: string;
