@@ -42,7 +42,7 @@ export const daily: Translation<typeof source> = {
     date: 'Hình mới vào {{date}}',
   },
   streak: {
-    unit: 'ngày liên tiếp',
+    unit: 'ngày liền',
     dayCount_one: '{{count}} ngày',
     dayCount_other: '{{count}} ngày',
     freezes_one: '{{count}} lượt bù',

@@ -10,6 +10,7 @@ import {useAppDispatch} from 'data/hooks';
 import {MISS_TYPES, type MissType} from 'domain/records/schemas';
 import type {SystemId} from 'domain/systems/systemIds';
 import {useServices} from 'services/ServicesContext';
+import {useIsTextLarge} from 'theme/textScale';
 import {styles} from './styles';
 
 interface Props {
@@ -21,6 +22,7 @@ export function LogAttemptSheet({systemId, onDismiss}: Props): ReactElement {
   const {t} = useTranslation();
   const {haptics} = useServices();
   const dispatch = useAppDispatch();
+  const isTextLarge = useIsTextLarge();
   const isSubmitted = useRef(false);
 
   function submitAttempt(missType: MissType | null): void {
@@ -61,7 +63,7 @@ export function LogAttemptSheet({systemId, onDismiss}: Props): ReactElement {
             variant="secondary"
             label={t(`common.missTypes.${missType}`)}
             onPress={() => submitAttempt(missType)}
-            style={styles.missButton}
+            style={!isTextLarge && styles.narrowButton}
           />
         ))}
       </Row>

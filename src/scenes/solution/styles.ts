@@ -30,6 +30,6 @@ export const styles = StyleSheet.create({
     padding: spacing.xs,
     paddingRight: spacing.sm,
   },
-  missButton: {paddingHorizontal: spacing.xxs},
+  narrowButton: {paddingHorizontal: spacing.xxs},
   alternativeRoute: {borderColor: colors.success},
 });
