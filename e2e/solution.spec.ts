@@ -71,13 +71,15 @@ test.describe('with the Corner-5 example solved', () => {
     await expect(app.getControl('heading', 'Ball-first')).toBeVisible();
   });
 
-  test('What if shows a miss without side spin', async ({app}) => {
+  test('What if shows the kiss that follows without side spin', async ({
+    app,
+  }) => {
     await app.press('What if I play it differently?');
     await expect(app.getText('It is a point.')).toBeVisible();
     for (let step = 0; step < 5; step++) {
       await app.press('Move the tip right');
     }
-    await expect(app.getText('It is not a point.')).toBeVisible();
+    await expect(app.getText('The shot has a kiss.')).toBeVisible();
   });
 
   test('leaving What if returns to the recommended shot', async ({app}) => {

@@ -37,8 +37,8 @@ export function DiagramText({
       fontSize={fontSize}
       fontFamily={getFontFamily('extraBold')}
       // Without a weight, iOS replaces the named font with its regular weight.
-fontWeight="800"
-textAnchor="middle"
+      fontWeight="800"
+      textAnchor="middle"
       fill={color}>
       {text}
     </Text>
