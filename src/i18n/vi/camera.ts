@@ -2,7 +2,7 @@ import type {camera as source} from '../en/camera';
 import type {Translation} from '../types';
 
 export const camera: Translation<typeof source> = {
-  title: 'Xếp bi bằng camera',
+  title: 'Chụp hình bi',
   allow: 'Cho phép camera',
   placeByHand: 'Tự đặt bi',
   undetermined: {
@@ -65,5 +65,5 @@ export const camera: Translation<typeof source> = {
     white: 'Bi chủ trắng',
     yellow: 'Bi chủ vàng',
   },
-  apply: 'Dùng hình bi',
+  apply: 'Dùng hình',
 };

@@ -40,7 +40,7 @@ export const games: Translation<typeof source> = {
   },
   live: {
     title: 'Trận đang đấu',
-    startTitle: 'Tính điểm trận đấu',
+    startTitle: 'Tính điểm',
     startMessage: 'Bảng điểm hai người',
     resume: 'Đánh tiếp',
     start: 'Bắt đầu trận',

@@ -5,7 +5,7 @@ export const practice: Translation<typeof source> = {
   sections: {
     plan: 'Kế hoạch',
     sets: 'Nhóm bài',
-    library: '{{total}} bài tập',
+    library: '{{total}} bài',
   },
   levels: {
     easy: 'Dễ',
@@ -115,6 +115,6 @@ export const practice: Translation<typeof source> = {
     planFinished: 'Đã xong kế hoạch! Bài đầu của kế hoạch mới',
     undo: 'Hoàn tác lần đánh cuối',
     repeat: 'Tập lại',
-    backToList: 'Về danh sách',
+    backToList: 'Danh sách',
   },
 };

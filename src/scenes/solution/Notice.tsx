@@ -4,8 +4,11 @@ import {Icon, type IconName} from 'components/Icon';
 import {Row, Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useAnnouncement} from 'hooks/useAnnouncement';
+import {useTextScale} from 'theme/textScale';
 import {colors} from 'theme/tokens';
 import {styles} from './styles';
+
+const MIN_TEXT_WIDTH = 170;
 
 interface Props {
   icon: IconName;
@@ -23,10 +26,13 @@ export function Notice({
   message,
   children,
 }: Props): ReactElement {
+  const textScale = useTextScale();
   useAnnouncement(`${title}. ${message}`);
   return (
     <Card variant={isWarning ? 'warning' : 'plain'} style={styles.notice}>
-      <Row gap="sm" style={styles.noticeText}>
+      <Row
+        gap="sm"
+        style={[styles.noticeText, {flexBasis: MIN_TEXT_WIDTH * textScale}]}>
         <Icon name={icon} color={isWarning ? colors.warning : colors.info} />
         <Stack gap="none" isFlexible>
           <Text weight="extraBold">{title}</Text>

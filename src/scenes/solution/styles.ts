@@ -23,7 +23,7 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     paddingRight: spacing.xs,
   },
-  noticeText: {flexGrow: 1, flexShrink: 1, flexBasis: 170},
+  noticeText: {flexGrow: 1, flexShrink: 1},
   route: {
     flexDirection: 'row',
     alignItems: 'center',
