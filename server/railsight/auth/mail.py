@@ -28,7 +28,7 @@ TEMPLATES = {
     ),
     "tr": MailTemplate(
         "Railsight giriş kodunuz: {code}",
-        "Giriş yapmak için bu kodu Railsight’a girin:\n\n{code}\n\n"
+        "Giriş yapmak için bu kodu Railsight'a girin:\n\n{code}\n\n"
         "Kod tek kullanımlıktır ve {minutes} dakika geçerlidir.\n"
         "Bu kodu siz istemediyseniz bu e-postayı yok sayabilirsiniz.\n",
     ),
