@@ -16,7 +16,8 @@ module.exports = {
   modulePathIgnorePatterns: ['<rootDir>/server'],
   resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['**/*.test.ts', '**/*.test.tsx'],
-  testTimeout: 60_000,
+  // The first test of a file also waits for Babel when the cache is cold.
+  testTimeout: 300_000,
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
   ],

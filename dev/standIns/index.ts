@@ -31,7 +31,7 @@ export const previewServices: AppServices = {
   },
   crashReporter: {
     captureError: error => console.warn('[stand-in] captureError', error),
-    recordNavigation: routeName => logCall('recordNavigation', routeName),
+    recordNavigation: () => {},
   },
   DateTimePicker,
   device: {

@@ -158,5 +158,5 @@ describe('three clients on a faulty network', () => {
         throw error;
       });
     }
-  }, 180_000);
+  });
 });
