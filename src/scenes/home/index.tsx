@@ -46,6 +46,7 @@ export function HomeScene(): ReactElement {
         entry={model.entry}
         now={model.now}
       />
+      <RestoreOfferCard />
       {model.isNewPlayer && (
         <Card title={t('home.welcome.title')}>
           <Text tone="secondary">{t('home.welcome.message')}</Text>
@@ -78,7 +79,6 @@ export function HomeScene(): ReactElement {
         />
       )}
       <LiveGameCard />
-      <RestoreOfferCard />
     </Screen>
   );
 }
