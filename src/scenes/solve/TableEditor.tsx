@@ -60,7 +60,7 @@ export function TableEditor({
     ballColors,
   );
   useChangeAnnouncement(describeBall(placement.balls, selectedIndex));
-  const {scale} = createProjection(view, tableWidth, false);
+  const {scale, height} = createProjection(view, tableWidth, false);
   const {displayedBalls, isDragging, gestureProps} = useBallDrag(
     placement,
     scale,
@@ -76,7 +76,7 @@ export function TableEditor({
 
   return (
     <Stack gap="xxs" style={styles.editor}>
-      <Row align="stretch" justify="center">
+      <Row align="stretch" justify="center" style={{height}}>
         <TableDiagram
           accessibilityLabel={describeLayout(placement.balls)}
           view={view}

@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
 import Svg from 'react-native-svg';
 import {Icon} from 'components/Icon';
-import {Stack} from 'components/Stack';
 import {TipPicture} from 'components/StrokeTiles/TipPicture';
 import {BallShape} from 'components/TableDiagram/BallShape';
 import {Text} from 'components/Text';
@@ -44,6 +44,7 @@ function Tool({
   );
 }
 
+/** Shares the height of the table, and scrolls where six touch targets do not fit. */
 export function ToolColumn({
   viewModel,
 }: {
@@ -55,7 +56,7 @@ export function ToolColumn({
   const {isHighContrast} = useAppSelector(selectSettings);
   const radius = sizes.icon / 2;
   return (
-    <Stack gap="xxs" style={styles.tools}>
+    <ScrollView style={styles.tools} contentContainerStyle={styles.toolList}>
       {BALL_INDICES.map(ballIndex => (
         <Tool
           key={ballIndex}
@@ -110,6 +111,6 @@ export function ToolColumn({
         onPress={() => viewModel.openSheet('more')}
         picture={<Icon name="dots-horizontal" />}
       />
-    </Stack>
+    </ScrollView>
   );
 }
