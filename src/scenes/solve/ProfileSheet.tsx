@@ -5,7 +5,7 @@ import {OptionSheet} from 'components/OptionSheet';
 import {selectActiveProfile} from 'data/editor/selectors';
 import {STANDARD_PROFILE_ID, updateSetup} from 'data/editor/slice';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
-import {selectEntities} from 'data/records/selectors';
+import {selectSortedProfiles} from 'data/tableProfiles/selectors';
 import {useAppNavigation} from 'navigation/routes';
 
 export function ProfileSheet({onDismiss}: {onDismiss(): void}): ReactElement {
@@ -13,17 +13,13 @@ export function ProfileSheet({onDismiss}: {onDismiss(): void}): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const activeProfile = useAppSelector(selectActiveProfile);
-  const profiles = useAppSelector(state =>
-    selectEntities(state, 'tableProfile'),
-  );
+  const profiles = useAppSelector(selectSortedProfiles);
   return (
     <OptionSheet
       title={t('solve.table')}
       options={[
         {value: STANDARD_PROFILE_ID, label: t('shot.standardTable')},
-        ...profiles
-          .map(({id, name}) => ({value: id, label: name}))
-          .sort((a, b) => a.label.localeCompare(b.label)),
+        ...profiles.map(({id, name}) => ({value: id, label: name})),
       ]}
       value={activeProfile?.id ?? STANDARD_PROFILE_ID}
       onChange={tableProfileId => dispatch(updateSetup({tableProfileId}))}
