@@ -19,6 +19,8 @@ module.exports = api => {
   return {
     presets: ['module:@react-native/babel-preset'],
     plugins: [
+      // React Compiler must be first.
+      'babel-plugin-react-compiler',
       [
         'module-resolver',
         {root: ['./src'], extensions: ['.ts', '.tsx', '.json']},

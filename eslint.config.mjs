@@ -74,8 +74,10 @@ export default defineConfig(
     files: ['{src,dev}/**/*.{ts,tsx}'],
     plugins: {'react-hooks': reactHooks},
     rules: {
-      'react-hooks/rules-of-hooks': 'error',
-      'react-hooks/exhaustive-deps': 'error',
+      ...reactHooks.configs.flat.recommended.rules,
+      // Reports a component or hook that React Compiler would skip.
+      'react-hooks/todo': 'error',
+      'react-hooks/invariant': 'error',
     },
   },
   {

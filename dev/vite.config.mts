@@ -17,15 +17,15 @@ const extensions = [
 ];
 const moduleTypes = {'.js': 'jsx'} as const;
 
-/** Applies the same worklets transform as Metro to the files that need it. */
-function createWorkletsPlugin(): Plugin {
+/** Applies React Compiler and the worklets transform, as Metro does. */
+function createBabelPlugin(): Plugin {
   return {
-    name: 'worklets',
+    name: 'babel',
     enforce: 'pre',
     transform: {
       filter: {
         id: {include: /\.tsx?$/, exclude: /node_modules/},
-        code: /'worklet'|react-native-(reanimated|gesture-handler)/,
+        code: /'worklet'|from 'react|\buse[A-Z]/,
       },
       async handler(code, filename) {
         const result = await transformAsync(code, {
@@ -33,7 +33,10 @@ function createWorkletsPlugin(): Plugin {
           configFile: false,
           sourceMaps: true,
           parserOpts: {plugins: ['typescript', 'jsx']},
-          plugins: ['react-native-worklets/plugin'],
+          plugins: [
+            'babel-plugin-react-compiler',
+            'react-native-worklets/plugin',
+          ],
         });
         return {code: result?.code ?? code, map: result?.map};
       },
@@ -43,7 +46,7 @@ function createWorkletsPlugin(): Plugin {
 
 export default defineConfig(({mode}) => ({
   root: import.meta.dirname,
-  plugins: [createWorkletsPlugin()],
+  plugins: [createBabelPlugin()],
   define: {__DEV__: String(mode === 'development'), global: 'globalThis'},
   resolve: {
     alias: [{find: /^react-native$/, replacement: 'react-native-web'}],

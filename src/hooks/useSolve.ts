@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {startSolve} from 'domain/solver/startSolve';
 import type {Solution, SolveRequest, SolveResult} from 'domain/solver/types';
 
@@ -13,27 +13,27 @@ interface SolveState {
 
 /** Solves `request` between frames. A new request or an unmount cancels the solve. */
 export function useSolve(request: SolveRequest): SolveState {
-  const [progress, setProgress] = useState<{
-    request: SolveRequest;
-    firstRoute: Solution | null;
-  }>();
+  const [progress, setProgress] = useState<
+    SolveState & {request: SolveRequest}
+  >();
+  const cachedResult = useMemo(() => resultCache.get(request), [request]);
 
   useEffect(() => {
-    if (resultCache.has(request)) {
+    if (cachedResult) {
       return;
     }
     return startSolve(request, {
       getTimeMs: () => performance.now(),
-      onFirstRoute: firstRoute => setProgress({request, firstRoute}),
+      onFirstRoute: firstRoute =>
+        setProgress({request, firstRoute, result: null}),
       onResult(result) {
         resultCache.set(request, result);
-        setProgress({request, firstRoute: null});
+        setProgress({request, firstRoute: null, result});
       },
     });
-  }, [request]);
+  }, [request, cachedResult]);
 
-  return {
-    firstRoute: progress?.request === request ? progress.firstRoute : null,
-    result: resultCache.get(request) ?? null,
-  };
+  return progress?.request === request && !cachedResult
+    ? progress
+    : {firstRoute: null, result: cachedResult ?? null};
 }

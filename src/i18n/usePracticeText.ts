@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {PlanReason} from 'domain/drills/plan';
-import type {Shot, Solution} from 'domain/solver/types';
+import type {PlanDescription, Shot} from 'domain/solver/types';
 import {formatRailNumber} from './railNumber';
 import {useFormatter} from './useFormatter';
 import {useStrokeText} from './useStrokeText';
@@ -11,7 +11,7 @@ interface PracticeText {
   /** The number and its rail, or the thickness, side and cut angle. */
   formatShotAim(shot: Shot): string;
   /** The worked formula where there is one, and otherwise the aim. */
-  formatDerivation(solution: Solution, shot: Shot): string;
+  formatDerivation(solution: PlanDescription, shot: Shot): string;
 }
 
 export function usePracticeText(): PracticeText {

@@ -7,6 +7,7 @@ import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {colors, radii, sizes, spacing} from 'theme/tokens';
 import type {TabParams} from './routes';
+import {useTabPreload} from './useTabPreload';
 
 const TAB_ICONS: Record<keyof TabParams, IconName> = {
   Home: 'home-variant',
@@ -28,6 +29,7 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const {t} = useTranslation();
+  useTabPreload(navigation);
   return (
     <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
       <View role="tablist" style={styles.tabs}>

@@ -53,6 +53,8 @@ export const sizes = {
   button: 52,
   icon: 24,
   smallIcon: 18,
+  cardPadding: 14,
+  cardBorder: 1,
   maxContentWidth: 720,
 } as const;
 

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
 import {Text} from 'components/Text';
 import {Touchable, type TouchableProps} from 'components/Touchable';
-import {colors, radii, spacing} from 'theme/tokens';
+import {colors, radii, sizes, spacing} from 'theme/tokens';
 
 interface CardStyleProps {
   variant?: 'plain' | 'accent' | 'warning';
@@ -44,9 +44,9 @@ export function TouchableCard({
 const styles = StyleSheet.create({
   card: {
     gap: spacing.sm,
-    padding: spacing.sm + 2,
+    padding: sizes.cardPadding,
     borderRadius: radii.card,
-    borderWidth: 1,
+    borderWidth: sizes.cardBorder,
     backgroundColor: colors.card,
   },
   plain: {borderColor: colors.cardBorder},

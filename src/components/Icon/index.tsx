@@ -23,3 +23,8 @@ export function Icon({
     <MaterialDesignIcons aria-hidden name={name} size={size} color={color} />
   );
 }
+
+/** Marks a row or card that opens another screen. */
+export const CHEVRON = (
+  <Icon name="chevron-right" color={colors.textSecondary} />
+);

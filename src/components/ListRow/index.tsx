@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {Icon, type IconName} from 'components/Icon';
+import {CHEVRON, Icon, type IconName} from 'components/Icon';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {Touchable, type TouchableProps} from 'components/Touchable';
@@ -25,7 +25,7 @@ export function ListRow({
   title,
   description,
   icon,
-  trailing = <Icon name="chevron-right" color={colors.textSecondary} />,
+  trailing = CHEVRON,
   valueText,
   isDestructive,
   style,

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {TouchableCard} from 'components/Card';
-import {Icon} from 'components/Icon';
+import {CHEVRON, Icon} from 'components/Icon';
 import {Row, Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useAppSelector} from 'data/hooks';
@@ -53,7 +53,7 @@ export function LiveGameCard(): ReactElement {
             {score}
           </Text>
         ) : (
-          <Icon name="chevron-right" color={colors.textSecondary} />
+          CHEVRON
         )}
       </Row>
     </TouchableCard>

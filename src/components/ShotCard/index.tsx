@@ -1,7 +1,7 @@
 import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {TouchableCard} from 'components/Card';
-import {Icon} from 'components/Icon';
+import {CHEVRON} from 'components/Icon';
 import {Row, Stack} from 'components/Stack';
 import {TableThumbnail} from 'components/TableThumbnail';
 import {Text} from 'components/Text';
@@ -10,7 +10,7 @@ import type {Drill} from 'domain/drills/catalogue';
 import {playShot} from 'domain/solver/playShot';
 import {clampToRange} from 'domain/table/numbers';
 import {useIsTextLarge} from 'theme/textScale';
-import {colors, spacing} from 'theme/tokens';
+import {spacing} from 'theme/tokens';
 
 /** The thumbnail's share of the window width, beside the text and above it. */
 const THUMBNAIL_WINDOW_RATIOS = {beside: 0.3, above: 0.55};
@@ -39,7 +39,7 @@ export function ShotCard({
   description,
   statusText,
   children,
-  trailing = <Icon name="chevron-right" color={colors.textSecondary} />,
+  trailing = CHEVRON,
   onPress,
 }: ShotCardProps): ReactElement {
   const shot = useMemo(

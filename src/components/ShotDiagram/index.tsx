@@ -10,11 +10,17 @@ import {DEFAULT_BALL_COLORS, type BallColors} from 'domain/table/ballColors';
 import type {BallLayout} from 'domain/table/coordinates';
 import {HORIZONTAL_VIEW} from 'domain/table/tableView';
 import {usePathText} from 'i18n/usePathText';
+import {useContentWidth} from 'theme/contentWidth';
 import {colors} from 'theme/tokens';
 import {MovingBalls} from './MovingBalls';
 import type {Playback} from './usePlayback';
 
-interface Props extends Omit<TableDiagramProps, 'accessibilityLabel'> {
+interface Props extends Omit<
+  TableDiagramProps,
+  'accessibilityLabel' | 'width'
+> {
+  /** Defaults to the width of the screen's content. */
+  width?: number;
   balls: BallLayout;
   ballColors?: BallColors;
   shot?: Shot | null;
@@ -54,6 +60,7 @@ export function ShotDiagram({
   overlay,
 }: Props): ReactElement {
   const {describeLayout, describePath} = usePathText(view, ballColors);
+  const contentWidth = useContentWidth();
   const aim = shot?.plan.aim;
   const movingBalls = shot && playback?.isPlaying && (
     <MovingBalls shot={shot} ballColors={ballColors} time={playback.time} />
@@ -66,7 +73,7 @@ export function ShotDiagram({
         ...(shot ? describePath(shot) : []),
       ].join(' ')}
       view={view}
-      width={width}
+      width={width ?? contentWidth}
       overlay={
         <>
           {movingBalls}

@@ -46,10 +46,8 @@ function Tag({
   const projection = useProjection();
   const fontSize = getNumberFontSize(projection.scale);
   const height = fontSize * 0.8 + 2 * padding;
-  const width = Math.max(
-    height,
-    estimateTextWidth(text, fontSize) + 1.4 * padding,
-  );
+  const textWidth = estimateTextWidth(text, fontSize);
+  const width = Math.max(height, textWidth + 1.4 * padding);
   const x = clampToRange(centre.x, {
     min: width / 2,
     max: projection.width - width / 2,

@@ -1,11 +1,11 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import {useState, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
 import {useAppSelector} from 'data/hooks';
 import {selectSettings} from 'data/settings/slice';
 import {HORIZONTAL_VIEW, type TableView} from 'domain/table/tableView';
-import {createProjection, getAspectRatio} from './projection';
+import {createProjection} from './projection';
 import {ProjectionContext} from './ProjectionContext';
 import {TableSurface} from './TableSurface';
 
@@ -13,8 +13,7 @@ export interface TableDiagramProps {
   /** Null for a picture that the enclosing control already describes. */
   accessibilityLabel: string | null;
   view?: TableView;
-  /** Defaults to the width of the parent. */
-  width?: number;
+  width: number;
   /** SVG layers, such as Balls, TablePath and SystemNumbers. */
   children?: ReactNode;
   /** Views above the drawing, such as TableGestures. */
@@ -33,59 +32,40 @@ const getProjection = weakMapMemoize(
 export function TableDiagram({
   accessibilityLabel,
   view: {isVertical, isTurned} = HORIZONTAL_VIEW,
-  width: fixedWidth,
+  width,
   children,
   overlay,
 }: TableDiagramProps): ReactElement {
   const isHighContrast = useAppSelector(
     state => selectSettings(state).isHighContrast,
   );
-  const [measuredWidth, setMeasuredWidth] = useState(0);
-  const width = fixedWidth ?? measuredWidth;
   const projection = getProjection(isVertical, isTurned, width, isHighContrast);
   const size = {width, height: projection.height};
   return (
-    <View
-      style={[
-        styles.container,
-        {
-          width: fixedWidth ?? '100%',
-          aspectRatio: getAspectRatio(projection.view),
-        },
-      ]}
-      onLayout={
-        fixedWidth === undefined
-          ? ({nativeEvent}) =>
-              setMeasuredWidth(
-                previousWidth => nativeEvent.layout.width || previousWidth,
-              )
-          : undefined
-      }>
-      {width > 0 && (
-        <ProjectionContext value={projection}>
-          <View
-            {...(accessibilityLabel === null
-              ? {'aria-hidden': true}
-              : {
-                  accessible: true,
-                  role: 'img',
-                  'aria-label': accessibilityLabel,
-                })}
-            style={StyleSheet.absoluteFill}>
-            <Svg {...size}>
-              <TableSurface />
-              {!overlay && children}
+    <View style={[styles.container, size]}>
+      <ProjectionContext value={projection}>
+        <View
+          {...(accessibilityLabel === null
+            ? {'aria-hidden': true}
+            : {
+                accessible: true,
+                role: 'img',
+                'aria-label': accessibilityLabel,
+              })}
+          style={StyleSheet.absoluteFill}>
+          <Svg {...size}>
+            <TableSurface />
+            {!overlay && children}
+          </Svg>
+          {/* An interactive diagram changes often, and its surface is not redrawn. */}
+          {overlay && (
+            <Svg {...size} style={StyleSheet.absoluteFill}>
+              {children}
             </Svg>
-            {/* An interactive diagram changes often, and its surface is not redrawn. */}
-            {overlay && (
-              <Svg {...size} style={StyleSheet.absoluteFill}>
-                {children}
-              </Svg>
-            )}
-          </View>
-          {overlay}
-        </ProjectionContext>
-      )}
+          )}
+        </View>
+        {overlay}
+      </ProjectionContext>
     </View>
   );
 }

@@ -11,6 +11,7 @@ import {createHeadlinePlan} from './railLine';
 import type {SimulationMode, Simulator, Steps} from './simulator';
 import {createStrokeErrors} from './strokeErrors';
 import type {
+  PlayedPlan,
   Shot,
   ShotPlan,
   Solution,
@@ -96,15 +97,13 @@ function describeHeadline(
   };
 }
 
-/** Plays `plan` and measures it. The status comes from that simulation, not from the search. */
-export function* createSolution(
+/** Plays `plan`. The status comes from that simulation, not from the search. */
+export function describePlan(
   request: SolveRequest,
-  simulator: Simulator,
   plan: ShotPlan,
   reading: SystemReading | null,
-): Steps<Solution> {
+): PlayedPlan {
   const shot = playShot(request.balls, request.table, plan);
-  const isScoring = shot.outcome === 'point';
   return {
     systemId: plan.aim.systemId,
     status:
@@ -112,8 +111,23 @@ export function* createSolution(
     reading,
     ...describeHeadline(request, shot, reading),
     shot,
+  };
+}
+
+/** Describes `plan`, and measures its success probability and margin. */
+export function* createSolution(
+  request: SolveRequest,
+  simulator: Simulator,
+  plan: ShotPlan,
+  reading: SystemReading | null,
+): Steps<Solution> {
+  const description = describePlan(request, plan, reading);
+  const {outcome, stroke} = description.shot;
+  const isScoring = outcome === 'point';
+  return {
+    ...description,
     successProbability: isScoring
-      ? yield* measureSuccessProbability(simulator, shot.stroke, 'real')
+      ? yield* measureSuccessProbability(simulator, stroke, 'real')
       : 0,
     margin: isScoring ? measureMargin(simulator, plan) : null,
   };

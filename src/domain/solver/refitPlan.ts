@@ -9,7 +9,7 @@ import type {BallLayout} from 'domain/table/coordinates';
 import {createBallLines} from './ballLines';
 import {BUDGETS} from './budgets';
 import {CandidatePool, getRoute, ROUTE_PREFIX_LENGTH} from './candidates';
-import {createSolution} from './createSolution';
+import {createSolution, describePlan} from './createSolution';
 import {playShot} from './playShot';
 import {createRailLine} from './railLine';
 import {refinePool, selectRoutes} from './refine';
@@ -17,7 +17,7 @@ import type {SearchLine} from './searchLine';
 import {createSearch} from './searchSystem';
 import {listNeighbourSettings} from './settings';
 import {runToCompletion} from './simulator';
-import type {ShotPlan, Solution, SolveRequest} from './types';
+import type {PlayedPlan, ShotPlan, Solution, SolveRequest} from './types';
 
 const SCAN_STEP = 0.03;
 
@@ -44,6 +44,15 @@ function findLine(request: SolveRequest, {aim}: ShotPlan): SearchLine | null {
   return reading && createRailLine(request, reading);
 }
 
+/** Plays `plan` on the standard table, without measuring it. */
+export function playStandardPlan(
+  balls: BallLayout,
+  plan: ShotPlan,
+): PlayedPlan {
+  const {request} = createSearch({balls, table: STANDARD_TABLE});
+  return describePlan(request, plan, findLine(request, plan)?.reading ?? null);
+}
+
 /**
  * Adapts `plan`, which scores on the standard table, to `table` along the same
  * route. If no nearby stroke scores there, the result is `plan` with its true status.
@@ -56,13 +65,13 @@ export function refitPlan(
   const {request, simulator} = createSearch({balls, table});
   const line = findLine(request, plan);
   const reading = line?.reading ?? null;
-  const describePlan = (chosenPlan: ShotPlan): Solution =>
+  const measurePlan = (chosenPlan: ShotPlan): Solution =>
     runToCompletion(createSolution(request, simulator, chosenPlan, reading));
   const isStandardTable =
     JSON.stringify(table.constants) ===
     JSON.stringify(STANDARD_TABLE.constants);
   if (!line || isStandardTable) {
-    return describePlan(plan);
+    return measurePlan(plan);
   }
 
   const {recording} = playShot(request.balls, STANDARD_TABLE, plan);
@@ -82,5 +91,5 @@ export function refitPlan(
   runToCompletion(pool.scanLines());
   runToCompletion(refinePool(pool, 'real', BUDGETS.refit));
   const [best] = selectRoutes(pool.candidates.real, 1);
-  return describePlan(best?.plan ?? plan);
+  return measurePlan(best?.plan ?? plan);
 }

@@ -78,7 +78,8 @@ export interface Shot {
 
 export type SolutionStatus = 'scores' | 'kiss' | 'noPoint' | 'outOfRange';
 
-export interface Solution {
+/** A system's answer to a position, without the measures that take many simulations. */
+export interface PlanDescription {
   readonly systemId: SystemId;
   readonly status: SolutionStatus;
   /** The formula's operands and result. Null for ball-first, or if the system has no line. */
@@ -92,6 +93,13 @@ export interface Solution {
   /** The aim, start and arrival markers. */
   readonly markers: readonly RailNumber[];
   readonly shot: Shot | null;
+}
+
+export interface PlayedPlan extends PlanDescription {
+  readonly shot: Shot;
+}
+
+export interface Solution extends PlanDescription {
   /** 0 to 1. Display it through `getDisplayedPercent`. */
   readonly successProbability: number;
   /** Half the width of the scoring aim window, in the unit of `aim`. Null unless it scores. */

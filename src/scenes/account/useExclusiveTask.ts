@@ -32,10 +32,9 @@ export function useExclusiveTask<Name extends string>(
         crashReporter.captureError(error);
       }
       onError(describeError(error, t));
-    } finally {
-      isRunningRef.current = false;
-      setActiveTask(null);
     }
+    isRunningRef.current = false;
+    setActiveTask(null);
   }
 
   return {activeTask, runTask};

@@ -19,6 +19,7 @@ import {BASE_ORIENTATION} from 'domain/table/orientation';
 import {listMarkers, listRailLabels} from 'domain/systems/railNumbers';
 import type {Point} from 'domain/table/coordinates';
 import {useFormatter} from 'i18n/useFormatter';
+import {useContentWidth} from 'theme/contentWidth';
 
 /** Start numbers would be mistaken for arrivals, whose rail they share. */
 const RAIL_LABELS = listRailLabels('corner5', BASE_ORIENTATION).filter(
@@ -53,10 +54,12 @@ export function GuidedShotDiagram({
     },
     isInRange: true,
   });
+  const width = useContentWidth();
   const [aimMarker, startMarker] = markers;
   const markPoint = (point: Point): void => onMark(readMarkedArrival(point));
   return (
     <TableDiagram
+      width={width}
       accessibilityLabel={t('tables.calibration.diagram', {
         start: formatDiamonds(shot.start),
         aim: formatDiamonds(shot.aim),

@@ -1,4 +1,4 @@
-import {useEffect, useRef, type ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
 import {Button} from 'components/Button';
@@ -11,6 +11,7 @@ import {showToast} from 'components/Toast';
 import {STANDARD_TABLE} from 'domain/calibration/resolveTable';
 import {CUT_ANGLE_TOLERANCE_DEG, DIAMOND_TOLERANCE} from 'domain/daily/answer';
 import type {Puzzle} from 'domain/daily/puzzle';
+import type {SystemId} from 'domain/systems/systemIds';
 import type {Aim} from 'domain/systems/types';
 import {useFormatter} from 'i18n/useFormatter';
 import {usePracticeText} from 'i18n/usePracticeText';
@@ -34,14 +35,15 @@ export function AimForm({puzzle, onSubmit}: Props): ReactElement {
   const {draft, shot} = model;
   const scrollRef = useRef<ScrollView>(null);
 
-  // The choice of a system can leave the diagram scrolled out of view.
-  useEffect(() => {
+  function chooseSystem(systemId: SystemId): void {
+    model.chooseSystem(systemId);
+    // The choice can leave the diagram scrolled out of view.
     scrollRef.current?.scrollTo({y: 0, animated: false});
-  }, [draft?.systemId]);
+  }
 
   function showHint(): void {
     const {systemId} = puzzle.answers[0];
-    model.chooseSystem(systemId);
+    chooseSystem(systemId);
     showToast(
       'info',
       t('daily.hint', {system: t(`common.systems.${systemId}`)}),
@@ -90,10 +92,7 @@ export function AimForm({puzzle, onSubmit}: Props): ReactElement {
       />
       {draft && shot ? (
         <>
-          <SystemPicker
-            systemId={draft.systemId}
-            onChoose={model.chooseSystem}
-          />
+          <SystemPicker systemId={draft.systemId} onChoose={chooseSystem} />
           <DirectionPicker draft={draft} onChoose={model.chooseGroup} />
           <StrokeTiles shot={shot} table={STANDARD_TABLE} />
           <Text tone="secondary">
@@ -105,7 +104,7 @@ export function AimForm({puzzle, onSubmit}: Props): ReactElement {
           </Text>
         </>
       ) : (
-        <SystemGrid onChoose={model.chooseSystem} />
+        <SystemGrid onChoose={chooseSystem} />
       )}
     </Screen>
   );

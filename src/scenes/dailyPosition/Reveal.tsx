@@ -2,6 +2,7 @@ import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {Chip} from 'components/Chip';
+import {Deferred} from 'components/Deferred';
 import {ListRow} from 'components/ListRow';
 import {PlayableShot} from 'components/PlayableShot';
 import {Screen} from 'components/Screen';
@@ -16,7 +17,7 @@ import {reviewEntry} from 'domain/daily/answer';
 import {createPuzzlePlan, type Puzzle} from 'domain/daily/puzzle';
 import {getUtcDate} from 'domain/daily/utcDate';
 import type {DailyEntry} from 'domain/records/schemas';
-import {refitPlan} from 'domain/solver/refitPlan';
+import {playStandardPlan} from 'domain/solver/refitPlan';
 import {SYSTEM_IDS} from 'domain/systems/systemIds';
 import type {Aim} from 'domain/systems/types';
 import {useCountdownText} from 'i18n/useCountdownText';
@@ -51,8 +52,7 @@ export function Reveal({puzzle, entry, now}: Props): ReactElement {
   const systemAnswers = listSystemAnswers(puzzle, nearestAnswer);
   const [answer, setAnswer] = useState(nearestAnswer);
   const solution = useMemo(
-    () =>
-      refitPlan(puzzle.balls, STANDARD_TABLE, createPuzzlePlan(puzzle, answer)),
+    () => playStandardPlan(puzzle.balls, createPuzzlePlan(puzzle, answer)),
     [puzzle, answer],
   );
   const {shot, systemId, reading, markers} = solution;
@@ -77,53 +77,51 @@ export function Reveal({puzzle, entry, now}: Props): ReactElement {
           description={formatShotAim(review.playerShot)}
         />
       )}
-      {shot && (
-        <>
-          <PlayableShot
-            balls={puzzle.balls}
-            shot={shot}
-            markers={reading?.isInRange ? markers : []}
-            title={t('daily.solution', {system: systemName})}
-            description={formatDerivation(solution, shot)}
-          />
-          <StrokeTiles shot={shot} table={STANDARD_TABLE} />
-        </>
-      )}
-      <Card>
-        {systemAnswers.length > 1 && (
-          <Stack gap="xs">
-            <Text weight="bold" tone="secondary">
-              {t('daily.scoringSystems')}
-            </Text>
-            <Row
-              isWrapping
-              role="radiogroup"
-              aria-label={t('daily.scoringSystems')}>
-              {systemAnswers.map(aim => (
-                <Chip
-                  key={aim.systemId}
-                  label={t(`common.systems.${aim.systemId}`)}
-                  isSelected={aim.systemId === systemId}
-                  onPress={() => setAnswer(aim)}
-                />
-              ))}
-            </Row>
-          </Stack>
-        )}
-        <ListRow
-          icon="school-outline"
-          title={t('practice.lesson')}
-          description={systemName}
-          onPress={() => navigation.navigate('SystemDetail', {systemId})}
-        />
-      </Card>
-      <StreakCard
-        streak={streak}
-        note={t('daily.streak.rules', {best: streak.best})}
+      <PlayableShot
+        balls={puzzle.balls}
+        shot={shot}
+        markers={reading?.isInRange ? markers : []}
+        title={t('daily.solution', {system: systemName})}
+        description={formatDerivation(solution, shot)}
       />
-      <Text tone="secondary" align="center">
-        {countdownText}
-      </Text>
+      <Deferred>
+        <StrokeTiles shot={shot} table={STANDARD_TABLE} />
+        <Card>
+          {systemAnswers.length > 1 && (
+            <Stack gap="xs">
+              <Text weight="bold" tone="secondary">
+                {t('daily.scoringSystems')}
+              </Text>
+              <Row
+                isWrapping
+                role="radiogroup"
+                aria-label={t('daily.scoringSystems')}>
+                {systemAnswers.map(aim => (
+                  <Chip
+                    key={aim.systemId}
+                    label={t(`common.systems.${aim.systemId}`)}
+                    isSelected={aim.systemId === systemId}
+                    onPress={() => setAnswer(aim)}
+                  />
+                ))}
+              </Row>
+            </Stack>
+          )}
+          <ListRow
+            icon="school-outline"
+            title={t('practice.lesson')}
+            description={systemName}
+            onPress={() => navigation.navigate('SystemDetail', {systemId})}
+          />
+        </Card>
+        <StreakCard
+          streak={streak}
+          note={t('daily.streak.rules', {best: streak.best})}
+        />
+        <Text tone="secondary" align="center">
+          {countdownText}
+        </Text>
+      </Deferred>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import {memo, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from 'components/Badge';
 import {Card} from 'components/Card';
+import {Deferred} from 'components/Deferred';
 import {ListRow} from 'components/ListRow';
 import {PlayableShot} from 'components/PlayableShot';
 import {Row, Stack} from 'components/Stack';
@@ -90,29 +91,31 @@ export const DrillDetails = memo(function DrillDetails({
         </>
       )}
       <CoachingCard drill={drill} />
-      <SetupCard balls={balls} />
-      <Card>
-        <Stack gap="xxs">
-          <ListRow
-            icon="tune-variant"
-            title={profileName ?? t('shot.standardTable')}
-            description={
-              isScoring
-                ? t('practice.drill.chance', {
-                    chance: formatChance(solution.successProbability),
-                  })
-                : undefined
-            }
-            onPress={() => navigation.navigate('TableProfiles')}
-          />
-          <ListRow
-            icon="school-outline"
-            title={t('practice.lesson')}
-            description={systemName}
-            onPress={() => navigation.navigate('SystemDetail', {systemId})}
-          />
-        </Stack>
-      </Card>
+      <Deferred>
+        <SetupCard balls={balls} />
+        <Card>
+          <Stack gap="xxs">
+            <ListRow
+              icon="tune-variant"
+              title={profileName ?? t('shot.standardTable')}
+              description={
+                isScoring
+                  ? t('practice.drill.chance', {
+                      chance: formatChance(solution.successProbability),
+                    })
+                  : undefined
+              }
+              onPress={() => navigation.navigate('TableProfiles')}
+            />
+            <ListRow
+              icon="school-outline"
+              title={t('practice.lesson')}
+              description={systemName}
+              onPress={() => navigation.navigate('SystemDetail', {systemId})}
+            />
+          </Stack>
+        </Card>
+      </Deferred>
     </>
   );
 });

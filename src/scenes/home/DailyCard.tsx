@@ -11,6 +11,7 @@ import {getPuzzle} from 'domain/daily/puzzle';
 import type {DailyEntry} from 'domain/records/schemas';
 import {useCountdownText} from 'i18n/useCountdownText';
 import {useAppNavigation} from 'navigation/routes';
+import {useCardContentWidth} from 'theme/contentWidth';
 
 interface Props {
   puzzleDate: string;
@@ -23,6 +24,7 @@ export function DailyCard({puzzleDate, entry, now}: Props): ReactElement {
   const navigation = useAppNavigation();
   const {balls} = useMemo(() => getPuzzle(puzzleDate), [puzzleDate]);
   const countdownText = useCountdownText(puzzleDate, now);
+  const diagramWidth = useCardContentWidth();
   const openPuzzle = (): void => navigation.navigate('DailyPosition');
   return (
     // The whole card takes a touch; the button serves screen readers and keyboards.
@@ -36,7 +38,7 @@ export function DailyCard({puzzleDate, entry, now}: Props): ReactElement {
             {countdownText}
           </Text>
         </Row>
-        <ShotDiagram balls={balls} />
+        <ShotDiagram balls={balls} width={diagramWidth} />
         {entry ? (
           <Row justify="space-between" isWrapping>
             <Badge

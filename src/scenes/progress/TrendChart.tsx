@@ -15,6 +15,7 @@ import Svg, {
 } from 'react-native-svg';
 import type {TrendPoint} from 'domain/progress/trend';
 import {useFormatter} from 'i18n/useFormatter';
+import {useCardContentWidth} from 'theme/contentWidth';
 import {useTextScale} from 'theme/textScale';
 import {colors, spacing} from 'theme/tokens';
 import {
@@ -172,7 +173,7 @@ export function TrendChart({
   accessibilityLabel,
   ...props
 }: Props): ReactElement {
-  const [width, setWidth] = useState(0);
+  const width = useCardContentWidth();
   const [touchX, setTouchX] = useState<number | null>(null);
   const pan = usePanGesture({
     disableReanimated: true,
@@ -188,12 +189,8 @@ export function TrendChart({
         accessible
         role="img"
         aria-label={accessibilityLabel}
-        style={{height: CHART_HEIGHT}}
-        onLayout={({nativeEvent}) =>
-          // A hidden tab reports a width of 0.
-          setWidth(previousWidth => nativeEvent.layout.width || previousWidth)
-        }>
-        {width > 0 && <ChartDrawing {...props} width={width} touchX={touchX} />}
+        style={{height: CHART_HEIGHT}}>
+        <ChartDrawing {...props} width={width} touchX={touchX} />
       </View>
     </GestureDetector>
   );

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
+import {Deferred} from 'components/Deferred';
 import {ListRow} from 'components/ListRow';
 import {Screen} from 'components/Screen';
 import {useAppNavigation} from 'navigation/routes';
@@ -17,14 +18,16 @@ export function SettingsScene(): ReactElement {
       <AccountSection />
       <GeneralSection />
       <ReminderSection />
-      <AccessibilitySection />
-      <Card>
-        <ListRow
-          icon="information-outline"
-          title={t('settings.about.title')}
-          onPress={() => navigation.navigate('About')}
-        />
-      </Card>
+      <Deferred>
+        <AccessibilitySection />
+        <Card>
+          <ListRow
+            icon="information-outline"
+            title={t('settings.about.title')}
+            onPress={() => navigation.navigate('About')}
+          />
+        </Card>
+      </Deferred>
     </Screen>
   );
 }

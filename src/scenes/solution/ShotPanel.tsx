@@ -11,8 +11,9 @@ import {getAspectRatio} from 'components/TableDiagram/projection';
 import {TablePath} from 'components/TableDiagram/TablePath';
 import {getPolyline} from 'domain/physics/trajectory';
 import {clampToRange} from 'domain/table/numbers';
+import {useContentWidth} from 'theme/contentWidth';
 import {useTextScale} from 'theme/textScale';
-import {colors, sizes, spacing} from 'theme/tokens';
+import {colors, spacing} from 'theme/tokens';
 import {ChanceTile} from './ChanceTile';
 import {MIN_TILE_WIDTH, styles} from './styles';
 import type {SolutionViewModel} from './useSolutionViewModel';
@@ -33,9 +34,9 @@ export function ShotPanel({
   const shot = solution?.shot;
   const playback = usePlayback(shot);
   const insets = useSafeAreaInsets();
-  const {width, height} = useWindowDimensions();
+  const {height} = useWindowDimensions();
   const isStacked = useTextScale() >= STACKED_TEXT_SCALE;
-  const contentWidth = Math.min(width, sizes.maxContentWidth) - 2 * spacing.md;
+  const contentWidth = useContentWidth();
   const tableWidth = clampToRange(
     (height - insets.top - insets.bottom - RESERVED_HEIGHT) *
       getAspectRatio(view),

@@ -34,8 +34,8 @@ export function ExampleDiagram({
   model: SystemDetailViewModel;
 }): ReactElement {
   const {t} = useTranslation();
-  const {balls, ballColors, solution, shot} = model;
-  const {systemId, reading, markers} = solution;
+  const {balls, ballColors, solution} = model;
+  const {systemId, reading, markers, shot} = solution;
   const playback = usePlayback(shot);
   const image = reading?.kind === 'mirror' ? reading.image : null;
   return (

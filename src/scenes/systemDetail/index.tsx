@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
+import {Deferred} from 'components/Deferred';
 import {DrillCard} from 'components/DrillCard';
 import {Icon} from 'components/Icon';
 import {Screen} from 'components/Screen';
@@ -32,8 +33,8 @@ export function SystemDetailScene({
   const formatter = useFormatter();
   const {formatFormula, formatRange} = useSystemText();
   const model = useSystemDetailViewModel(systemId);
-  const {solution, shot} = model;
-  const lesson = useLessonText(solution, shot);
+  const {solution} = model;
+  const lesson = useLessonText(solution);
   return (
     <Screen
       title={t(`common.systems.${systemId}`)}
@@ -73,63 +74,65 @@ export function SystemDetailScene({
         <StepList steps={lesson.steps} />
       </Card>
 
-      <Card title={t('lessons.sections.whenToUse')}>
-        <Text tone="secondary">{t(`lessons.${systemId}.whenToUse`)}</Text>
-        <Stack gap="none">
-          <Text variant="caption" tone="secondary">
-            {t('systems.range')}
-          </Text>
-          <Text weight="bold">{formatRange(systemId)}</Text>
-        </Stack>
-      </Card>
+      <Deferred>
+        <Card title={t('lessons.sections.whenToUse')}>
+          <Text tone="secondary">{t(`lessons.${systemId}.whenToUse`)}</Text>
+          <Stack gap="none">
+            <Text variant="caption" tone="secondary">
+              {t('systems.range')}
+            </Text>
+            <Text weight="bold">{formatRange(systemId)}</Text>
+          </Stack>
+        </Card>
 
-      <Card title={t('lessons.sections.stroke')}>
-        <Text tone="secondary">{lesson.strokeAdvice}</Text>
-        {lesson.standardStroke && (
-          <Text weight="bold">{lesson.standardStroke}</Text>
-        )}
-        <Stack gap="xxs">
-          <Text variant="caption" tone="secondary">
-            {t('lessons.example')}
-          </Text>
-          <StrokeTiles
-            shot={shot}
-            table={STANDARD_TABLE}
-            ballColors={model.ballColors}
-          />
-        </Stack>
-      </Card>
-
-      <Card title={t('lessons.sections.mistakes')}>
-        {lesson.mistakes.map(({title, remedy}) => (
-          <Row key={title} align="flex-start">
-            <Icon
-              name="close-circle-outline"
-              size={20}
-              color={colors.accentText}
+        <Card title={t('lessons.sections.stroke')}>
+          <Text tone="secondary">{lesson.strokeAdvice}</Text>
+          {lesson.standardStroke && (
+            <Text weight="bold">{lesson.standardStroke}</Text>
+          )}
+          <Stack gap="xxs">
+            <Text variant="caption" tone="secondary">
+              {t('lessons.example')}
+            </Text>
+            <StrokeTiles
+              shot={solution.shot}
+              table={STANDARD_TABLE}
+              ballColors={model.ballColors}
             />
-            <Stack gap="none" isFlexible>
-              <Text weight="extraBold">{title}</Text>
-              <Text tone="secondary">{remedy}</Text>
-            </Stack>
-          </Row>
-        ))}
-      </Card>
+          </Stack>
+        </Card>
 
-      <Stack gap="xs">
-        <Text variant="title" role="heading">
-          {t('lessons.sections.drills')}
-        </Text>
-        {listSetDrills(systemId)
-          .slice(0, DRILL_COUNT)
-          .map(drill => (
-            <DrillCard key={drill.id} drill={drill} />
+        <Card title={t('lessons.sections.mistakes')}>
+          {lesson.mistakes.map(({title, remedy}) => (
+            <Row key={title} align="flex-start">
+              <Icon
+                name="close-circle-outline"
+                size={20}
+                color={colors.accentText}
+              />
+              <Stack gap="none" isFlexible>
+                <Text weight="extraBold">{title}</Text>
+                <Text tone="secondary">{remedy}</Text>
+              </Stack>
+            </Row>
           ))}
-      </Stack>
+        </Card>
 
-      <Card title={t('systems.source')}>
-        <SystemSources systemId={systemId} />
-      </Card>
+        <Stack gap="xs">
+          <Text variant="title" role="heading">
+            {t('lessons.sections.drills')}
+          </Text>
+          {listSetDrills(systemId)
+            .slice(0, DRILL_COUNT)
+            .map(drill => (
+              <DrillCard key={drill.id} drill={drill} />
+            ))}
+        </Stack>
+
+        <Card title={t('systems.source')}>
+          <SystemSources systemId={systemId} />
+        </Card>
+      </Deferred>
     </Screen>
   );
 }

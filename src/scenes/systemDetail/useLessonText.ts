@@ -1,6 +1,6 @@
 import type {ParseKeys} from 'i18next';
 import {useTranslation} from 'react-i18next';
-import type {Shot, Solution} from 'domain/solver/types';
+import type {PlayedPlan} from 'domain/solver/types';
 import type {RailNumber} from 'domain/systems/railNumbers';
 import {SYSTEMS} from 'domain/systems/registry';
 import {orientSetting} from 'domain/systems/strokeSetting';
@@ -38,12 +38,12 @@ interface LessonText {
 }
 
 /** Words a lesson around its solved example, in the player's notation. */
-export function useLessonText(solution: Solution, shot: Shot): LessonText {
+export function useLessonText(solution: PlayedPlan): LessonText {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const {formatArithmetic} = useSystemText();
   const {formatDegrees, formatSpeed, listTipParts} = useStrokeText();
-  const {systemId, reading} = solution;
+  const {systemId, reading, shot} = solution;
   const system = SYSTEMS[systemId];
   const formatValue = (value: number, isFactor = false): string =>
     formatRailNumber(formatter, {value, isFactor});

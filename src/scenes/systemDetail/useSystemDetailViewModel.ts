@@ -4,7 +4,7 @@ import {loadLayout, updateSetup} from 'data/editor/slice';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {solveLessonExample} from 'domain/lessons/lessonExample';
 import {EXAMPLE_LAYOUTS} from 'domain/solver/examples';
-import type {Shot, Solution} from 'domain/solver/types';
+import type {PlayedPlan} from 'domain/solver/types';
 import type {SystemId} from 'domain/systems/systemIds';
 import type {BallColors} from 'domain/table/ballColors';
 import type {BallLayout} from 'domain/table/coordinates';
@@ -13,8 +13,7 @@ import {useAppNavigation} from 'navigation/routes';
 export interface SystemDetailViewModel {
   balls: BallLayout;
   ballColors: BallColors;
-  solution: Solution;
-  shot: Shot;
+  solution: PlayedPlan;
   openExample(): void;
 }
 
@@ -29,8 +28,6 @@ export function useSystemDetailViewModel(
     balls,
     ballColors: useAppSelector(selectEditorBallColors),
     solution,
-    // Every example scores, so it has a shot.
-    shot: solution.shot!,
     openExample() {
       dispatch(loadLayout(balls));
       dispatch(updateSetup({systemId}));

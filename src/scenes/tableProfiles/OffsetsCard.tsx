@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from 'components/Card';
-import {Icon} from 'components/Icon';
+import {CHEVRON} from 'components/Icon';
 import {ListRow} from 'components/ListRow';
 import {OffsetValue} from 'components/OffsetValue';
 import {Text} from 'components/Text';
@@ -16,7 +16,6 @@ import {useFormatter} from 'i18n/useFormatter';
 import {useSystemText} from 'i18n/useSystemText';
 import {useAppNavigation} from 'navigation/routes';
 import {useIsTextLarge} from 'theme/textScale';
-import {colors} from 'theme/tokens';
 
 interface Props {
   table: ResolvedTable;
@@ -61,7 +60,7 @@ export function OffsetsCard({table, manualOffsets}: Props): ReactElement {
               trailing={
                 <>
                   <OffsetValue systemId={systemId} offset={offset} />
-                  <Icon name="chevron-right" color={colors.textSecondary} />
+                  {CHEVRON}
                 </>
               }
             />

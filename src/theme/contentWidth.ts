@@ -1,0 +1,15 @@
+import {useWindowDimensions} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {sizes, spacing} from './tokens';
+
+/** Returns the width of a screen's content. Measuring it would cost a second frame. */
+export function useContentWidth(): number {
+  const {left, right} = useSafeAreaInsets();
+  const {width} = useWindowDimensions();
+  return Math.min(width - left - right, sizes.maxContentWidth) - 2 * spacing.md;
+}
+
+/** Returns the width inside a card that spans the screen's content. */
+export function useCardContentWidth(): number {
+  return useContentWidth() - 2 * (sizes.cardPadding + sizes.cardBorder);
+}
