@@ -55,10 +55,13 @@ body,
 }
 
 /*
- * On a phone a covered screen keeps its size. In a browser the navigator
- * collapses it, and a list whose rows measure zero would render all of them.
+ * On a phone a covered screen keeps its size and is not drawn. In a browser the
+ * stack collapses it, and a list whose rows measure zero would render all of
+ * them; `content-visibility` has the same effect. The tab navigator draws it
+ * behind the current tab.
  */
-[aria-hidden='true'][style*='display: none'] {
+[aria-hidden='true'][style*='display: none'],
+[style*='z-index: -1'] {
   display: flex !important;
-  visibility: hidden;
+  transform: translateX(-10000px);
 }

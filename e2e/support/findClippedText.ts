@@ -48,7 +48,9 @@ export function findClippedText(page: Page): Promise<string[]> {
       if (
         !bounds ||
         isShortened ||
-        !element.checkVisibility({visibilityProperty: true})
+        // The preview moves covered screens far to the left.
+        element.getBoundingClientRect().right < -window.innerWidth ||
+        !element.checkVisibility()
       ) {
         continue;
       }

@@ -1,9 +1,9 @@
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {showToast} from 'components/Toast';
 import {useAppDispatch} from 'data/hooks';
 import type {ProfileValues} from 'data/tableProfiles/selectors';
 import {updateActiveProfile} from 'data/tableProfiles/thunks';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 
 /** Returns a function that saves changes to the chosen table, once, and leaves the screen. */

@@ -1,8 +1,8 @@
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import {minutesInHour} from 'date-fns/constants';
-import {useTranslation} from 'react-i18next';
 import {getDayEnd, getUtcDate} from 'domain/daily/utcDate';
 import {useFormatter} from './useFormatter';
+import {useTranslation} from './useTranslation';
 
 /** Says when the puzzle after that of `puzzleDate` opens. */
 export function useCountdownText(puzzleDate: string, now: Date): string {

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import type {ShotEvent} from 'domain/physics/types';
 import type {Shot} from 'domain/solver/types';
 import type {BallColors} from 'domain/table/ballColors';
@@ -15,6 +14,7 @@ import {
   type TableView,
 } from 'domain/table/tableView';
 import {useFormatter} from './useFormatter';
+import {useTranslation} from './useTranslation';
 
 export const BALL_ROLES = ['cue', 'first', 'second'] as const;
 

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import type {PlanReason} from 'domain/drills/plan';
 import type {PlanDescription, Shot} from 'domain/solver/types';
 import {formatRailNumber} from './railNumber';
 import {useFormatter} from './useFormatter';
 import {useStrokeText} from './useStrokeText';
 import {useSystemText} from './useSystemText';
+import {useTranslation} from './useTranslation';
 
 interface PracticeText {
   formatPlanReason(reason: PlanReason): string;

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import type {BallHit} from 'domain/solver/types';
 import {getClockPosition, type TipPosition} from 'domain/systems/strokeSetting';
 import {useFormatter} from './useFormatter';
+import {useTranslation} from './useTranslation';
 
 interface StrokeText {
   /** The side and height of the tip, or the word for a centre hit. */

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {getDisplayedPercent} from 'domain/solver/ranking';
 import type {Solution} from 'domain/solver/types';
 import {SYSTEMS} from 'domain/systems/registry';
@@ -8,6 +7,7 @@ import type {Range} from 'domain/table/numbers';
 import {formatRailNumber} from './railNumber';
 import {useFormatter} from './useFormatter';
 import {useStrokeText} from './useStrokeText';
+import {useTranslation} from './useTranslation';
 
 /** The constant of the Reverse formula, in diamonds. */
 const REVERSE_CONSTANT = 2;

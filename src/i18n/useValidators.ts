@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {parseDecimal} from './parseDecimal';
 import {useFormatter} from './useFormatter';
+import {useTranslation} from './useTranslation';
 
 interface NumberRule {
   min: number;

@@ -1,13 +1,12 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
+import {useTranslation} from 'i18n/useTranslation';
 import {colors, radii, sizes, spacing} from 'theme/tokens';
 import type {TabParams} from './routes';
-import {useTabPreload} from './useTabPreload';
 
 const TAB_ICONS: Record<keyof TabParams, IconName> = {
   Home: 'home-variant',
@@ -29,7 +28,6 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const {t} = useTranslation();
-  useTabPreload(navigation);
   return (
     <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
       <View role="tablist" style={styles.tabs}>

@@ -5,6 +5,7 @@ import {HomeScene} from 'scenes/home';
 import {PracticeScene} from 'scenes/practice';
 import {ProgressScene} from 'scenes/progress';
 import {SolveScene} from 'scenes/solve';
+import {PRELOADING_NAVIGATOR_PROPS} from './preload';
 import type {TabParams} from './routes';
 import {TabBar} from './TabBar';
 
@@ -14,7 +15,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator
       tabBar={props => <TabBar {...props} />}
-      screenOptions={{headerShown: false}}>
+      {...PRELOADING_NAVIGATOR_PROPS}>
       <Tabs.Screen name="Home" component={HomeScene} />
       <Tabs.Screen name="Solve" component={SolveScene} />
       <Tabs.Screen name="Practice" component={PracticeScene} />

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
-import {useTranslation} from 'react-i18next';
 import {FailureScreen} from 'components/FailureScreen';
+import {useTranslation} from 'i18n/useTranslation';
 import {useServices} from 'services/ServicesContext';
 
 /** Reports a render error, and offers to remount the navigation at Home. */

@@ -5,7 +5,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {I18nextProvider} from 'react-i18next';
+import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {useAppSelector} from 'data/hooks';
 import {selectSettings} from 'data/settings/slice';
@@ -13,6 +13,7 @@ import {createI18n} from 'i18n/createI18n';
 import {createFormatter, getDefaultNotation} from 'i18n/formatter';
 import {findSupportedLanguage} from 'i18n/languages';
 import {FormatterContext} from 'i18n/useFormatter';
+import {TranslationContext} from 'i18n/useTranslation';
 import {useServices} from 'services/ServicesContext';
 import {TextScaleContext} from 'theme/textScale';
 
@@ -33,18 +34,19 @@ export function PreferencesProvider({
     [language, notation],
   );
   const [i18n] = useState(() => createI18n(language));
+  const translation = useTranslation('translation', {i18n});
 
   useLayoutEffect(() => {
     i18n.changeLanguage(language);
   }, [i18n, language]);
 
   return (
-    <I18nextProvider i18n={i18n}>
+    <TranslationContext value={translation}>
       <FormatterContext value={formatter}>
         <TextScaleContext value={fontScale * settings.textScale}>
           {children}
         </TextScaleContext>
       </FormatterContext>
-    </I18nextProvider>
+    </TranslationContext>
   );
 }

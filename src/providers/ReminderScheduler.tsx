@@ -1,9 +1,9 @@
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
 import {showToast} from 'components/Toast';
 import {useAppSelector} from 'data/hooks';
 import {selectSettings} from 'data/settings/slice';
+import {useTranslation} from 'i18n/useTranslation';
 import {useServices} from 'services/ServicesContext';
 
 /**

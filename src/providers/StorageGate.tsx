@@ -1,5 +1,4 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
@@ -8,6 +7,7 @@ import {Text} from 'components/Text';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {retryStorageRead, selectStorageStatus} from 'data/persistence/slice';
 import {useAnnouncement} from 'hooks/useAnnouncement';
+import {useTranslation} from 'i18n/useTranslation';
 import {colors, spacing} from 'theme/tokens';
 import {LIMITED_TEXT_SCALE} from 'theme/typography';
 

@@ -5,10 +5,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
 import {showToast} from 'components/Toast';
 import type {AppStore} from 'data/store';
+import {useTranslation} from 'i18n/useTranslation';
 import {createApiClient} from 'services/api/client';
 import {useServices} from 'services/ServicesContext';
 import {SyncClient, type SyncNotice} from 'services/sync/SyncClient';

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Sheet} from 'components/Sheet';
 import {Text} from 'components/Text';
+import {useTranslation} from 'i18n/useTranslation';
 
 interface Props {
   title: string;

@@ -1,7 +1,6 @@
 import {parseISO} from 'date-fns/parseISO';
 import {useState, type ReactElement} from 'react';
 import {useField} from 'react-final-form';
-import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
 import {Field, type FieldProps} from 'components/Field';
 import {Icon} from 'components/Icon';
@@ -9,6 +8,7 @@ import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {getCalendarDate} from 'domain/records/calendarDate';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 import {useServices} from 'services/ServicesContext';
 import {colors, radii, sizes, spacing} from 'theme/tokens';
 

@@ -1,7 +1,13 @@
 import {useDeferredValue, type ReactNode} from 'react';
 
-/** Mounts content below the fold in an interruptible render after the first one. */
-export function Deferred({children}: {children: ReactNode}): ReactNode {
+interface Props {
+  /** Mounts `children` without waiting. */
+  isUrgent?: boolean;
+  children: ReactNode;
+}
+
+/** Mounts content that is out of view in an interruptible render after the first one. */
+export function Deferred({isUrgent, children}: Props): ReactNode {
   const isReady = useDeferredValue(true, false);
-  return isReady ? children : null;
+  return isReady || isUrgent ? children : null;
 }

@@ -4,8 +4,8 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from 'components/ConfirmSheet';
+import {useTranslation} from 'i18n/useTranslation';
 
 interface Props {
   hasUnsavedChanges: boolean;

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Icon} from 'components/Icon';
 import {ShotCard, type ShotCardProps} from 'components/ShotCard';
@@ -10,6 +9,7 @@ import {selectDrillSummaries} from 'data/drills/selectors';
 import {selectDrillAttempts} from 'data/drills/slice';
 import {useAppSelector} from 'data/hooks';
 import {getStar} from 'domain/drills/stars';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {colors} from 'theme/tokens';
 

@@ -1,12 +1,12 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useForm, useFormState} from 'react-final-form';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {DiscardGuard} from 'components/DiscardGuard';
 import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
+import {useTranslation} from 'i18n/useTranslation';
 import {LIMITED_TEXT_SCALE} from 'theme/typography';
 
 export interface Deletion {

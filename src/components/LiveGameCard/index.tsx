@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {TouchableCard} from 'components/Card';
 import {CHEVRON, Icon} from 'components/Icon';
@@ -8,6 +7,7 @@ import {Text} from 'components/Text';
 import {useAppSelector} from 'data/hooks';
 import {selectLiveGame} from 'data/liveGame/slice';
 import {getScoreboard} from 'domain/liveGame/liveGame';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {useIsTextLarge} from 'theme/textScale';
 import {colors, radii, spacing} from 'theme/tokens';

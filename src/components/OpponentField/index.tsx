@@ -1,12 +1,12 @@
 import {useMemo, type ReactElement} from 'react';
 import {useField} from 'react-final-form';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Row, Stack} from 'components/Stack';
 import {FormTextField} from 'components/TextField';
 import {useAppSelector} from 'data/hooks';
 import {selectOpponents} from 'data/progress/selectors';
 import {foldText} from 'i18n/foldText';
+import {useTranslation} from 'i18n/useTranslation';
 
 const SUGGESTION_COUNT = 3;
 

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {IconButton} from 'components/IconButton';
 import {Row} from 'components/Stack';
 import {Text} from 'components/Text';
+import {useTranslation} from 'i18n/useTranslation';
 import {colors, radii, sizes, spacing} from 'theme/tokens';
 import {LIMITED_TEXT_SCALE} from 'theme/typography';
 

@@ -1,5 +1,4 @@
 import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -15,6 +14,7 @@ import {IconButton} from 'components/IconButton';
 import {Row, Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useFocusedInputScroll} from 'hooks/useFocusedInputScroll';
+import {useTranslation} from 'i18n/useTranslation';
 import {colors, radii, sizes, spacing} from 'theme/tokens';
 import {LIMITED_TEXT_SCALE} from 'theme/typography';
 

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {IconButton} from 'components/IconButton';
+import {useTranslation} from 'i18n/useTranslation';
 import type {Playback} from './usePlayback';
 
 interface Props {

@@ -1,12 +1,12 @@
 import NativeSlider from '@react-native-community/slider';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from 'components/IconButton';
 import {Row, Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {clampToRange} from 'domain/table/numbers';
 import {useChangeAnnouncement} from 'hooks/useAnnouncement';
+import {useTranslation} from 'i18n/useTranslation';
 import {colors, sizes} from 'theme/tokens';
 
 const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Slider} from 'components/Slider';
 import {SETTING_STEP, SPEED_LEVEL_RANGE} from 'domain/systems/strokeSetting';
 import {useStrokeText} from 'i18n/useStrokeText';
+import {useTranslation} from 'i18n/useTranslation';
 
 interface Props {
   speedLevel: number;

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Badge} from 'components/Badge';
 import type {Solution} from 'domain/solver/types';
 import {useSystemText} from 'i18n/useSystemText';
+import {useTranslation} from 'i18n/useTranslation';
 
 /** From this success probability, a shot is shown as a good chance. */
 export const GOOD_PROBABILITY = 0.475;

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Badge} from 'components/Badge';
 import {Card} from 'components/Card';
@@ -8,6 +7,7 @@ import {Row, Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import type {DayStatus, StreakDay, StreakSummary} from 'domain/daily/streak';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 import {colors, radii, sizes} from 'theme/tokens';
 
 const DAY_SIZE = 28;

@@ -1,5 +1,4 @@
 import {useMemo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Row, Stack} from 'components/Stack';
 import type {ResolvedTable} from 'domain/calibration/resolveTable';
 import type {Shot} from 'domain/solver/types';
@@ -12,6 +11,7 @@ import {
 import {formatRailNumber} from 'i18n/railNumber';
 import {useFormatter} from 'i18n/useFormatter';
 import {useStrokeText} from 'i18n/useStrokeText';
+import {useTranslation} from 'i18n/useTranslation';
 import {SpeedBars} from './SpeedBars';
 import {ThicknessPicture} from './ThicknessPicture';
 import {Tile, TileNumber, useTileScale} from './Tile';

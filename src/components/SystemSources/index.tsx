@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import {Icon} from 'components/Icon';
 import {ListRow} from 'components/ListRow';
@@ -10,6 +9,7 @@ import {SYSTEMS} from 'domain/systems/registry';
 import type {Source} from 'domain/systems/sources';
 import type {SystemId} from 'domain/systems/systemIds';
 import {addBreakPoints} from 'i18n/addBreakPoints';
+import {useTranslation} from 'i18n/useTranslation';
 import {colors, sizes} from 'theme/tokens';
 
 export function SourceLink({source}: {source: Source}): ReactElement {

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Circle, G, Path} from 'react-native-svg';
+import {Circle, Path} from 'react-native-svg';
 import type {BallColor} from 'domain/table/ballColors';
 import type {BallIndex, Point} from 'domain/table/coordinates';
 import {ballColors, colors} from 'theme/tokens';
@@ -26,7 +26,7 @@ export function BallShape({
   const armLength = radius * 0.65;
   if (isMarked) {
     return (
-      <G>
+      <>
         <Circle
           cx={x}
           cy={y}
@@ -44,14 +44,14 @@ export function BallShape({
             strokeWidth={radius * 0.36}
           />
         )}
-      </G>
+      </>
     );
   }
   if (radius < MIN_SHADED_RADIUS) {
     return <Circle cx={x} cy={y} r={radius} fill={ballColors[color]} />;
   }
   return (
-    <G>
+    <>
       <Circle
         cx={x + radius * 0.14}
         cy={y + radius * 0.2}
@@ -65,6 +65,6 @@ export function BallShape({
         r={radius * 0.26}
         fill={colors.ballHighlight}
       />
-    </G>
+    </>
   );
 }

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {G} from 'react-native-svg';
 import {DEFAULT_BALL_COLORS, type BallColors} from 'domain/table/ballColors';
 import type {BallIndex, Point} from 'domain/table/coordinates';
 import {BallShape} from './BallShape';
@@ -18,7 +17,7 @@ export function Balls({
 }: Props): ReactElement {
   const projection = useProjection();
   return (
-    <G>
+    <>
       {balls.map((ball, index) => (
         <BallShape
           key={index}
@@ -29,6 +28,6 @@ export function Balls({
           isMarked={projection.isHighContrast}
         />
       ))}
-    </G>
+    </>
   );
 }

@@ -1,5 +1,5 @@
-import type {ReactElement} from 'react';
-import {Circle, G} from 'react-native-svg';
+import {Fragment, type ReactElement} from 'react';
+import {Circle} from 'react-native-svg';
 import type {CushionEvent, Rail} from 'domain/physics/types';
 import {
   getDirection,
@@ -53,9 +53,9 @@ export function RailBadges({rails, obstacles}: Props): ReactElement {
       Math.min(x, y, projection.width - x, projection.height - y) >= margin,
   );
   return (
-    <G>
+    <>
       {centres.map((centre, index) => (
-        <G key={index}>
+        <Fragment key={index}>
           <Circle
             cx={centre.x}
             cy={centre.y}
@@ -69,8 +69,8 @@ export function RailBadges({rails, obstacles}: Props): ReactElement {
             fontSize={fontSize}
             color={colors.text}
           />
-        </G>
+        </Fragment>
       ))}
-    </G>
+    </>
   );
 }

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Circle, G} from 'react-native-svg';
+import {Circle} from 'react-native-svg';
 import {getPolyline, getPositionAt} from 'domain/physics/trajectory';
 import type {Shot} from 'domain/solver/types';
 import {DEFAULT_BALL_COLORS, type BallColors} from 'domain/table/ballColors';
@@ -37,7 +37,7 @@ export function ShotPaths({
     getPositionAt(recording, index, 0),
   );
   return (
-    <G>
+    <>
       {firstBall !== null && (
         <TablePath
           isSecondary
@@ -72,6 +72,6 @@ export function ShotPaths({
           ...(kiss ? [kiss.point] : []),
         ]}
       />
-    </G>
+    </>
   );
 }

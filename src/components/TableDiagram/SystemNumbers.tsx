@@ -1,5 +1,5 @@
-import type {ReactElement} from 'react';
-import {G, Rect} from 'react-native-svg';
+import {Fragment, type ReactElement} from 'react';
+import {Path} from 'react-native-svg';
 import type {RailNumber} from 'domain/systems/railNumbers';
 import {
   getDistance,
@@ -12,7 +12,7 @@ import {formatRailNumber} from 'i18n/railNumber';
 import {useFormatter} from 'i18n/useFormatter';
 import {colors} from 'theme/tokens';
 import {DiagramText, estimateTextWidth, getNumberFontSize} from './DiagramText';
-import {projectPoint} from './projection';
+import {projectPoint, type Projection} from './projection';
 import {useDiagramPalette, useProjection} from './ProjectionContext';
 
 export const ROLE_COLORS: Record<RailNumber['role'], string> = {
@@ -28,52 +28,43 @@ interface Props {
   markers?: readonly RailNumber[];
 }
 
-interface TagProps {
+/** The space in points around the number of a marker. */
+const MARKER_PADDING = 4.5;
+
+interface Tag {
   centre: Point;
   text: string;
-  color: string;
-  backgroundColor: string;
-  padding: number;
+  role: RailNumber['role'];
+  width: number;
+  height: number;
 }
 
-function Tag({
-  centre,
-  text,
-  color,
-  backgroundColor,
-  padding,
-}: TagProps): ReactElement {
-  const projection = useProjection();
+/** Returns the pill that holds `text`, moved inside the diagram. */
+function layOutTag(
+  projection: Projection,
+  {point, role}: Pick<RailNumber, 'point' | 'role'>,
+  text: string,
+  padding: number,
+): Tag {
   const fontSize = getNumberFontSize(projection.scale);
   const height = fontSize * 0.8 + 2 * padding;
-  const textWidth = estimateTextWidth(text, fontSize);
-  const width = Math.max(height, textWidth + 1.4 * padding);
-  const x = clampToRange(centre.x, {
-    min: width / 2,
-    max: projection.width - width / 2,
-  });
-  const y = clampToRange(centre.y, {
-    min: height / 2,
-    max: projection.height - height / 2,
-  });
-  return (
-    <G>
-      <Rect
-        x={x - width / 2}
-        y={y - height / 2}
-        width={width}
-        height={height}
-        rx={height / 2}
-        fill={backgroundColor}
-      />
-      <DiagramText
-        centre={{x, y}}
-        text={text}
-        fontSize={fontSize}
-        color={color}
-      />
-    </G>
+  const width = Math.max(
+    height,
+    estimateTextWidth(text, fontSize) + 1.4 * padding,
   );
+  const {x, y} = projectPoint(projection, point);
+  const centre = {
+    x: clampToRange(x, {min: width / 2, max: projection.width - width / 2}),
+    y: clampToRange(y, {min: height / 2, max: projection.height - height / 2}),
+  };
+  return {centre, text, role, width, height};
+}
+
+function getPillPathData({centre, width, height}: Tag): string {
+  const radius = height / 2;
+  const length = width - height;
+  const arc = `a${radius} ${radius} 0 0 1 0`;
+  return `M${centre.x - length / 2} ${centre.y - radius}h${length}${arc} ${height}h${-length}${arc} ${-height}z`;
 }
 
 /** Arrival numbers go on the cloth, because start numbers can share their rail. */
@@ -91,35 +82,55 @@ export function SystemNumbers({
   const projection = useProjection();
   const palette = useDiagramPalette();
   const formatter = useFormatter();
-  const clearance =
-    (2.2 * getNumberFontSize(projection.scale)) / projection.scale;
-  const visibleLabels = labels.filter(label =>
-    markers.every(marker => getDistance(marker.point, label.point) > clearance),
+  const fontSize = getNumberFontSize(projection.scale);
+  const clearance = (2.2 * fontSize) / projection.scale;
+  const labelTags = labels
+    .filter(label =>
+      markers.every(({point}) => getDistance(point, label.point) > clearance),
+    )
+    .map(label =>
+      layOutTag(
+        projection,
+        {role: label.role, point: getLabelPoint(label)},
+        formatRailNumber(formatter, label, 0),
+        0,
+      ),
+    );
+  const markerTags = markers.map(marker =>
+    layOutTag(
+      projection,
+      marker,
+      formatRailNumber(formatter, marker, 0),
+      MARKER_PADDING,
+    ),
   );
+  const railTags = labelTags.filter(({role}) => role !== 'arrival');
   return (
-    <G>
-      {visibleLabels.map((label, index) => (
-        <Tag
+    <>
+      {/* One shape covers all the diamonds under labels: each element is a native view. */}
+      {railTags.length > 0 && (
+        <Path d={railTags.map(getPillPathData).join('')} fill={palette.frame} />
+      )}
+      {labelTags.map(({centre, text, role}, index) => (
+        <DiagramText
           key={index}
-          centre={projectPoint(projection, getLabelPoint(label))}
-          text={formatRailNumber(formatter, label, 0)}
-          color={ROLE_COLORS[label.role]}
-          backgroundColor={
-            label.role === 'arrival' ? colors.transparent : palette.frame
-          }
-          padding={0}
+          centre={centre}
+          text={text}
+          fontSize={fontSize}
+          color={ROLE_COLORS[role]}
         />
       ))}
-      {markers.map((marker, index) => (
-        <Tag
-          key={`marker-${index}`}
-          centre={projectPoint(projection, marker.point)}
-          text={formatRailNumber(formatter, marker, 0)}
-          color={colors.textInverse}
-          backgroundColor={ROLE_COLORS[marker.role]}
-          padding={4.5}
-        />
+      {markerTags.map((tag, index) => (
+        <Fragment key={index}>
+          <Path d={getPillPathData(tag)} fill={ROLE_COLORS[tag.role]} />
+          <DiagramText
+            centre={tag.centre}
+            text={tag.text}
+            fontSize={fontSize}
+            color={colors.textInverse}
+          />
+        </Fragment>
       ))}
-    </G>
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {memo, useId, type ReactElement} from 'react';
-import {Defs, G, Path, RadialGradient, Rect, Stop} from 'react-native-svg';
+import {Defs, Path, RadialGradient, Rect, Stop} from 'react-native-svg';
 import {convertDiamondsToMetres, type Point} from 'domain/table/coordinates';
 import {DIAMOND_SETBACK, DIAMOND_SPACING} from 'domain/table/dimensions';
 import {colors} from 'theme/tokens';
@@ -55,7 +55,7 @@ export const TableSurface = memo(function TableSurface(): ReactElement {
     height: height - 2 * inset,
   });
   return (
-    <G>
+    <>
       <Defs>
         <RadialGradient id={gradientId} cx="50%" cy="50%" r="72%">
           <Stop offset="0" stopColor={palette.clothCentre} />
@@ -86,6 +86,6 @@ export const TableSurface = memo(function TableSurface(): ReactElement {
         strokeWidth={Math.max(1, 0.022 * scale)}
         strokeLinecap="round"
       />
-    </G>
+    </>
   );
 });

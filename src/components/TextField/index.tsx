@@ -1,43 +1,51 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useField} from 'react-final-form';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {TextInput, type TextInputProps} from 'react-native-paper';
+import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 import {Field, type FieldProps} from 'components/Field';
+import {useTranslation} from 'i18n/useTranslation';
 import {useFontProps} from 'theme/textScale';
 import {colors, radii, sizes, spacing} from 'theme/tokens';
 
-type Props = FieldProps &
-  Omit<TextInputProps, 'label' | 'error' | 'style' | 'ref'>;
+type Props = FieldProps & Omit<TextInputProps, 'style'>;
 
 export function TextField({
   label,
   hint,
   error,
+  onFocus,
+  onBlur,
   ...inputProps
 }: Props): ReactElement {
   const {t} = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
   const {style: font, allowFontScaling} = useFontProps('label', 'regular');
   return (
     <Field label={label} hint={hint} error={error}>
       <TextInput
-        mode="outlined"
         aria-label={label}
         accessibilityHint={error ?? hint}
         keyboardAppearance="dark"
         // The iOS number pads have no return key.
         inputAccessoryViewButtonLabel={t('common.done')}
-        activeOutlineColor={colors.text}
+        cursorColor={colors.text}
         placeholderTextColor={colors.textSecondary}
         allowFontScaling={allowFontScaling}
-        error={Boolean(error)}
         {...inputProps}
-        style={[styles.input, {fontSize: font.fontSize}]}
-        contentStyle={[
-          {fontFamily: font.fontFamily},
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          {fontFamily: font.fontFamily, fontSize: font.fontSize},
           inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
         ]}
-        outlineStyle={styles.outline}
       />
     </Field>
   );
@@ -62,7 +70,32 @@ export function FormTextField({
 }
 
 const styles = StyleSheet.create({
-  input: {minHeight: sizes.button, backgroundColor: colors.raised},
-  multiline: {minHeight: 96, paddingTop: spacing.sm, paddingBottom: spacing.sm},
-  outline: {borderRadius: radii.control},
+  input: {
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.raised,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: {
+    minHeight: 96,
+    paddingVertical: spacing.sm,
+    textAlignVertical: 'top',
+  },
+  // An outline thickens the border without moving the text.
+  focused: {
+    borderColor: colors.text,
+    outlineColor: colors.text,
+    outlineWidth: 1,
+  },
+  invalid: {
+    borderColor: colors.warning,
+    outlineColor: colors.warning,
+    outlineWidth: 1,
+  },
 });

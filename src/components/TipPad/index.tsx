@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from 'components/IconButton';
 import {Row, Stack} from 'components/Stack';
@@ -17,6 +16,7 @@ import type {Point} from 'domain/table/coordinates';
 import {VIEW_DIRECTIONS} from 'domain/table/tableView';
 import {useChangeAnnouncement} from 'hooks/useAnnouncement';
 import {useStrokeText} from 'i18n/useStrokeText';
+import {useTranslation} from 'i18n/useTranslation';
 
 const BALL_SIZE = 136;
 

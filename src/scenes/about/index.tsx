@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet} from 'react-native';
 import logo from 'assets/logo.png';
 import {Card} from 'components/Card';
@@ -9,6 +8,7 @@ import {Stack} from 'components/Stack';
 import {SourceLink} from 'components/SystemSources';
 import {Text} from 'components/Text';
 import {SOURCES} from 'domain/systems/sources';
+import {useTranslation} from 'i18n/useTranslation';
 import {radii, spacing} from 'theme/tokens';
 import about from './about.json';
 import {LicenseList} from './LicenseList';

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Row, Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {selectAccount} from 'data/account/slice';
 import {useAppSelector} from 'data/hooks';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {useServices} from 'services/ServicesContext';
 import {IconCircle} from './IconCircle';

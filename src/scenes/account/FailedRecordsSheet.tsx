@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Sheet} from 'components/Sheet';
@@ -11,6 +10,7 @@ import {selectFailedRecords} from 'data/sync/selectors';
 import {retryFailedRecords} from 'data/sync/thunks';
 import type {RecordType} from 'domain/records/schemas';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 
 const MAX_LISTED_COUNT = 20;
 /** The fields that a player can correct in a form. */

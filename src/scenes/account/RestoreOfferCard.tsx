@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {IconButton} from 'components/IconButton';
 import {ListRow} from 'components/ListRow';
@@ -8,6 +7,7 @@ import {dismissRestoreOffer, selectAccount} from 'data/account/slice';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import type {RootState} from 'data/store';
 import {selectHasRecords} from 'data/sync/selectors';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {useServices} from 'services/ServicesContext';
 import {useTextScale} from 'theme/textScale';

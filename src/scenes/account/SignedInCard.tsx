@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import {Card} from 'components/Card';
@@ -11,6 +10,7 @@ import {useAppSelector} from 'data/hooks';
 import {selectFailedRecords, selectUnsyncedCount} from 'data/sync/selectors';
 import {addEmailBreakPoint} from 'i18n/addBreakPoints';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 import {sizes} from 'theme/tokens';
 import {LIMITED_TEXT_SCALE} from 'theme/typography';
 import {FailedRecordsSheet} from './FailedRecordsSheet';

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Icon, type IconName} from 'components/Icon';
 import {IconButton} from 'components/IconButton';
@@ -9,6 +8,7 @@ import {useAppSelector} from 'data/hooks';
 import {selectFailedRecords, selectPendingRecords} from 'data/sync/selectors';
 import {selectSyncPhase, type SyncPhase} from 'data/sync/slice';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 import {useSyncClient} from 'services/sync/SyncContext';
 import {useIsTextLarge} from 'theme/textScale';
 import {colors, radii, spacing} from 'theme/tokens';

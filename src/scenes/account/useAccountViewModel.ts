@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {showToast} from 'components/Toast';
 import {getCalendarDate} from 'domain/records/calendarDate';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 import type {ImportResponse} from 'services/api/types';
 import {useServices} from 'services/ServicesContext';
 import {useSyncClient} from 'services/sync/SyncContext';

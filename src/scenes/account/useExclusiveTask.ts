@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useTranslation} from 'i18n/useTranslation';
 import {ApiError} from 'services/api/ApiError';
 import {useServices} from 'services/ServicesContext';
 import {describeError} from './describeError';

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from 'components/Card';
 import {ListRow} from 'components/ListRow';
+import {useTranslation} from 'i18n/useTranslation';
 import {useArrivalText} from './useArrivalText';
 import type {CalibrationViewModel} from './useCalibrationViewModel';
 

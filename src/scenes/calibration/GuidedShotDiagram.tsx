@@ -1,5 +1,4 @@
 import {useMemo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {TableDiagram} from 'components/TableDiagram';
 import {Balls} from 'components/TableDiagram/Balls';
 import {RailBadges} from 'components/TableDiagram/RailBadges';
@@ -19,6 +18,7 @@ import {BASE_ORIENTATION} from 'domain/table/orientation';
 import {listMarkers, listRailLabels} from 'domain/systems/railNumbers';
 import type {Point} from 'domain/table/coordinates';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 import {useContentWidth} from 'theme/contentWidth';
 
 /** Start numbers would be mistaken for arrivals, whose rail they share. */

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {EmptyState} from 'components/EmptyState';
 import {Screen} from 'components/Screen';
+import {useTranslation} from 'i18n/useTranslation';
 import {ArrivalList} from './ArrivalList';
 import type {CalibrationViewModel} from './useCalibrationViewModel';
 

@@ -1,5 +1,4 @@
 import {useMemo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {OffsetValue} from 'components/OffsetValue';
@@ -14,6 +13,7 @@ import {
 import {SYSTEM_IDS} from 'domain/systems/systemIds';
 import {useFormatter} from 'i18n/useFormatter';
 import {useSystemText} from 'i18n/useSystemText';
+import {useTranslation} from 'i18n/useTranslation';
 import {ArrivalList} from './ArrivalList';
 import {classifyDifference} from './useArrivalText';
 import type {CalibrationViewModel} from './useCalibrationViewModel';

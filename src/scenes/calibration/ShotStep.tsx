@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {IconButton} from 'components/IconButton';
@@ -13,6 +12,7 @@ import {ARRIVAL_RANGE} from 'domain/calibration/markedArrival';
 import {STANDARD_TABLE} from 'domain/calibration/resolveTable';
 import {FORMULA_STEP} from 'domain/systems/aim';
 import {CORNER5} from 'domain/systems/corner5';
+import {useTranslation} from 'i18n/useTranslation';
 import {GuidedShotDiagram} from './GuidedShotDiagram';
 import {useArrivalText} from './useArrivalText';
 import type {CalibrationViewModel} from './useCalibrationViewModel';

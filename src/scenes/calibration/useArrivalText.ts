@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {GUIDED_SHOTS} from 'domain/calibration/guidedShots';
 import {FORMULA_STEP} from 'domain/systems/aim';
 import {roundToStep} from 'domain/table/numbers';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 
 /** In Corner-5 a larger arrival number is longer. */
 export function classifyDifference(

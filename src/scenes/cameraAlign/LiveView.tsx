@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Button} from 'components/Button';
 import {Screen} from 'components/Screen';
 import {selectActiveProfile} from 'data/editor/selectors';
 import {useAppSelector} from 'data/hooks';
 import {convertFromCornerPoints} from 'domain/camera/corners';
+import {useTranslation} from 'i18n/useTranslation';
 import {useServices} from 'services/ServicesContext';
 import {Instruction} from './Instruction';
 import {PhotoFrame} from './PhotoFrame';

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Image, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {replaceTap} from 'domain/camera/alignTaps';
 import type {PhotoSize} from 'domain/camera/photoSize';
 import {listGridLines} from 'domain/camera/photoView';
 import {scalePoint, type Point} from 'domain/table/coordinates';
+import {useTranslation} from 'i18n/useTranslation';
 import type {Photo} from 'services/types';
 import {Magnifier} from './Magnifier';
 import {PhotoOverlay} from './PhotoOverlay';

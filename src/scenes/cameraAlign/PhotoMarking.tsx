@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from 'components/Button';
 import {DiscardGuard} from 'components/DiscardGuard';
@@ -9,6 +8,7 @@ import {SegmentedControl} from 'components/SegmentedControl';
 import {Row} from 'components/Stack';
 import {TableThumbnail} from 'components/TableThumbnail';
 import {CORNER_COUNT} from 'domain/camera/corners';
+import {useTranslation} from 'i18n/useTranslation';
 import type {Photo} from 'services/types';
 import {spacing} from 'theme/tokens';
 import {Instruction} from './Instruction';

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from 'components/Icon';
 import {Row} from 'components/Stack';
 import {TAP_COUNT} from 'domain/camera/alignTaps';
 import {CORNER_COUNT} from 'domain/camera/corners';
+import {useTranslation} from 'i18n/useTranslation';
 import {colors, DISABLED_OPACITY, radii, spacing} from 'theme/tokens';
 import {getTapColor} from './tapColors';
 

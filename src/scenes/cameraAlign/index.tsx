@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Screen} from 'components/Screen';
 import {useKeepAwake} from 'hooks/useKeepAwake';
+import {useTranslation} from 'i18n/useTranslation';
 import {useServices} from 'services/ServicesContext';
 import {CameraNotice} from './CameraNotice';
 import {LiveView} from './LiveView';

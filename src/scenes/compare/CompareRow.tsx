@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Row, Stack} from 'components/Stack';
 import {StatusBadge, useStatusText} from 'components/StatusBadge';
@@ -10,6 +9,7 @@ import {NO_VALUE} from 'i18n/formatter';
 import {formatRailNumber} from 'i18n/railNumber';
 import {useFormatter} from 'i18n/useFormatter';
 import {useSystemText} from 'i18n/useSystemText';
+import {useTranslation} from 'i18n/useTranslation';
 import {styles} from './styles';
 
 export const NUMBER_COLUMNS = ['aim', 'arrival', 'margin'] as const;

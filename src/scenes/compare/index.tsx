@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import {Button} from 'components/Button';
@@ -17,6 +16,7 @@ import {
 import {useAppSelector} from 'data/hooks';
 import {listSolutions} from 'domain/solver/listSolutions';
 import {useSolve} from 'hooks/useSolve';
+import {useTranslation} from 'i18n/useTranslation';
 import type {StackSceneProps} from 'navigation/routes';
 import {useTextScale} from 'theme/textScale';
 import {CompareRow, NUMBER_COLUMNS} from './CompareRow';

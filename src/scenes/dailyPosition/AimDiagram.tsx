@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ShotDiagram} from 'components/ShotDiagram';
 import {Row, Stack} from 'components/Stack';
 import {
@@ -14,6 +13,7 @@ import {listRailLabels} from 'domain/systems/railNumbers';
 import {SYSTEMS} from 'domain/systems/registry';
 import type {Aim} from 'domain/systems/types';
 import type {BallLayout, Point} from 'domain/table/coordinates';
+import {useTranslation} from 'i18n/useTranslation';
 import {colors} from 'theme/tokens';
 
 interface Props {

@@ -1,5 +1,4 @@
 import {useRef, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
 import {Button} from 'components/Button';
 import {IconButton} from 'components/IconButton';
@@ -15,6 +14,7 @@ import type {SystemId} from 'domain/systems/systemIds';
 import type {Aim} from 'domain/systems/types';
 import {useFormatter} from 'i18n/useFormatter';
 import {usePracticeText} from 'i18n/usePracticeText';
+import {useTranslation} from 'i18n/useTranslation';
 import {colors} from 'theme/tokens';
 import {LIMITED_TEXT_SCALE} from 'theme/typography';
 import {AimDiagram} from './AimDiagram';

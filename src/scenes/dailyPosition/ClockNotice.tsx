@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {ConfirmSheet} from 'components/ConfirmSheet';
@@ -8,6 +7,7 @@ import {deleteFutureEntries} from 'data/daily/thunks';
 import {useAppDispatch} from 'data/hooks';
 import {convertDateToDayNumber} from 'domain/daily/utcDate';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 
 /** A shorter wait is better than deleting an entry. */
 const MIN_DELETION_DAY_COUNT = 7;

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Chip} from 'components/Chip';
 import {SegmentedControl} from 'components/SegmentedControl';
 import {Row} from 'components/Stack';
 import type {Orientation} from 'domain/table/orientation';
+import {useTranslation} from 'i18n/useTranslation';
 import {useIsTextLarge} from 'theme/textScale';
 import type {AimDraft} from './useAimViewModel';
 

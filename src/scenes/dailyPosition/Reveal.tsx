@@ -1,5 +1,4 @@
 import {useMemo, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {Chip} from 'components/Chip';
 import {Deferred} from 'components/Deferred';
@@ -22,6 +21,7 @@ import {SYSTEM_IDS} from 'domain/systems/systemIds';
 import type {Aim} from 'domain/systems/types';
 import {useCountdownText} from 'i18n/useCountdownText';
 import {usePracticeText} from 'i18n/usePracticeText';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {ClockNotice} from './ClockNotice';
 import {VerdictCard} from './VerdictCard';
@@ -84,8 +84,8 @@ export function Reveal({puzzle, entry, now}: Props): ReactElement {
         title={t('daily.solution', {system: systemName})}
         description={formatDerivation(solution, shot)}
       />
+      <StrokeTiles shot={shot} table={STANDARD_TABLE} />
       <Deferred>
-        <StrokeTiles shot={shot} table={STANDARD_TABLE} />
         <Card>
           {systemAnswers.length > 1 && (
             <Stack gap="xs">

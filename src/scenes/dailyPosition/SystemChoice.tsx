@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from 'components/Button';
 import {TouchableCard} from 'components/Card';
@@ -8,6 +7,7 @@ import {Row, Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {SYSTEM_IDS, type SystemId} from 'domain/systems/systemIds';
 import {useSystemText} from 'i18n/useSystemText';
+import {useTranslation} from 'i18n/useTranslation';
 import {useIsTextLarge} from 'theme/textScale';
 import {colors} from 'theme/tokens';
 

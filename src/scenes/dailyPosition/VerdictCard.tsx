@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import Animated, {ZoomIn} from 'react-native-reanimated';
 import {Badge} from 'components/Badge';
 import {Card} from 'components/Card';
@@ -10,6 +9,7 @@ import type {AnswerReview} from 'domain/daily/answer';
 import {formatRailNumber} from 'i18n/railNumber';
 import {useFormatter} from 'i18n/useFormatter';
 import {useStrokeText} from 'i18n/useStrokeText';
+import {useTranslation} from 'i18n/useTranslation';
 import {colors} from 'theme/tokens';
 
 interface Props {

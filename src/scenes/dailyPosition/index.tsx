@@ -1,5 +1,4 @@
 import {useMemo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
 import {selectPuzzleDate} from 'data/daily/selectors';
 import {submitDailyAnswer} from 'data/daily/thunks';
@@ -9,6 +8,7 @@ import {getPuzzle} from 'domain/daily/puzzle';
 import {getUtcDate} from 'domain/daily/utcDate';
 import type {Aim} from 'domain/systems/types';
 import {useCurrentMinute} from 'hooks/useCurrentMinute';
+import {useTranslation} from 'i18n/useTranslation';
 import {useServices} from 'services/ServicesContext';
 import {AimForm} from './AimForm';
 import {Reveal} from './Reveal';

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {IconButton} from 'components/IconButton';
 import {Row, Stack} from 'components/Stack';
@@ -7,6 +6,7 @@ import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {findReachableStar, type AttemptOutcome} from 'domain/drills/session';
 import {MISS_TYPES} from 'domain/records/schemas';
+import {useTranslation} from 'i18n/useTranslation';
 import {AttemptTrack} from './AttemptTrack';
 import {styles} from './styles';
 

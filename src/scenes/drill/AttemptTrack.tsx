@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon} from 'components/Icon';
 import {Row} from 'components/Stack';
 import {countMade, type AttemptOutcome} from 'domain/drills/session';
 import {LIMITS} from 'domain/records/limits';
+import {useTranslation} from 'i18n/useTranslation';
 import {colors} from 'theme/tokens';
 import {styles} from './styles';
 

@@ -1,5 +1,4 @@
 import {memo, useMemo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Badge} from 'components/Badge';
 import {Card} from 'components/Card';
 import {Deferred} from 'components/Deferred';
@@ -18,6 +17,7 @@ import {refitPlan} from 'domain/solver/refitPlan';
 import {useFocusedSelector} from 'hooks/useFocusedSelector';
 import {usePracticeText} from 'i18n/usePracticeText';
 import {useSystemText} from 'i18n/useSystemText';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {SetupCard} from './SetupCard';
 import {styles} from './styles';

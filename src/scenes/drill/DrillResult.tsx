@@ -1,5 +1,4 @@
 import {useEffect, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import Animated, {ZoomIn} from 'react-native-reanimated';
 import {Badge} from 'components/Badge';
 import {Button} from 'components/Button';
@@ -17,6 +16,7 @@ import {countMade, listMisses} from 'domain/drills/session';
 import {findNextThreshold, getStar} from 'domain/drills/stars';
 import {MISS_TYPES} from 'domain/records/schemas';
 import {useCurrentMinute} from 'hooks/useCurrentMinute';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {AttemptTrack} from './AttemptTrack';
 import {styles} from './styles';

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from 'components/Card';
 import {Row, Stack} from 'components/Stack';
@@ -9,6 +8,7 @@ import {DEFAULT_BALL_COLORS} from 'domain/table/ballColors';
 import {BALL_INDICES, type BallLayout} from 'domain/table/coordinates';
 import {useFormatter} from 'i18n/useFormatter';
 import {BALL_ROLES} from 'i18n/usePathText';
+import {useTranslation} from 'i18n/useTranslation';
 import {ballColors} from 'theme/tokens';
 import {styles} from './styles';
 

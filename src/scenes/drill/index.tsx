@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Screen} from 'components/Screen';
 import {findDrill, type Drill} from 'domain/drills/catalogue';
 import {useKeepAwake} from 'hooks/useKeepAwake';
+import {useTranslation} from 'i18n/useTranslation';
 import type {StackSceneProps} from 'navigation/routes';
 import {AttemptControls} from './AttemptControls';
 import {DrillDetails} from './DrillDetails';

@@ -1,5 +1,4 @@
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
 import {selectDrillAttempts} from 'data/drills/slice';
 import {
@@ -11,6 +10,7 @@ import {
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import type {Drill} from 'domain/drills/catalogue';
 import {countMade, type AttemptOutcome} from 'domain/drills/session';
+import {useTranslation} from 'i18n/useTranslation';
 import {useServices} from 'services/ServicesContext';
 
 interface DrillViewModel {

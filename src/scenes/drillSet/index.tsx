@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {DrillCard} from 'components/DrillCard';
 import {ListRow} from 'components/ListRow';
@@ -7,6 +6,7 @@ import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
 import {listSetDrills, listSystemDrills} from 'domain/drills/catalogue';
 import {useSystemText} from 'i18n/useSystemText';
+import {useTranslation} from 'i18n/useTranslation';
 import type {StackSceneProps} from 'navigation/routes';
 
 export function DrillSetScene({

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Icon} from 'components/Icon';
 import {ListRow} from 'components/ListRow';
 import type {Drill} from 'domain/drills/catalogue';
+import {useTranslation} from 'i18n/useTranslation';
 import {colors} from 'theme/tokens';
 
 interface Props {

@@ -1,11 +1,11 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Chip} from 'components/Chip';
 import {Sheet} from 'components/Sheet';
 import {Row, Stack} from 'components/Stack';
 import {listSystemDrills} from 'domain/drills/catalogue';
 import {SYSTEM_IDS, type SystemId} from 'domain/systems/systemIds';
+import {useTranslation} from 'i18n/useTranslation';
 import {DrillCheckbox} from './DrillCheckbox';
 
 interface Props {

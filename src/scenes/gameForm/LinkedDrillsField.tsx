@@ -1,6 +1,5 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {useField} from 'react-final-form';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Stack} from 'components/Stack';
@@ -9,6 +8,7 @@ import {useAppSelector} from 'data/hooks';
 import {selectEntities} from 'data/records/selectors';
 import {findDrill} from 'domain/drills/catalogue';
 import {listRecentDrillIds} from 'domain/progress/recentDrills';
+import {useTranslation} from 'i18n/useTranslation';
 import {DrillCheckbox} from './DrillCheckbox';
 import {DrillPickerSheet} from './DrillPickerSheet';
 

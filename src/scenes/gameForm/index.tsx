@@ -1,7 +1,6 @@
 import {parseISO} from 'date-fns/parseISO';
 import type {ReactElement} from 'react';
 import {Form} from 'react-final-form';
-import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {FormDateField} from 'components/DateField';
 import {FieldPair} from 'components/FieldPair';
@@ -11,6 +10,7 @@ import {Row} from 'components/Stack';
 import {Text} from 'components/Text';
 import {FormTextField} from 'components/TextField';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 import type {StackSceneProps} from 'navigation/routes';
 import {LinkedDrillsField} from './LinkedDrillsField';
 import {useGameFormViewModel} from './useGameFormViewModel';

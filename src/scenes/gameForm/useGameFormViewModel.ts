@@ -1,6 +1,5 @@
 import type {ValidationErrors} from 'final-form';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Deletion} from 'components/FormScreen';
 import {showToast} from 'components/Toast';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
@@ -12,6 +11,7 @@ import {LIMITS} from 'domain/records/limits';
 import {isWithinRange} from 'domain/table/numbers';
 import {useToday} from 'hooks/useToday';
 import {parseDecimal} from 'i18n/parseDecimal';
+import {useTranslation} from 'i18n/useTranslation';
 import {useValidators} from 'i18n/useValidators';
 import {useAppNavigation, type StackParams} from 'navigation/routes';
 import {useServices} from 'services/ServicesContext';

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useField} from 'react-final-form';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Icon} from 'components/Icon';
@@ -10,6 +9,7 @@ import {FormTextField} from 'components/TextField';
 import {suggestTargets} from 'domain/progress/goals';
 import {formatGoalValue} from 'i18n/formatGoalValue';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 import {colors} from 'theme/tokens';
 import {
   convertValuesToGoal,

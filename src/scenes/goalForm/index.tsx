@@ -1,7 +1,6 @@
 import {parseISO} from 'date-fns/parseISO';
 import type {ReactElement} from 'react';
 import {Form, useField} from 'react-final-form';
-import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {FormDateField} from 'components/DateField';
 import {Field} from 'components/Field';
@@ -10,6 +9,7 @@ import {OptionRow} from 'components/OptionRow';
 import {SegmentedControl} from 'components/SegmentedControl';
 import {goalSchema, type Goal} from 'domain/records/schemas';
 import {SYSTEM_IDS, type SystemId} from 'domain/systems/systemIds';
+import {useTranslation} from 'i18n/useTranslation';
 import type {StackSceneProps} from 'navigation/routes';
 import {TargetField} from './TargetField';
 import {useGoalFormViewModel} from './useGoalFormViewModel';

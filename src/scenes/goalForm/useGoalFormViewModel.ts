@@ -1,7 +1,6 @@
 import {addMonths} from 'date-fns/addMonths';
 import type {ValidationErrors} from 'final-form';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Deletion} from 'components/FormScreen';
 import {showToast} from 'components/Toast';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
@@ -14,6 +13,7 @@ import type {Goal} from 'domain/records/schemas';
 import {useToday} from 'hooks/useToday';
 import {formatGoalValue} from 'i18n/formatGoalValue';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 import {useValidators} from 'i18n/useValidators';
 import {useAppNavigation} from 'navigation/routes';
 import {useServices} from 'services/ServicesContext';

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {EmptyState} from 'components/EmptyState';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import type {Filter} from './useHistoryViewModel';
 

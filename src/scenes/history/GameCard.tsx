@@ -1,5 +1,4 @@
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {TouchableCard} from 'components/Card';
 import {Icon} from 'components/Icon';
 import {Row, Stack} from 'components/Stack';
@@ -7,6 +6,7 @@ import {Text} from 'components/Text';
 import {getAverage} from 'domain/progress/average';
 import type {Game} from 'domain/records/schemas';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {useIsTextLarge} from 'theme/textScale';
 import {colors, sizes} from 'theme/tokens';

@@ -1,12 +1,12 @@
 import {useScrollToTop} from '@react-navigation/native';
 import type {FlashListRef} from '@shopify/flash-list';
 import {memo, useRef, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {CardList} from 'components/CardList';
 import {LiveGameCard} from 'components/LiveGameCard';
 import {SegmentedControl} from 'components/SegmentedControl';
 import {Stack} from 'components/Stack';
 import type {HistoryRow} from 'domain/history/entries';
+import {useTranslation} from 'i18n/useTranslation';
 import {EmptyHistory} from './EmptyHistory';
 import {GameCard} from './GameCard';
 import {MonthRow} from './MonthRow';

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Row} from 'components/Stack';
 import {Text} from 'components/Text';
 import type {MonthHeader} from 'domain/history/entries';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 import {styles} from './styles';
 
 export function MonthRow({month, summary}: MonthHeader): ReactElement {

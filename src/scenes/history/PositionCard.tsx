@@ -1,5 +1,4 @@
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {IconButton} from 'components/IconButton';
 import {Row, Stack} from 'components/Stack';
@@ -13,6 +12,7 @@ import type {Position} from 'domain/records/schemas';
 import {getBallColors} from 'domain/table/ballColors';
 import {convertFromStoredLayout} from 'domain/table/coordinates';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {useIsTextLarge} from 'theme/textScale';
 import {colors} from 'theme/tokens';

@@ -1,9 +1,9 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {TextInput} from 'react-native';
 import {Icon} from 'components/Icon';
 import {IconButton} from 'components/IconButton';
 import {Row} from 'components/Stack';
+import {useTranslation} from 'i18n/useTranslation';
 import {useFontProps} from 'theme/textScale';
 import {colors} from 'theme/tokens';
 import {LIMITED_TEXT_SCALE} from 'theme/typography';

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {IconButton} from 'components/IconButton';
 import {LiveGameCard} from 'components/LiveGameCard';
 import {Screen} from 'components/Screen';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {EmptyHistory} from './EmptyHistory';
 import {HistoryList} from './HistoryList';

@@ -1,10 +1,10 @@
 import {useDeferredValue, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {selectHistoryEntries} from 'data/history/selectors';
 import {selectPositionTallies} from 'data/progress/selectors';
 import {groupByMonth, type HistoryRow} from 'domain/history/entries';
 import type {Tally} from 'domain/progress/accuracy';
 import {useFocusedSelector} from 'hooks/useFocusedSelector';
+import {useTranslation} from 'i18n/useTranslation';
 import {createSearch} from './search';
 
 export const FILTERS = ['all', 'game', 'position'] as const;

@@ -1,5 +1,4 @@
 import {useMemo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
 import {Badge} from 'components/Badge';
 import {Button} from 'components/Button';
@@ -10,6 +9,7 @@ import {Text} from 'components/Text';
 import {getPuzzle} from 'domain/daily/puzzle';
 import type {DailyEntry} from 'domain/records/schemas';
 import {useCountdownText} from 'i18n/useCountdownText';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {useCardContentWidth} from 'theme/contentWidth';
 

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {DrillCard} from 'components/DrillCard';
@@ -12,6 +11,7 @@ import {Text} from 'components/Text';
 import {listSetDrills} from 'domain/drills/catalogue';
 import {useFormatter} from 'i18n/useFormatter';
 import {usePracticeText} from 'i18n/usePracticeText';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {RestoreOfferCard} from 'scenes/account/RestoreOfferCard';
 import {DailyCard} from './DailyCard';

@@ -40,9 +40,9 @@ export function useHomeViewModel(): HomeViewModel {
   return {
     now,
     isNewPlayer: !useAppSelector(selectHasRecords),
-    streak: useAppSelector(state => selectStreak(state, today)),
+    streak: useFocusedSelector(state => selectStreak(state, today)),
     puzzleDate,
-    entry: useAppSelector(state =>
+    entry: useFocusedSelector(state =>
       selectEntityById(state, 'dailyEntry', puzzleDate),
     ),
     focusSystemId,

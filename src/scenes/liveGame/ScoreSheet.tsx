@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from 'components/Card';
 import {Row, Stack} from 'components/Stack';
@@ -10,6 +9,7 @@ import {
   type LiveGame,
   type Side,
 } from 'domain/liveGame/liveGame';
+import {useTranslation} from 'i18n/useTranslation';
 import {LIMITED_TEXT_SCALE} from 'theme/typography';
 import {getBallColor} from './sides';
 import {styles} from './styles';

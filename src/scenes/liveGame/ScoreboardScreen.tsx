@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {Button} from 'components/Button';
 import {ConfirmSheet} from 'components/ConfirmSheet';
@@ -9,6 +8,7 @@ import {Row, Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {type LiveGame} from 'domain/liveGame/liveGame';
+import {useTranslation} from 'i18n/useTranslation';
 import {LIMITED_TEXT_SCALE} from 'theme/typography';
 import {ScoreSheet} from './ScoreSheet';
 import {SidePanels} from './SidePanels';

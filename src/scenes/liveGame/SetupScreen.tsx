@@ -1,7 +1,6 @@
 import type {ValidationErrors} from 'final-form';
 import type {ReactElement} from 'react';
 import {Form, useField} from 'react-final-form';
-import {useTranslation} from 'react-i18next';
 import {Field} from 'components/Field';
 import {FieldPair} from 'components/FieldPair';
 import {FormScreen} from 'components/FormScreen';
@@ -19,6 +18,7 @@ import {
 import {LIMITS} from 'domain/records/limits';
 import {useToday} from 'hooks/useToday';
 import {parseDecimal} from 'i18n/parseDecimal';
+import {useTranslation} from 'i18n/useTranslation';
 import {useValidators} from 'i18n/useValidators';
 import {SidePanels} from './SidePanels';
 

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {Row, Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import type {SideScore} from 'domain/liveGame/liveGame';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 import {colors, sizes} from 'theme/tokens';
 import {LIMITED_TEXT_SCALE} from 'theme/typography';
 import {styles} from './styles';

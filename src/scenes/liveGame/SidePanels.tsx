@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Row} from 'components/Stack';
 import {getScoreboard, SIDES, type LiveGame} from 'domain/liveGame/liveGame';
+import {useTranslation} from 'i18n/useTranslation';
 import {SidePanel} from './SidePanel';
 import {getBallColor, getSideNames} from './sides';
 import {styles} from './styles';

@@ -1,5 +1,4 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
-import {useTranslation} from 'react-i18next';
 import {useAppDispatch} from 'data/hooks';
 import {
   addLivePoint,
@@ -16,6 +15,7 @@ import {
 } from 'domain/liveGame/liveGame';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useKeepAwake} from 'hooks/useKeepAwake';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {useServices} from 'services/ServicesContext';
 import {getSideNames} from './sides';

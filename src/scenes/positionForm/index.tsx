@@ -1,6 +1,5 @@
 import {useState, type ReactElement} from 'react';
 import {Form} from 'react-final-form';
-import {useTranslation} from 'react-i18next';
 import {FormScreen} from 'components/FormScreen';
 import {ShotDiagram} from 'components/ShotDiagram';
 import {FormTextField} from 'components/TextField';
@@ -11,6 +10,7 @@ import {deleteRecord, saveRecord} from 'data/records/thunks';
 import {LIMITS} from 'domain/records/limits';
 import {getBallColors} from 'domain/table/ballColors';
 import {convertFromStoredLayout} from 'domain/table/coordinates';
+import {useTranslation} from 'i18n/useTranslation';
 import {useValidators} from 'i18n/useValidators';
 import type {StackSceneProps} from 'navigation/routes';
 

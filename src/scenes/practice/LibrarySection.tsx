@@ -1,15 +1,15 @@
 import {useMemo, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from 'components/Button';
 import {CardList} from 'components/CardList';
 import {DrillCard} from 'components/DrillCard';
 import {EmptyState} from 'components/EmptyState';
 import {OptionSheet, type Option} from 'components/OptionSheet';
-import {Row} from 'components/Stack';
+import {Row, Stack} from 'components/Stack';
 import {listSystemDrills, type Drill} from 'domain/drills/catalogue';
 import {DRILL_LEVELS, type DrillLevel} from 'domain/drills/levels';
 import {SYSTEM_IDS, type SystemId} from 'domain/systems/systemIds';
+import {useTranslation} from 'i18n/useTranslation';
 import {styles} from './styles';
 
 interface FilterProps<Value> {
@@ -75,7 +75,7 @@ export function LibrarySection(): ReactElement {
     [level, systemId],
   );
   return (
-    <>
+    <Stack isFlexible>
       <Row align="stretch">
         <Filter
           title={t('practice.filters.level')}
@@ -116,6 +116,6 @@ export function LibrarySection(): ReactElement {
           </EmptyState>
         }
       />
-    </>
+    </Stack>
   );
 }

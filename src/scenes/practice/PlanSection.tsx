@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
@@ -13,6 +12,7 @@ import {useAppDispatch} from 'data/hooks';
 import {useCurrentMinute} from 'hooks/useCurrentMinute';
 import {useFocusedSelector} from 'hooks/useFocusedSelector';
 import {usePracticeText} from 'i18n/usePracticeText';
+import {useTranslation} from 'i18n/useTranslation';
 import {colors} from 'theme/tokens';
 import {styles} from './styles';
 

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {Badge} from 'components/Badge';
 import {ShotCard} from 'components/ShotCard';
@@ -13,6 +12,7 @@ import {getBestStar} from 'domain/drills/stars';
 import {getWeeklyFocus} from 'domain/drills/weeklyFocus';
 import {SYSTEM_IDS, type SystemId} from 'domain/systems/systemIds';
 import {useCurrentMinute} from 'hooks/useCurrentMinute';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {styles} from './styles';
 

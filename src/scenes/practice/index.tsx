@@ -1,11 +1,18 @@
-import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import {Screen} from 'components/Screen';
 import {SegmentedControl} from 'components/SegmentedControl';
 import {DRILLS} from 'domain/drills/catalogue';
+import {useTranslation} from 'i18n/useTranslation';
+import {PRELOADING_NAVIGATOR_PROPS} from 'navigation/preload';
 import {LibrarySection} from './LibrarySection';
 import {PlanSection} from './PlanSection';
 import {SetsSection} from './SetsSection';
+import {styles} from './styles';
 
 const SECTION_NAMES = ['plan', 'sets', 'library'] as const;
 const SECTIONS = {
@@ -14,22 +21,43 @@ const SECTIONS = {
   library: LibrarySection,
 };
 
-export function PracticeScene(): ReactElement {
+// A navigator keeps each section's filters and scroll offset.
+const Sections =
+  createBottomTabNavigator<Record<keyof typeof SECTIONS, undefined>>();
+
+function SectionBar({state, navigation}: BottomTabBarProps): ReactElement {
   const {t} = useTranslation();
-  const [sectionName, setSectionName] = useState<keyof typeof SECTIONS>('plan');
-  const Section = SECTIONS[sectionName];
   return (
-    <Screen title={t('common.tabs.Practice')} isScrollable={false}>
+    <View style={styles.sectionBar}>
       <SegmentedControl
         accessibilityLabel={t('common.tabs.Practice')}
         options={SECTION_NAMES.map(value => ({
           value,
           label: t(`practice.sections.${value}`, {total: DRILLS.length}),
         }))}
-        value={sectionName}
-        onChange={setSectionName}
+        value={SECTION_NAMES[state.index]}
+        onChange={name => navigation.navigate(name)}
       />
-      <Section />
+    </View>
+  );
+}
+
+export function PracticeScene(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Screen title={t('common.tabs.Practice')} isScrollable={false}>
+      <Sections.Navigator
+        backBehavior="none"
+        tabBar={props => <SectionBar {...props} />}
+        screenLayout={PRELOADING_NAVIGATOR_PROPS.screenLayout}
+        screenOptions={{
+          ...PRELOADING_NAVIGATOR_PROPS.screenOptions,
+          tabBarPosition: 'top',
+        }}>
+        {SECTION_NAMES.map(name => (
+          <Sections.Screen key={name} name={name} component={SECTIONS[name]} />
+        ))}
+      </Sections.Navigator>
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {ProgressBar} from 'components/ProgressBar';
 import {Row, Stack} from 'components/Stack';
@@ -11,6 +10,7 @@ import {
 } from 'domain/progress/accuracy';
 import {NO_VALUE} from 'i18n/formatter';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 import {styles} from './styles';
 
 function AccuracyRow({system}: {system: SystemStatistics}): ReactElement {

@@ -1,5 +1,4 @@
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Badge} from 'components/Badge';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
@@ -14,6 +13,7 @@ import {
 } from 'domain/progress/trend';
 import {NO_VALUE} from 'i18n/formatter';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {StatisticTile} from './StatisticTile';
 import {TrendChart} from './TrendChart';

@@ -1,5 +1,4 @@
 import {memo, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Badge} from 'components/Badge';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
@@ -10,6 +9,7 @@ import {Touchable} from 'components/Touchable';
 import type {GoalProgress} from 'domain/progress/goals';
 import {formatGoalValue} from 'i18n/formatGoalValue';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {colors} from 'theme/tokens';
 import {styles} from './styles';

@@ -1,5 +1,4 @@
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Row, Stack} from 'components/Stack';
@@ -11,6 +10,7 @@ import {
   type MissPattern,
 } from 'domain/progress/missPatterns';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {useIsTextLarge} from 'theme/textScale';
 

@@ -1,11 +1,11 @@
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {ProgressBar} from 'components/ProgressBar';
 import {Row, Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import type {PracticeComparison} from 'domain/progress/average';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 import {colors} from 'theme/tokens';
 
 const GROUP_COLORS = {linked: colors.info, unlinked: colors.textSecondary};

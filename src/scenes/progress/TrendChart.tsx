@@ -1,5 +1,4 @@
 import {Fragment, useId, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Svg, {
@@ -15,6 +14,7 @@ import Svg, {
 } from 'react-native-svg';
 import type {TrendPoint} from 'domain/progress/trend';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 import {useCardContentWidth} from 'theme/contentWidth';
 import {useTextScale} from 'theme/textScale';
 import {colors, spacing} from 'theme/tokens';

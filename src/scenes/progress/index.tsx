@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {EmptyState} from 'components/EmptyState';
 import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {AccuracyCard} from './AccuracyCard';
 import {AverageCard} from './AverageCard';

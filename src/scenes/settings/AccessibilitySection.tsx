@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {OptionRow} from 'components/OptionRow';
 import {SwitchRow} from 'components/SwitchRow';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {selectSettings, updateSettings} from 'data/settings/slice';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 import {DiagramPreview} from './DiagramPreview';
 
 const TEXT_SCALES = [1, 1.3, 1.6, 2];

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {ListRow} from 'components/ListRow';
 import {OptionRow} from 'components/OptionRow';
@@ -8,6 +7,7 @@ import {selectSettings, updateSettings} from 'data/settings/slice';
 import {getDefaultNotation, type Notation} from 'i18n/formatter';
 import {findSupportedLanguage, LANGUAGE_NAMES, LANGUAGES} from 'i18n/languages';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {useServices} from 'services/ServicesContext';
 

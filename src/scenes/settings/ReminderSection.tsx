@@ -1,6 +1,5 @@
 import {set} from 'date-fns/set';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {DateField} from 'components/DateField';
@@ -8,6 +7,7 @@ import {Field} from 'components/Field';
 import {SwitchRow} from 'components/SwitchRow';
 import {Text} from 'components/Text';
 import {useAnnouncement} from 'hooks/useAnnouncement';
+import {useTranslation} from 'i18n/useTranslation';
 import {useServices} from 'services/ServicesContext';
 import {useReminderViewModel} from './useReminderViewModel';
 import {WeekdayPicker} from './WeekdayPicker';

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {Deferred} from 'components/Deferred';
 import {ListRow} from 'components/ListRow';
 import {Screen} from 'components/Screen';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {AccountSection} from 'scenes/account/AccountSection';
 import {AccessibilitySection} from './AccessibilitySection';

@@ -1,8 +1,8 @@
 import {useEffect, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Stack} from 'components/Stack';
 import {addEmailBreakPoint} from 'i18n/addBreakPoints';
+import {useTranslation} from 'i18n/useTranslation';
 import {useServices} from 'services/ServicesContext';
 import {CodeField} from './CodeField';
 import {StepScreen} from './StepScreen';

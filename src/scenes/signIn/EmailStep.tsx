@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Icon} from 'components/Icon';
 import {Row, Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {TextField} from 'components/TextField';
+import {useTranslation} from 'i18n/useTranslation';
 import {colors} from 'theme/tokens';
 import {StepScreen} from './StepScreen';
 import type {SignInViewModel} from './useSignInViewModel';

@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Card, TouchableCard} from 'components/Card';
 import {Icon} from 'components/Icon';
@@ -11,6 +10,7 @@ import {selectUnsyncedCount} from 'data/sync/selectors';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {addEmailBreakPoint} from 'i18n/addBreakPoints';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 import {colors} from 'theme/tokens';
 import {StepScreen} from './StepScreen';
 import type {SignInViewModel} from './useSignInViewModel';

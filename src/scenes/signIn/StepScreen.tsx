@@ -1,10 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import type {IconName} from 'components/Icon';
 import {Screen} from 'components/Screen';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
+import {useTranslation} from 'i18n/useTranslation';
 import {IconCircle} from 'scenes/account/IconCircle';
 import {spacing} from 'theme/tokens';
 import {LIMITED_TEXT_SCALE} from 'theme/typography';

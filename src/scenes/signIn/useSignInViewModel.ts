@@ -1,9 +1,9 @@
 import {useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {showToast} from 'components/Toast';
 import {selectAccount, type LocalRecordPolicy} from 'data/account/slice';
 import {useAppSelector} from 'data/hooks';
 import {useFormatter} from 'i18n/useFormatter';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {useExclusiveTask} from 'scenes/account/useExclusiveTask';
 import {ApiError} from 'services/api/ApiError';

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Row, Stack} from 'components/Stack';
 import {ThicknessPicture} from 'components/StrokeTiles/ThicknessPicture';
 import {Text} from 'components/Text';
@@ -9,6 +8,7 @@ import {formatRailNumber} from 'i18n/railNumber';
 import {useFormatter} from 'i18n/useFormatter';
 import {useStrokeText} from 'i18n/useStrokeText';
 import {useSystemText} from 'i18n/useSystemText';
+import {useTranslation} from 'i18n/useTranslation';
 import {styles} from './styles';
 
 interface Props {

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Collapsible} from 'components/Collapsible';
 import {Field} from 'components/Field';
 import {SystemSources} from 'components/SystemSources';
@@ -8,6 +7,7 @@ import {selectActiveProfile, selectActiveTable} from 'data/editor/selectors';
 import {useAppSelector} from 'data/hooks';
 import type {SystemId} from 'domain/systems/systemIds';
 import {useSystemText} from 'i18n/useSystemText';
+import {useTranslation} from 'i18n/useTranslation';
 
 export function AssumptionsPanel({
   systemId,

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Icon} from 'components/Icon';
 import {GOOD_PROBABILITY} from 'components/StatusBadge';
 import {Tile, TileNumber} from 'components/StrokeTiles/Tile';
 import type {Solution} from 'domain/solver/types';
 import {useSystemText} from 'i18n/useSystemText';
+import {useTranslation} from 'i18n/useTranslation';
 import {colors} from 'theme/tokens';
 
 export function ChanceTile({solution}: {solution: Solution}): ReactElement {

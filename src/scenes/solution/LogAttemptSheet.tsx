@@ -1,5 +1,4 @@
 import {useRef, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Sheet} from 'components/Sheet';
 import {Row} from 'components/Stack';
@@ -9,6 +8,7 @@ import {logAttempt} from 'data/editor/thunks';
 import {useAppDispatch} from 'data/hooks';
 import {MISS_TYPES, type MissType} from 'domain/records/schemas';
 import type {SystemId} from 'domain/systems/systemIds';
+import {useTranslation} from 'i18n/useTranslation';
 import {useServices} from 'services/ServicesContext';
 import {useIsTextLarge} from 'theme/textScale';
 import {styles} from './styles';

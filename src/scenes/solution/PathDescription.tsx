@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {Text} from 'components/Text';
 import {useAnnouncement} from 'hooks/useAnnouncement';
+import {useTranslation} from 'i18n/useTranslation';
 
 /** Shows a path as text, and announces it to screen readers. */
 export function PathDescription({

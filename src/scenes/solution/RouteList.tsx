@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Badge} from 'components/Badge';
 import {TouchableCard} from 'components/Card';
 import {Row, Stack} from 'components/Stack';
@@ -8,6 +7,7 @@ import {TableThumbnail} from 'components/TableThumbnail';
 import {Text} from 'components/Text';
 import type {Solution} from 'domain/solver/types';
 import {useSystemText} from 'i18n/useSystemText';
+import {useTranslation} from 'i18n/useTranslation';
 import {useIsTextLarge} from 'theme/textScale';
 import {styles} from './styles';
 import type {SolutionViewModel} from './useSolutionViewModel';

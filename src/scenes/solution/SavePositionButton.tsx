@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {DiscardGuard} from 'components/DiscardGuard';
 import {IconButton} from 'components/IconButton';
@@ -11,6 +10,7 @@ import {saveEditorPosition} from 'data/editor/thunks';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {LIMITS} from 'domain/records/limits';
 import type {SystemId} from 'domain/systems/systemIds';
+import {useTranslation} from 'i18n/useTranslation';
 import {useValidators} from 'i18n/useValidators';
 import {colors} from 'theme/tokens';
 

@@ -1,9 +1,9 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {Button} from 'components/Button';
 import {IconButton} from 'components/IconButton';
 import {Row} from 'components/Stack';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {useTextScale} from 'theme/textScale';
 import {LogAttemptSheet} from './LogAttemptSheet';

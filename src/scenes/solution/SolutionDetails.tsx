@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Text} from 'components/Text';
 import {useAppSelector} from 'data/hooks';
 import {selectSettings} from 'data/settings/slice';
 import type {Solution} from 'domain/solver/types';
 import {usePathText} from 'i18n/usePathText';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {AssumptionsPanel} from './AssumptionsPanel';
 import {PathDescription} from './PathDescription';

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import type {KissWarning} from 'domain/solver/types';
 import {areBallsTouching} from 'domain/table/placement';
 import {useSystemText} from 'i18n/useSystemText';
+import {useTranslation} from 'i18n/useTranslation';
 import {Notice} from './Notice';
 import type {SolutionViewModel} from './useSolutionViewModel';
 

@@ -1,5 +1,4 @@
 import {useRef, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import {IconButton} from 'components/IconButton';
@@ -7,6 +6,7 @@ import {Screen} from 'components/Screen';
 import {Row} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useKeepAwake} from 'hooks/useKeepAwake';
+import {useTranslation} from 'i18n/useTranslation';
 import type {StackSceneProps} from 'navigation/routes';
 import {AimHeadline} from './AimHeadline';
 import {RouteList} from './RouteList';

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {getDeflectionDeg} from 'domain/solver/deflection';
 import type {BallHit, Shot, Solution} from 'domain/solver/types';
 import type {SystemReading} from 'domain/systems/types';
@@ -8,6 +7,7 @@ import {formatRailNumber} from 'i18n/railNumber';
 import {useFormatter} from 'i18n/useFormatter';
 import {useStrokeText} from 'i18n/useStrokeText';
 import {useSystemText} from 'i18n/useSystemText';
+import {useTranslation} from 'i18n/useTranslation';
 
 /** Returns the reason for a shot, built from its own numbers, or '' if there is no shot. */
 export function useExplanation(

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {Form} from 'react-final-form';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Sheet} from 'components/Sheet';
 import {FormTextField} from 'components/TextField';
@@ -14,6 +13,7 @@ import {convertFromView, convertToView} from 'domain/table/tableView';
 import {parseDecimal} from 'i18n/parseDecimal';
 import {useFormatter} from 'i18n/useFormatter';
 import {BALL_ROLES} from 'i18n/usePathText';
+import {useTranslation} from 'i18n/useTranslation';
 import {useValidators} from 'i18n/useValidators';
 import type {BallPlacement} from './useBallPlacement';
 

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ListRow} from 'components/ListRow';
 import {Sheet} from 'components/Sheet';
 import {TableThumbnail} from 'components/TableThumbnail';
@@ -8,6 +7,7 @@ import {loadLayout} from 'data/editor/slice';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {EXAMPLE_LAYOUTS} from 'domain/solver/examples';
 import {SYSTEM_IDS} from 'domain/systems/systemIds';
+import {useTranslation} from 'i18n/useTranslation';
 import {useIsTextLarge} from 'theme/textScale';
 
 const EXAMPLE_IDS = [...SYSTEM_IDS, 'kiss'] as const;

@@ -1,6 +1,5 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Field} from 'components/Field';
 import {ListRow} from 'components/ListRow';
 import {SegmentedControl} from 'components/SegmentedControl';
@@ -12,6 +11,7 @@ import {
   updateSetup,
 } from 'data/editor/slice';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
+import {useTranslation} from 'i18n/useTranslation';
 
 const CUE_COLORS = ['white', 'yellow'] as const;
 

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {IconButton} from 'components/IconButton';
 import {Row} from 'components/Stack';
 import type {Point} from 'domain/table/coordinates';
 import {VIEW_DIRECTIONS} from 'domain/table/tableView';
+import {useTranslation} from 'i18n/useTranslation';
 import {styles} from './styles';
 
 interface Props {

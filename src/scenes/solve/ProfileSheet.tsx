@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {OptionSheet} from 'components/OptionSheet';
 import {selectActiveProfile} from 'data/editor/selectors';
 import {STANDARD_PROFILE_ID, updateSetup} from 'data/editor/slice';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {selectSortedProfiles} from 'data/tableProfiles/selectors';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 
 export function ProfileSheet({onDismiss}: {onDismiss(): void}): ReactElement {

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Sheet} from 'components/Sheet';
 import {Slider} from 'components/Slider';
@@ -10,6 +9,7 @@ import {TipPad} from 'components/TipPad';
 import {selectSetup, updateSetup} from 'data/editor/slice';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {SYSTEMS} from 'domain/systems/registry';
+import {useTranslation} from 'i18n/useTranslation';
 
 const HALF_BALL_EIGHTHS = 4;
 

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {OptionSheet} from 'components/OptionSheet';
 import {selectSetup, updateSetup} from 'data/editor/slice';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {SYSTEM_IDS} from 'domain/systems/systemIds';
+import {useTranslation} from 'i18n/useTranslation';
 
 export function SystemSheet({onDismiss}: {onDismiss(): void}): ReactElement {
   const {t} = useTranslation();

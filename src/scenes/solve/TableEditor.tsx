@@ -1,5 +1,4 @@
 import {useMemo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Row, Stack} from 'components/Stack';
 import {TableDiagram} from 'components/TableDiagram';
 import {Balls} from 'components/TableDiagram/Balls';
@@ -17,6 +16,7 @@ import {formatRailNumber} from 'i18n/railNumber';
 import {useFormatter} from 'i18n/useFormatter';
 import {usePathText} from 'i18n/usePathText';
 import {useSystemText} from 'i18n/useSystemText';
+import {useTranslation} from 'i18n/useTranslation';
 import {LIMITED_TEXT_SCALE} from 'theme/typography';
 import {DragLoupe} from './DragLoupe';
 import {SelectionGuides} from './SelectionGuides';

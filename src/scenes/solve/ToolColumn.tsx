@@ -1,5 +1,4 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import Svg from 'react-native-svg';
 import {Icon} from 'components/Icon';
@@ -11,6 +10,7 @@ import {useAppSelector} from 'data/hooks';
 import {selectSettings} from 'data/settings/slice';
 import {BALL_INDICES} from 'domain/table/coordinates';
 import {BALL_ROLES, usePathText} from 'i18n/usePathText';
+import {useTranslation} from 'i18n/useTranslation';
 import {sizes} from 'theme/tokens';
 import {styles} from './styles';
 import type {SolveViewModel} from './useSolveViewModel';

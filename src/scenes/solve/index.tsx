@@ -1,11 +1,11 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {LayoutRectangle} from 'react-native';
 import {Button} from 'components/Button';
 import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
 import {Row, Stack} from 'components/Stack';
 import {getAspectRatio} from 'components/TableDiagram/projection';
+import {useTranslation} from 'i18n/useTranslation';
 import {useTextScale} from 'theme/textScale';
 import {spacing} from 'theme/tokens';
 import {LIMITED_TEXT_SCALE, textVariants} from 'theme/typography';

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {showToast} from 'components/Toast';
 import {selectEditorBalls, selectEditorView} from 'data/editor/selectors';
 import {placeBalls} from 'data/editor/slice';
@@ -18,6 +17,7 @@ import {
   convertToView,
   type TableView,
 } from 'domain/table/tableView';
+import {useTranslation} from 'i18n/useTranslation';
 import {useServices} from 'services/ServicesContext';
 
 const NUDGE_DISTANCE = 0.02 * DIAMOND_SPACING;

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ShotDiagram} from 'components/ShotDiagram';
 import {PlaybackButton} from 'components/ShotDiagram/PlaybackButton';
@@ -7,6 +6,7 @@ import {usePlayback} from 'components/ShotDiagram/usePlayback';
 import {Row, Stack} from 'components/Stack';
 import {ROLE_COLORS} from 'components/TableDiagram/SystemNumbers';
 import {Text} from 'components/Text';
+import {useTranslation} from 'i18n/useTranslation';
 import {radii, spacing} from 'theme/tokens';
 import {IMAGE_COLOR, MirrorImage, MirrorImageSpacer} from './MirrorImage';
 import type {SystemDetailViewModel} from './useSystemDetailViewModel';

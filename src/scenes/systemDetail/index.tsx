@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Deferred} from 'components/Deferred';
@@ -15,6 +14,7 @@ import {listSetDrills} from 'domain/drills/catalogue';
 import {formatRailNumber} from 'i18n/railNumber';
 import {useFormatter} from 'i18n/useFormatter';
 import {useSystemText} from 'i18n/useSystemText';
+import {useTranslation} from 'i18n/useTranslation';
 import type {StackSceneProps} from 'navigation/routes';
 import {colors} from 'theme/tokens';
 import {ExampleDiagram} from './ExampleDiagram';

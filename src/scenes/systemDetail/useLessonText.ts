@@ -1,5 +1,4 @@
 import type {ParseKeys} from 'i18next';
-import {useTranslation} from 'react-i18next';
 import type {PlayedPlan} from 'domain/solver/types';
 import type {RailNumber} from 'domain/systems/railNumbers';
 import {SYSTEMS} from 'domain/systems/registry';
@@ -9,6 +8,7 @@ import {formatRailNumber} from 'i18n/railNumber';
 import {useFormatter} from 'i18n/useFormatter';
 import {useStrokeText} from 'i18n/useStrokeText';
 import {useSystemText} from 'i18n/useSystemText';
+import {useTranslation} from 'i18n/useTranslation';
 
 /** The rail numbers that the lesson texts name, in diamonds. */
 const NAMED_NUMBERS = {half: 0.5, one: 1, two: 2, three: 3, five: 5, six: 6};

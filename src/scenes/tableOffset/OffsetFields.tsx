@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useForm, useFormState} from 'react-final-form';
-import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
@@ -15,6 +14,7 @@ import {roundToStep} from 'domain/table/numbers';
 import {formatRailNumber} from 'i18n/railNumber';
 import {useFormatter} from 'i18n/useFormatter';
 import {useSystemText} from 'i18n/useSystemText';
+import {useTranslation} from 'i18n/useTranslation';
 import type {
   OffsetValues,
   TableOffsetViewModel,

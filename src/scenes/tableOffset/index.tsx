@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {Form} from 'react-final-form';
-import {useTranslation} from 'react-i18next';
 import {FormScreen} from 'components/FormScreen';
 import {Text} from 'components/Text';
+import {useTranslation} from 'i18n/useTranslation';
 import type {StackSceneProps} from 'navigation/routes';
 import {OffsetFields} from './OffsetFields';
 import {useTableOffsetViewModel} from './useTableOffsetViewModel';

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useField} from 'react-final-form';
-import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {Slider} from 'components/Slider';
 import {Text} from 'components/Text';
+import {useTranslation} from 'i18n/useTranslation';
 
 const LEVEL_NAMES = ['lowest', 'low', 'standard', 'high', 'highest'] as const;
 

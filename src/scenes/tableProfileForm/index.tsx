@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {Form} from 'react-final-form';
-import {useTranslation} from 'react-i18next';
 import {FormScreen} from 'components/FormScreen';
 import {Text} from 'components/Text';
 import {FormTextField} from 'components/TextField';
+import {useTranslation} from 'i18n/useTranslation';
 import type {StackSceneProps} from 'navigation/routes';
 import {LevelField} from './LevelField';
 import {useTableProfileFormViewModel} from './useTableProfileFormViewModel';

@@ -1,6 +1,5 @@
 import type {ValidationErrors} from 'final-form';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Deletion} from 'components/FormScreen';
 import {showToast} from 'components/Toast';
 import {STANDARD_PROFILE_ID} from 'data/editor/slice';
@@ -13,6 +12,7 @@ import {
 } from 'data/tableProfiles/selectors';
 import {createProfile} from 'data/tableProfiles/thunks';
 import {LIMITS} from 'domain/records/limits';
+import {useTranslation} from 'i18n/useTranslation';
 import {useValidators} from 'i18n/useValidators';
 import {useAppNavigation, type StackParams} from 'navigation/routes';
 

@@ -1,10 +1,10 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 
 interface Props {

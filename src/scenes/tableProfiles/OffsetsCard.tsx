@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from 'components/Card';
 import {CHEVRON} from 'components/Icon';
@@ -14,6 +13,7 @@ import type {
 import {SYSTEM_IDS} from 'domain/systems/systemIds';
 import {useFormatter} from 'i18n/useFormatter';
 import {useSystemText} from 'i18n/useSystemText';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {useIsTextLarge} from 'theme/textScale';
 

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Card} from 'components/Card';
 import {Icon} from 'components/Icon';
@@ -7,6 +6,7 @@ import {IconButton} from 'components/IconButton';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
+import {useTranslation} from 'i18n/useTranslation';
 import {colors, spacing} from 'theme/tokens';
 
 interface Props {

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Screen} from 'components/Screen';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {STANDARD_PROFILE_ID} from 'data/editor/slice';
+import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
 import {CalibrationCard} from './CalibrationCard';
 import {OffsetsCard} from './OffsetsCard';

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Slider} from 'components/Slider';
 import type {Shot} from 'domain/solver/types';
 import {FINE_AIM_STEP, setAimValue} from 'domain/systems/aim';
 import type {Aim} from 'domain/systems/types';
 import {useFormatter} from 'i18n/useFormatter';
 import {useStrokeText} from 'i18n/useStrokeText';
+import {useTranslation} from 'i18n/useTranslation';
 
 /** How far a rail aim can move to each side of the recommended one, in diamonds. */
 const RAIL_AIM_SPAN = 0.6;

@@ -1,5 +1,4 @@
 import {useMemo, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Badge} from 'components/Badge';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
@@ -22,6 +21,7 @@ import {playShot} from 'domain/solver/playShot';
 import type {StrokeSetting} from 'domain/systems/strokeSetting';
 import {useChangeAnnouncement} from 'hooks/useAnnouncement';
 import {useKeepAwake} from 'hooks/useKeepAwake';
+import {useTranslation} from 'i18n/useTranslation';
 import type {StackSceneProps} from 'navigation/routes';
 import {AimSlider} from './AimSlider';
 
