@@ -74,7 +74,7 @@ async function solveExample() {
 }
 
 test.each([
-  ['Practice', [t('common.tabs.Practice'), t('practice.sections.sets')]],
+  ['PracticeSets', [t('common.tabs.Practice'), t('practice.sections.sets')]],
   ['Progress', [t('common.tabs.Progress')]],
   ['History', [t('common.tabs.History')]],
   [

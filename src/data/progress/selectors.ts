@@ -1,8 +1,10 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {
   getPositionTallies,
   getSystemStatistics,
+  mergeStatistics,
 } from 'domain/progress/accuracy';
+import {createAttemptIndex} from 'domain/progress/attemptIndex';
 import {
   comparePractice,
   getRollingAverage,
@@ -12,7 +14,8 @@ import {evaluateGoals} from 'domain/progress/goals';
 import {findMissPatterns} from 'domain/progress/missPatterns';
 import {listOpponents} from 'domain/progress/opponents';
 import {getTrend, type Period} from 'domain/progress/trend';
-import type {Attempt, DrillResult, Game} from 'domain/records/schemas';
+import type {Attempt, Game} from 'domain/records/schemas';
+import {createBatchSelector} from '../records/batches';
 import {selectEntities} from '../records/selectors';
 import type {RootState} from '../store';
 
@@ -24,9 +27,12 @@ function selectAttempts(state: RootState): readonly Attempt[] {
   return selectEntities(state, 'attempt');
 }
 
-function selectDrillResults(state: RootState): readonly DrillResult[] {
-  return selectEntities(state, 'drillResult');
-}
+const selectAttemptBatches = createSelector(
+  [createBatchSelector('attempt'), createBatchSelector('drillResult')],
+  (attemptBatches, resultBatches) => [...attemptBatches, ...resultBatches],
+);
+const getBatchStatistics = weakMapMemoize(getSystemStatistics);
+const getBatchIndex = weakMapMemoize(createAttemptIndex);
 
 /** Oldest first. */
 const selectSortedGames = createSelector([selectGames], sortGames);
@@ -56,8 +62,8 @@ export const selectPracticeComparison = createSelector(
 );
 
 export const selectSystemStatistics = createSelector(
-  [selectAttempts, selectDrillResults],
-  getSystemStatistics,
+  [selectAttemptBatches],
+  batches => mergeStatistics(batches.map(batch => getBatchStatistics(batch))),
 );
 
 export const selectMissPatterns = createSelector(
@@ -75,10 +81,13 @@ export const selectGoalProgress = createSelector(
   [
     (state: RootState) => selectEntities(state, 'goal'),
     selectSortedGames,
-    selectAttempts,
-    selectDrillResults,
+    selectAttemptBatches,
     (_state: RootState, today: string) => today,
   ],
-  (goals, sortedGames, attempts, drillResults, today) =>
-    evaluateGoals(goals, {sortedGames, attempts, drillResults}, today),
+  (goals, sortedGames, batches, today) => {
+    const attemptIndexes = goals.some(goal => goal.metric === 'systemAccuracy')
+      ? batches.map(batch => getBatchIndex(batch))
+      : [];
+    return evaluateGoals(goals, {sortedGames, attemptIndexes}, today);
+  },
 );

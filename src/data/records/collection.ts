@@ -1,4 +1,4 @@
-import type {Collection, StoredRecord} from './types';
+import type {Collection, StoredRecord, TypedRecord} from './types';
 
 /**
  * Records per chunk. A full chunk of the largest valid records stays under
@@ -50,11 +50,14 @@ export function findRecord(
 export function upsertRecords(
   type: string,
   collection: Collection,
-  records: readonly StoredRecord[],
+  records: readonly TypedRecord[],
 ): Collection {
   const capacity =
     type === 'attempt' ? ATTEMPT_CHUNK_CAPACITY : DEFAULT_CHUNK_CAPACITY;
-  const idIndex = getIdIndex(collection);
+  // Appending needs no index, and building one would delay the first write after a launch.
+  const idIndex = records.every(({isNew}) => isNew)
+    ? idIndexCache.get(collection)
+    : getIdIndex(collection);
   const chunks = collection.slice() as StoredRecord[][];
 
   function allocateLocation(id: string): RecordLocation {
@@ -63,19 +66,21 @@ export function upsertRecords(
     }
     const chunkIndex = chunks.length - 1;
     const location = {chunkIndex, offset: chunks[chunkIndex].length};
-    idIndex.set(id, location);
+    idIndex?.set(id, location);
     return location;
   }
 
-  records.forEach(record => {
+  records.forEach(({record}) => {
     const {chunkIndex, offset} =
-      idIndex.get(record.id) ?? allocateLocation(record.id);
+      idIndex?.get(record.id) ?? allocateLocation(record.id);
     if (chunks[chunkIndex] === collection[chunkIndex]) {
       chunks[chunkIndex] = chunks[chunkIndex].slice();
     }
     chunks[chunkIndex][offset] = record;
   });
-  idIndexCache.delete(collection);
-  idIndexCache.set(chunks, idIndex);
+  if (idIndex) {
+    idIndexCache.delete(collection);
+    idIndexCache.set(chunks, idIndex);
+  }
   return chunks;
 }

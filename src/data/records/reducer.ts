@@ -1,7 +1,7 @@
 import {createAction, type UnknownAction} from '@reduxjs/toolkit';
 import {upsertRecords} from './collection';
 import {setSyncStatus} from './syncStatus';
-import type {RecordsState, StoredRecord, TypedRecord} from './types';
+import type {RecordsState, TypedRecord} from './types';
 
 export const recordsWritten = createAction<TypedRecord[]>('records/written');
 export const allRecordsQueued = createAction('records/allQueued');
@@ -11,11 +11,11 @@ function writeRecords(
   state: RecordsState,
   typedRecords: TypedRecord[],
 ): RecordsState {
-  const recordsByType = new Map<string, StoredRecord[]>();
-  typedRecords.forEach(({type, record}) => {
-    const records = recordsByType.get(type) ?? [];
-    records.push(record);
-    recordsByType.set(type, records);
+  const recordsByType = new Map<string, TypedRecord[]>();
+  typedRecords.forEach(typedRecord => {
+    const records = recordsByType.get(typedRecord.type) ?? [];
+    records.push(typedRecord);
+    recordsByType.set(typedRecord.type, records);
   });
   let nextState = state;
   recordsByType.forEach((records, type) => {

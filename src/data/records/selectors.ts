@@ -19,7 +19,10 @@ function getEntity(type: RecordType, record: StoredRecord): JsonObject | null {
   return isUnreadable ? null : record.entity;
 }
 
-function hasSameItems(first: unknown[], second: unknown[]): boolean {
+export function hasSameItems(
+  first: readonly unknown[],
+  second: readonly unknown[],
+): boolean {
   return (
     first.length === second.length &&
     first.every((item, index) => item === second[index])

@@ -5,7 +5,7 @@ import type {AppThunk, RootState} from '../store';
 import {findRecord} from './collection';
 import {parsePayload, restoreUnknownFields} from './payload';
 import {recordsWritten} from './reducer';
-import type {StoredRecord} from './types';
+import type {StoredRecord, TypedRecord} from './types';
 import {createVersion} from './version';
 
 const STREAK_ID = 'streak';
@@ -16,8 +16,12 @@ type RecordInput<Type extends RecordType> = RecordData<Type> & {
   id?: string;
 };
 
-/** Daily entries and the streak have the same id on every device. */
-function resolveId(type: RecordType, payload: JsonObject, id?: string): string {
+/** Returns undefined for a new record. Daily entries and the streak have the same id on every device. */
+function resolveId(
+  type: RecordType,
+  payload: JsonObject,
+  id?: string,
+): string | undefined {
   if (type === 'dailyEntry') {
     return payload.date as string;
   }
@@ -27,7 +31,7 @@ function resolveId(type: RecordType, payload: JsonObject, id?: string): string {
   if (id !== undefined && !ID_PATTERN.test(id)) {
     throw new Error(`Invalid ${type} record (id "${id}" is not ${ID_PATTERN})`);
   }
-  return id ?? createUuid();
+  return id;
 }
 
 function assertRehydrated(state: RootState): void {
@@ -45,19 +49,25 @@ export function saveRecords<Type extends RecordType>(
     assertRehydrated(getState());
     const collection = getState().records[type];
     const now = clock.getNow();
-    const records = inputs.map((input): StoredRecord => {
+    const typedRecords = inputs.map((input): TypedRecord => {
       const entity = parsePayload(type, input);
-      const id = resolveId(type, entity, input.id);
-      const previous = findRecord(collection, id);
+      const knownId = resolveId(type, entity, input.id);
+      const isNew = knownId === undefined;
+      const id = knownId ?? createUuid();
+      const previous = isNew ? undefined : findRecord(collection, id);
       entity.id = id;
       if (previous?.entity) {
         restoreUnknownFields(type, previous.entity, entity);
       }
       const {updatedAt, revision} = createVersion(now, previous);
-      return {id, updatedAt, revision, syncStatus: 'pending', entity};
+      return {
+        type,
+        isNew,
+        record: {id, updatedAt, revision, syncStatus: 'pending', entity},
+      };
     });
-    dispatch(recordsWritten(records.map(record => ({type, record}))));
-    return records.map(record => record.id);
+    dispatch(recordsWritten(typedRecords));
+    return typedRecords.map(({record}) => record.id);
   };
 }
 

@@ -33,4 +33,6 @@ export type RecordsState = Readonly<Record<string, Collection | undefined>>;
 export interface TypedRecord {
   type: string;
   record: StoredRecord;
+  /** Set for a freshly generated id, which no stored record can have. */
+  isNew?: boolean;
 }

@@ -7,22 +7,22 @@ import {getPositionTallies, getSystemStatistics} from './accuracy';
 
 test('there is no accuracy with four attempts', () => {
   expect(
-    getSystemStatistics(createAttempts(4, MADE), []).corner5.accuracy,
+    getSystemStatistics(createAttempts(4, MADE)).corner5.accuracy,
   ).toBeNull();
 });
 
 test('there is an accuracy from five attempts', () => {
   const attempts = [...createAttempts(4, MADE), ...createAttempts(1)];
-  expect(getSystemStatistics(attempts, []).corner5.accuracy).toBe(0.8);
+  expect(getSystemStatistics(attempts).corner5.accuracy).toBe(0.8);
 });
 
 test('attempts count only for their own system', () => {
-  expect(getSystemStatistics(createAttempts(5), []).plus.attemptCount).toBe(0);
+  expect(getSystemStatistics(createAttempts(5)).plus.attemptCount).toBe(0);
 });
 
 test('a drill result adds its ten attempts to the logged ones', () => {
   expect(
-    getSystemStatistics(createAttempts(2), [createDrillResult()]).corner5,
+    getSystemStatistics([...createAttempts(2), createDrillResult()]).corner5,
   ).toMatchObject({
     attemptCount: 12,
     madeCount: 7,

@@ -1,8 +1,15 @@
 import {LIMITS} from 'domain/records/limits';
-import type {Attempt, DrillResult, MissType} from 'domain/records/schemas';
+import {
+  MISS_TYPES,
+  type Attempt,
+  type DrillResult,
+  type MissType,
+} from 'domain/records/schemas';
 import {SYSTEM_IDS, type SystemId} from 'domain/systems/systemIds';
 
 export const MIN_ACCURACY_ATTEMPT_COUNT = 5;
+
+export type AttemptRecord = Attempt | DrillResult;
 
 export interface Tally {
   attemptCount: number;
@@ -25,7 +32,7 @@ export function getAccuracy({attemptCount, madeCount}: Tally): number | null {
     : madeCount / attemptCount;
 }
 
-export function addToTally(tally: Tally, record: Attempt | DrillResult): void {
+export function addToTally(tally: Tally, record: AttemptRecord): void {
   if (typeof record.made === 'number') {
     tally.attemptCount += LIMITS.drillAttemptCount;
     tally.madeCount += record.made;
@@ -35,41 +42,63 @@ export function addToTally(tally: Tally, record: Attempt | DrillResult): void {
   }
 }
 
-function createStatistics(systemId: SystemId): SystemStatistics {
-  return {
-    systemId,
-    attemptCount: 0,
-    madeCount: 0,
-    accuracy: null,
-    missCounts: {short: 0, long: 0, thin: 0, thick: 0, kiss: 0},
-  };
+function createStatistics(): StatisticsBySystem {
+  return Object.fromEntries(
+    SYSTEM_IDS.map(systemId => [
+      systemId,
+      {
+        systemId,
+        attemptCount: 0,
+        madeCount: 0,
+        accuracy: null,
+        missCounts: {short: 0, long: 0, thin: 0, thick: 0, kiss: 0},
+      },
+    ]),
+  ) as StatisticsBySystem;
+}
+
+function updateAccuracies(statistics: StatisticsBySystem): void {
+  Object.values(statistics).forEach(system => {
+    system.accuracy = getAccuracy(system);
+  });
 }
 
 /** Counts each logged attempt, and each of a drill's attempts, once. */
 export function getSystemStatistics(
-  attempts: readonly Attempt[],
-  drillResults: readonly DrillResult[],
+  records: readonly AttemptRecord[],
 ): StatisticsBySystem {
-  const statistics = Object.fromEntries(
-    SYSTEM_IDS.map(systemId => [systemId, createStatistics(systemId)]),
-  ) as StatisticsBySystem;
-  attempts.forEach(attempt => {
-    const system = statistics[attempt.systemId];
-    addToTally(system, attempt);
-    if (!attempt.made && attempt.missType !== null) {
-      system.missCounts[attempt.missType] += 1;
+  const statistics = createStatistics();
+  records.forEach(record => {
+    const system = statistics[record.systemId];
+    addToTally(system, record);
+    if ('missTypes' in record) {
+      record.missTypes.forEach(missType => {
+        system.missCounts[missType] += 1;
+      });
+    } else if (!record.made && record.missType !== null) {
+      system.missCounts[record.missType] += 1;
     }
   });
-  drillResults.forEach(result => {
-    const system = statistics[result.systemId];
-    addToTally(system, result);
-    result.missTypes.forEach(missType => {
-      system.missCounts[missType] += 1;
+  updateAccuracies(statistics);
+  return statistics;
+}
+
+/** Adds up the statistics of disjoint sets of records. */
+export function mergeStatistics(
+  parts: readonly StatisticsBySystem[],
+): StatisticsBySystem {
+  const statistics = createStatistics();
+  parts
+    .flatMap(part => Object.values(part))
+    .forEach(part => {
+      const system = statistics[part.systemId];
+      system.attemptCount += part.attemptCount;
+      system.madeCount += part.madeCount;
+      MISS_TYPES.forEach(missType => {
+        system.missCounts[missType] += part.missCounts[missType];
+      });
     });
-  });
-  Object.values(statistics).forEach(system => {
-    system.accuracy = getAccuracy(system);
-  });
+  updateAccuracies(statistics);
   return statistics;
 }
 

@@ -1,10 +1,7 @@
 import {getMonth} from 'domain/records/calendarDate';
-import type {Attempt, DrillResult} from 'domain/records/schemas';
 import type {SystemId} from 'domain/systems/systemIds';
-import {addToTally, type Tally} from './accuracy';
+import {addToTally, type AttemptRecord, type Tally} from './accuracy';
 import {compareStrings} from './ordering';
-
-type AttemptRecord = Attempt | DrillResult;
 
 interface MonthBucket extends Tally {
   records: AttemptRecord[];
@@ -16,21 +13,12 @@ interface MonthBucket extends Tally {
  */
 export type AttemptIndex = Partial<Record<SystemId, Map<string, MonthBucket>>>;
 
-/** Indexes the records of `systemIds` only. */
 export function createAttemptIndex(
-  attempts: readonly Attempt[],
-  drillResults: readonly DrillResult[],
-  systemIds: readonly SystemId[],
+  records: readonly AttemptRecord[],
 ): AttemptIndex {
   const index: AttemptIndex = {};
-  systemIds.forEach(systemId => {
-    index[systemId] = new Map();
-  });
-  function addRecord(record: AttemptRecord): void {
-    const buckets = index[record.systemId];
-    if (buckets === undefined) {
-      return;
-    }
+  records.forEach(record => {
+    const buckets = (index[record.systemId] ??= new Map());
     const month = getMonth(record.date);
     let bucket = buckets.get(month);
     if (bucket === undefined) {
@@ -39,9 +27,7 @@ export function createAttemptIndex(
     }
     addToTally(bucket, record);
     bucket.records.push(record);
-  }
-  attempts.forEach(addRecord);
-  drillResults.forEach(addRecord);
+  });
   return index;
 }
 
@@ -50,7 +36,7 @@ export function createAttemptIndex(
  * up to `endInstant`, oldest first.
  */
 export function queryAttempts(
-  index: AttemptIndex,
+  indexes: readonly AttemptIndex[],
   systemId: SystemId,
   startInstant: string,
   endInstant: string,
@@ -59,7 +45,7 @@ export function queryAttempts(
   const endMonth = getMonth(endInstant);
   const startTally = {attemptCount: 0, madeCount: 0};
   const records: AttemptRecord[] = [];
-  index[systemId]?.forEach((bucket, month) => {
+  function addBucket(bucket: MonthBucket, month: string): void {
     if (month < startMonth) {
       startTally.attemptCount += bucket.attemptCount;
       startTally.madeCount += bucket.madeCount;
@@ -72,7 +58,8 @@ export function queryAttempts(
         }
       });
     }
-  });
+  }
+  indexes.forEach(index => index[systemId]?.forEach(addBucket));
   records.sort(
     (first, second) =>
       compareStrings(first.date, second.date) ||

@@ -5,6 +5,7 @@ import {
   createGame,
   MADE,
 } from 'testing/progressFixtures';
+import {createAttemptIndex} from './attemptIndex';
 import {sortGames} from './average';
 import {evaluateGoals, suggestTargets} from './goals';
 
@@ -34,7 +35,10 @@ function evaluateGoal(
 ) {
   return evaluateGoals(
     [goal],
-    {sortedGames: sortGames(games), attempts, drillResults},
+    {
+      sortedGames: sortGames(games),
+      attemptIndexes: [attempts, drillResults].map(createAttemptIndex),
+    },
     today,
   )[0];
 }
@@ -182,7 +186,7 @@ describe('an accuracy goal', () => {
 test('active goals come first by deadline, then the most recently ended', () => {
   const deadlines = ['2027-01-12', '2027-03-01', '2027-01-15', '2027-02-01'];
   const goals = deadlines.map(deadline => ({...AVERAGE_GOAL, deadline}));
-  const records = {sortedGames: [], attempts: [], drillResults: []};
+  const records = {sortedGames: [], attemptIndexes: []};
   expect(
     evaluateGoals(goals, records, '2027-01-20').map(({goal}) => goal.deadline),
   ).toEqual(['2027-02-01', '2027-03-01', '2027-01-15', '2027-01-12']);

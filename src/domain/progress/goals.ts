@@ -2,14 +2,10 @@ import {endOfDay} from 'date-fns/endOfDay';
 import {parseISO} from 'date-fns/parseISO';
 import {getCalendarDate} from 'domain/records/calendarDate';
 import {LIMITS} from 'domain/records/limits';
-import type {Attempt, DrillResult, Game, Goal} from 'domain/records/schemas';
+import type {Game, Goal} from 'domain/records/schemas';
 import {roundToStep} from 'domain/table/numbers';
 import {addToTally, getAccuracy} from './accuracy';
-import {
-  createAttemptIndex,
-  queryAttempts,
-  type AttemptIndex,
-} from './attemptIndex';
+import {queryAttempts, type AttemptIndex} from './attemptIndex';
 import {getRollingAverage} from './average';
 import {compareStrings, findPartitionIndex} from './ordering';
 
@@ -35,8 +31,8 @@ export interface GoalProgress extends Measurement {
 
 interface GoalRecords {
   sortedGames: readonly Game[];
-  attempts: readonly Attempt[];
-  drillResults: readonly DrillResult[];
+  /** Together they hold each attempt and drill result once. */
+  attemptIndexes: readonly AttemptIndex[];
 }
 
 /** Compares at the displayed precision: an accuracy shown as 60% meets a 60% goal. */
@@ -70,12 +66,15 @@ function measureAverage(goal: Goal, sortedGames: readonly Game[]): Measurement {
   return {value, metDate: isTargetReached(goal, value) ? date : null};
 }
 
-function measureAccuracy(goal: Goal, index: AttemptIndex): Measurement {
+function measureAccuracy(
+  goal: Goal,
+  indexes: readonly AttemptIndex[],
+): Measurement {
   if (goal.systemId === null) {
     return {value: null, metDate: null};
   }
   const {startTally: tally, records} = queryAttempts(
-    index,
+    indexes,
     goal.systemId,
     goal.createdAt,
     endOfDay(parseISO(goal.deadline)).toISOString(),
@@ -122,17 +121,15 @@ function compareGoals(first: GoalProgress, second: GoalProgress): number {
  */
 export function evaluateGoals(
   goals: readonly Goal[],
-  {sortedGames, attempts, drillResults}: GoalRecords,
+  {sortedGames, attemptIndexes}: GoalRecords,
   today: string,
 ): GoalProgress[] {
-  const systemIds = goals.flatMap(goal => goal.systemId ?? []);
-  const index = createAttemptIndex(attempts, drillResults, systemIds);
   return goals
     .map(goal => {
       const {value, metDate} =
         goal.metric === 'average'
           ? measureAverage(goal, sortedGames)
-          : measureAccuracy(goal, index);
+          : measureAccuracy(goal, attemptIndexes);
       const status = getStatus(goal, metDate !== null, today);
       const ratio = status === 'met' ? 1 : (value ?? 0) / goal.target;
       return {goal, value, metDate, status, ratio};

@@ -10,7 +10,7 @@ function createMisses(shortCount, missCount, systemId = 'corner5') {
 }
 
 function findPatterns(attempts) {
-  return findMissPatterns(getSystemStatistics(attempts, []));
+  return findMissPatterns(getSystemStatistics(attempts));
 }
 
 test.each([

@@ -14,16 +14,14 @@ import {PlanSection} from './PlanSection';
 import {SetsSection} from './SetsSection';
 import {styles} from './styles';
 
-const SECTION_NAMES = ['plan', 'sets', 'library'] as const;
-const SECTIONS = {
-  plan: PlanSection,
-  sets: SetsSection,
-  library: LibrarySection,
-};
+const SECTIONS = [
+  {name: 'PracticePlan', labelKey: 'plan', component: PlanSection},
+  {name: 'PracticeSets', labelKey: 'sets', component: SetsSection},
+  {name: 'PracticeLibrary', labelKey: 'library', component: LibrarySection},
+] as const;
 
 // A navigator keeps each section's filters and scroll offset.
-const Sections =
-  createBottomTabNavigator<Record<keyof typeof SECTIONS, undefined>>();
+const Sections = createBottomTabNavigator();
 
 function SectionBar({state, navigation}: BottomTabBarProps): ReactElement {
   const {t} = useTranslation();
@@ -31,11 +29,11 @@ function SectionBar({state, navigation}: BottomTabBarProps): ReactElement {
     <View style={styles.sectionBar}>
       <SegmentedControl
         accessibilityLabel={t('common.tabs.Practice')}
-        options={SECTION_NAMES.map(value => ({
-          value,
-          label: t(`practice.sections.${value}`, {total: DRILLS.length}),
+        options={SECTIONS.map(({name, labelKey}) => ({
+          value: name,
+          label: t(`practice.sections.${labelKey}`, {total: DRILLS.length}),
         }))}
-        value={SECTION_NAMES[state.index]}
+        value={SECTIONS[state.index].name}
         onChange={name => navigation.navigate(name)}
       />
     </View>
@@ -54,8 +52,8 @@ export function PracticeScene(): ReactElement {
           ...PRELOADING_NAVIGATOR_PROPS.screenOptions,
           tabBarPosition: 'top',
         }}>
-        {SECTION_NAMES.map(name => (
-          <Sections.Screen key={name} name={name} component={SECTIONS[name]} />
+        {SECTIONS.map(({name, component}) => (
+          <Sections.Screen key={name} name={name} component={component} />
         ))}
       </Sections.Navigator>
     </Screen>

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {Card} from 'components/Card';
+import {Deferred} from 'components/Deferred';
 import {OptionRow} from 'components/OptionRow';
 import {SwitchRow} from 'components/SwitchRow';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
@@ -41,7 +42,9 @@ export function AccessibilitySection(): ReactElement {
         value={settings.isHighContrast}
         onChange={isHighContrast => dispatch(updateSettings({isHighContrast}))}
       />
-      <DiagramPreview />
+      <Deferred>
+        <DiagramPreview />
+      </Deferred>
     </Card>
   );
 }

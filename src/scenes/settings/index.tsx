@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {Card} from 'components/Card';
-import {Deferred} from 'components/Deferred';
 import {ListRow} from 'components/ListRow';
 import {Screen} from 'components/Screen';
 import {useTranslation} from 'i18n/useTranslation';
@@ -18,16 +17,15 @@ export function SettingsScene(): ReactElement {
       <AccountSection />
       <GeneralSection />
       <ReminderSection />
-      <Deferred>
-        <AccessibilitySection />
-        <Card>
-          <ListRow
-            icon="information-outline"
-            title={t('settings.about.title')}
-            onPress={() => navigation.navigate('About')}
-          />
-        </Card>
-      </Deferred>
+
+      <AccessibilitySection />
+      <Card>
+        <ListRow
+          icon="information-outline"
+          title={t('settings.about.title')}
+          onPress={() => navigation.navigate('About')}
+        />
+      </Card>
     </Screen>
   );
 }
