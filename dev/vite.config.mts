@@ -60,7 +60,10 @@ export default defineConfig(({mode}) => ({
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
     // The libraries' 'use client' directives have no meaning in this bundle.
-    rolldownOptions: {moduleTypes, checks: {moduleLevelDirective: false}},
+    rolldownOptions: {
+      moduleTypes,
+      checks: {moduleLevelDirective: false, bundlerTimings: false},
+    },
   },
   server: {
     host: '127.0.0.1',

@@ -138,6 +138,21 @@ test.describe('History', () => {
     await expect(oldestGame).toBeInViewport();
   });
 
+  test('a second press on the tab returns the list to its top', async ({
+    app,
+    page,
+  }) => {
+    await launchOnHistory(app, {game: Array.from({length: 40}, () => GAME)});
+    const search = app.getControl('textbox', app.t('history.search'));
+    await app.getText('January 2027').hover();
+    await page.mouse.wheel(0, 1000);
+    await expect(search).not.toBeInViewport();
+
+    await app.openTab('History');
+
+    await expect(search).toBeInViewport();
+  });
+
   test('search ignores case and diacritics', async ({app, page}) => {
     await launchOnHistory(app, {game: [GAME, {...GAME, opponent: 'Işıl'}]});
     await app.getControl('textbox', 'Search history').pressSequentially('ISIL');

@@ -43,7 +43,15 @@ export function TabBar({
               accessibilityLabel={label}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={label}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => {
+                // `useScrollToTop` listens for this event.
+                navigation.emit({
+                  type: 'tabPress',
+                  target: route.key,
+                  canPreventDefault: true,
+                });
+                navigation.navigate(name);
+              }}
               style={styles.tab}>
               <View style={[styles.indicator, isSelected && styles.selected]}>
                 <Icon

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import Animated, {ZoomIn} from 'react-native-reanimated';
 import {Badge} from 'components/Badge';
 import {Card} from 'components/Card';
 import {Icon} from 'components/Icon';
+import {PopIn} from 'components/PopIn';
 import {Row, Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import type {AnswerReview} from 'domain/daily/answer';
@@ -48,13 +48,13 @@ export function VerdictCard({
   return (
     <Card variant="accent">
       <Row gap="sm">
-        <Animated.View entering={ZoomIn}>
+        <PopIn>
           <Icon
             name={isCorrect ? 'check-circle' : 'close-circle'}
             size={40}
             color={isCorrect ? colors.success : colors.accentText}
           />
-        </Animated.View>
+        </PopIn>
         <Stack gap="none" isFlexible>
           <Row justify="space-between" isWrapping>
             <Text variant="title" role="heading">

@@ -1,9 +1,9 @@
 import {useEffect, useState, type ReactElement} from 'react';
-import Animated, {ZoomIn} from 'react-native-reanimated';
 import {Badge} from 'components/Badge';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {DrillCard} from 'components/DrillCard';
+import {PopIn} from 'components/PopIn';
 import {Screen} from 'components/Screen';
 import {Row, Stack} from 'components/Stack';
 import {StarIcon} from 'components/StarIcon';
@@ -43,9 +43,9 @@ function ScoreCard({result}: Pick<Props, 'result'>): ReactElement {
   return (
     <Card variant="accent">
       <Stack gap="xxs" align="center">
-        <Animated.View entering={ZoomIn} style={styles.starRing}>
+        <PopIn style={styles.starRing}>
           <StarIcon star={star} size={64} />
-        </Animated.View>
+        </PopIn>
         <Text variant="display">{`${madeCount}/${attempts.length}`}</Text>
         <Text variant="title" role="heading" align="center">
           {t(`practice.stars.${star}`)}
