@@ -1,7 +1,14 @@
 import 'testing/nativeEnvironment';
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {AccessibilityInfo, Dimensions} from 'react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native';
+import {AccessibilityInfo, AppState, Dimensions, Modal} from 'react-native';
 import {getAnimatedStyle} from 'react-native-reanimated';
+import {showToast} from 'components/Toast';
 import {createI18n} from 'i18n/createI18n';
 import {createMemoryServices} from 'testing/memoryServices';
 import {LIMITED_TEXT_SCALE, textVariants} from 'theme/typography';
@@ -18,7 +25,7 @@ async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Sends the layout events on which diagrams wait, and runs the due timers. */
+/** Sends the layout events on which lists and the editor wait, and runs the due timers. */
 async function settleScreen() {
   await advanceTime(100);
   screen.UNSAFE_root.findAll(
@@ -52,6 +59,7 @@ function expectRoute(routeName: string) {
 beforeEach(async () => {
   jest.useFakeTimers({now: new Date('2026-03-04T12:00:00Z')});
   consoleError = jest.spyOn(console, 'error').mockClear();
+  AppState.addEventListener.mockClear();
   Dimensions.set({window: WINDOW});
   services = createMemoryServices();
   render(<App services={services} />);
@@ -171,6 +179,46 @@ test('the system font scale enlarges a line only up to its bound', () => {
     lineHeight: textVariants.title.lineHeight * LIMITED_TEXT_SCALE,
   });
   expect(title).toHaveProp('allowFontScaling', false);
+});
+
+test('a new device language applies on foregrounding, and keeps an unsaved form', async () => {
+  await pressControls(t('common.tabs.History'), t('games.log'));
+  fireEvent.changeText(screen.getByLabelText(t('games.points')), '15');
+
+  services.device.getLanguageCodes = () => ['tr'];
+  act(() =>
+    AppState.addEventListener.mock.calls
+      .filter(([eventName]) => eventName === 'change')
+      .forEach(([, listener]) => listener('active')),
+  );
+
+  const turkishLabel = createI18n('tr').t('games.points');
+  expect(screen.getByLabelText(turkishLabel)).toHaveDisplayValue('15');
+});
+
+describe('a toast shown while a sheet is open', () => {
+  beforeEach(async () => {
+    await pressControls(t('common.tabs.Solve'), t('solve.examples'));
+    act(() => showToast('error', 'Sync failed'));
+  });
+
+  test('appears inside the modal', () => {
+    const modal = within(screen.UNSAFE_getByType(Modal));
+    expect(modal.getByText('Sync failed')).toBeOnTheScreen();
+  });
+
+  test('stays after the sheet closes', async () => {
+    await pressControls(t('common.close'));
+
+    expect(screen.getByText('Sync failed')).toBeOnTheScreen();
+  });
+
+  test('does not return once it has timed out', async () => {
+    await advanceTime(6000);
+    await pressControls(t('common.close'));
+
+    expect(screen.queryByText('Sync failed')).toBeNull();
+  });
 });
 
 test('reports a crashed screen and returns to Home', async () => {

@@ -9,12 +9,11 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {useAppSelector} from 'data/hooks';
 import {selectSettings} from 'data/settings/slice';
+import {useDeviceLanguage} from 'hooks/useDeviceLanguage';
 import {createI18n} from 'i18n/createI18n';
 import {createFormatter, getDefaultNotation} from 'i18n/formatter';
-import {findSupportedLanguage} from 'i18n/languages';
 import {FormatterContext} from 'i18n/useFormatter';
 import {TranslationContext} from 'i18n/useTranslation';
-import {useServices} from 'services/ServicesContext';
 import {TextScaleContext} from 'theme/textScale';
 
 /** Applies the language, diamond notation and text size settings. */
@@ -23,11 +22,10 @@ export function PreferencesProvider({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const {device} = useServices();
+  const deviceLanguage = useDeviceLanguage();
   const {fontScale} = useWindowDimensions();
   const settings = useAppSelector(selectSettings);
-  const language =
-    settings.language ?? findSupportedLanguage(device.getLanguageCodes());
+  const language = settings.language ?? deviceLanguage;
   const notation = settings.notation ?? getDefaultNotation(language);
   const formatter = useMemo(
     () => createFormatter(language, notation),

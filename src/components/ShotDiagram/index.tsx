@@ -10,7 +10,7 @@ import {DEFAULT_BALL_COLORS, type BallColors} from 'domain/table/ballColors';
 import type {BallLayout} from 'domain/table/coordinates';
 import {HORIZONTAL_VIEW} from 'domain/table/tableView';
 import {usePathText} from 'i18n/usePathText';
-import {useContentWidth} from 'theme/contentWidth';
+import {useContentWidth} from 'theme/windowSize';
 import {colors} from 'theme/tokens';
 import {MovingBalls} from './MovingBalls';
 import type {Playback} from './usePlayback';

@@ -1,7 +1,10 @@
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {AccessibilityInfo, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import Toast, {type ToastConfig} from 'react-native-toast-message';
+import Toast, {
+  type ToastConfig,
+  type ToastShowParams,
+} from 'react-native-toast-message';
 import {Icon, type IconName} from 'components/Icon';
 import {Row} from 'components/Stack';
 import {Text} from 'components/Text';
@@ -9,13 +12,23 @@ import {colors, radii, sizes, spacing} from 'theme/tokens';
 
 type ToastType = 'success' | 'info' | 'error';
 
+/** The toast that has not timed out yet. */
+let activeToast: ToastShowParams | null = null;
+
 /** Shows `message` briefly, and announces it to screen readers. */
 export function showToast(type: ToastType, message: string): void {
-  Toast.show({
+  const toast: ToastShowParams = {
     type,
     text1: message,
     visibilityTime: type === 'error' ? 5000 : 2500,
-  });
+    onHide() {
+      if (activeToast === toast) {
+        activeToast = null;
+      }
+    },
+  };
+  activeToast = toast;
+  Toast.show(toast);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -46,6 +59,21 @@ export function ToastHost(): ReactElement {
       topOffset={insets.top + sizes.button + spacing.md}
     />
   );
+}
+
+function showActiveToast(): void {
+  if (activeToast) {
+    Toast.show(activeToast);
+  }
+}
+
+/**
+ * The host inside a modal, which covers the app's own. When the modal closes,
+ * its toast moves to the host below.
+ */
+export function ModalToastHost(): ReactElement {
+  useEffect(() => showActiveToast, []);
+  return <ToastHost />;
 }
 
 const styles = StyleSheet.create({

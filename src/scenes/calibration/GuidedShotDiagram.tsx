@@ -19,7 +19,7 @@ import {listMarkers, listRailLabels} from 'domain/systems/railNumbers';
 import type {Point} from 'domain/table/coordinates';
 import {useFormatter} from 'i18n/useFormatter';
 import {useTranslation} from 'i18n/useTranslation';
-import {useContentWidth} from 'theme/contentWidth';
+import {useContentWidth} from 'theme/windowSize';
 
 /** Start numbers would be mistaken for arrivals, whose rail they share. */
 const RAIL_LABELS = listRailLabels('corner5', BASE_ORIENTATION).filter(

@@ -7,6 +7,7 @@ import {PlayableShot} from 'components/PlayableShot';
 import {Row, Stack} from 'components/Stack';
 import {StarIcon} from 'components/StarIcon';
 import {StrokeTiles} from 'components/StrokeTiles';
+import {StrokeSummary} from 'components/StrokeTiles/StrokeSummary';
 import {Text} from 'components/Text';
 import {selectDrillSummaries} from 'data/drills/selectors';
 import {selectActiveProfile, selectActiveTable} from 'data/editor/selectors';
@@ -19,6 +20,7 @@ import {usePracticeText} from 'i18n/usePracticeText';
 import {useSystemText} from 'i18n/useSystemText';
 import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
+import {useIsWindowShort} from 'theme/windowSize';
 import {SetupCard} from './SetupCard';
 import {styles} from './styles';
 
@@ -63,6 +65,7 @@ export const DrillDetails = memo(function DrillDetails({
   const navigation = useAppNavigation();
   const table = useFocusedSelector(selectActiveTable);
   const profileName = useAppSelector(state => selectActiveProfile(state)?.name);
+  const isWindowShort = useIsWindowShort();
   const {balls, plan, systemId} = drill;
   const solution = useMemo(
     () => refitPlan(balls, table, plan),
@@ -87,6 +90,7 @@ export const DrillDetails = memo(function DrillDetails({
               <Text>{t('practice.drill.noPointOnTable')}</Text>
             </Card>
           )}
+          {isWindowShort && <StrokeSummary setting={shot.plan.setting} />}
           <StrokeTiles shot={shot} table={table} />
         </>
       )}

@@ -11,7 +11,7 @@ import type {DailyEntry} from 'domain/records/schemas';
 import {useCountdownText} from 'i18n/useCountdownText';
 import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
-import {useCardContentWidth} from 'theme/contentWidth';
+import {useCardContentWidth} from 'theme/windowSize';
 
 interface Props {
   puzzleDate: string;

@@ -15,7 +15,7 @@ import Svg, {
 import type {TrendPoint} from 'domain/progress/trend';
 import {useFormatter} from 'i18n/useFormatter';
 import {useTranslation} from 'i18n/useTranslation';
-import {useCardContentWidth} from 'theme/contentWidth';
+import {useCardContentWidth} from 'theme/windowSize';
 import {useTextScale} from 'theme/textScale';
 import {colors, spacing} from 'theme/tokens';
 import {

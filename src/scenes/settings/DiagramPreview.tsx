@@ -3,7 +3,7 @@ import {ShotDiagram} from 'components/ShotDiagram';
 import {STANDARD_TABLE} from 'domain/calibration/resolveTable';
 import {DRILLS} from 'domain/drills/catalogue';
 import {playShot} from 'domain/solver/playShot';
-import {useCardContentWidth} from 'theme/contentWidth';
+import {useCardContentWidth} from 'theme/windowSize';
 
 const {balls, plan} = DRILLS[0];
 

@@ -4,12 +4,12 @@ import {ListRow} from 'components/ListRow';
 import {OptionRow} from 'components/OptionRow';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {selectSettings, updateSettings} from 'data/settings/slice';
+import {useDeviceLanguage} from 'hooks/useDeviceLanguage';
 import {getDefaultNotation, type Notation} from 'i18n/formatter';
-import {findSupportedLanguage, LANGUAGE_NAMES, LANGUAGES} from 'i18n/languages';
+import {LANGUAGE_NAMES, LANGUAGES} from 'i18n/languages';
 import {useFormatter} from 'i18n/useFormatter';
 import {useTranslation} from 'i18n/useTranslation';
 import {useAppNavigation} from 'navigation/routes';
-import {useServices} from 'services/ServicesContext';
 
 const NOTATIONS = [null, 'diamonds', 'tens'] as const;
 
@@ -17,10 +17,9 @@ export function GeneralSection(): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const {device} = useServices();
   const formatter = useFormatter();
   const settings = useAppSelector(selectSettings);
-  const deviceLanguage = findSupportedLanguage(device.getLanguageCodes());
+  const deviceLanguage = useDeviceLanguage();
 
   function formatExample(notation: Notation): string {
     const [start, arrival, aim] = [5, 2, 3].map(diamonds =>

@@ -5,9 +5,13 @@ import {Row} from 'components/Stack';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useFormatter} from 'i18n/useFormatter';
-import {colors, radii, spacing} from 'theme/tokens';
+import {useIsTextLarge} from 'theme/textScale';
+import {colors, radii, sizes, spacing} from 'theme/tokens';
+import {useCardContentWidth} from 'theme/windowSize';
 
 const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+/** Seven touch targets with this gap fit a card on a 390-point screen. */
+const GAP = 3;
 
 interface Props {
   accessibilityLabel: string;
@@ -22,6 +26,11 @@ export function WeekdayPicker({
   onToggle,
 }: Props): ReactElement {
   const {formatDate} = useFormatter();
+  const rowWidth = useCardContentWidth();
+  const isTextLarge = useIsTextLarge();
+  const isOneRow = !isTextLarge && rowWidth >= 7 * sizes.touchTarget + 6 * GAP;
+  const columnCount = isOneRow ? 7 : isTextLarge ? 3 : 4;
+  const minWidth = Math.floor((rowWidth + GAP) / columnCount) - GAP;
   return (
     <Row
       isWrapping
@@ -38,7 +47,7 @@ export function WeekdayPicker({
             aria-checked={isSelected}
             accessibilityLabel={label}
             onPress={() => onToggle(weekday)}
-            style={[styles.day, isSelected && styles.selected]}>
+            style={[styles.day, {minWidth}, isSelected && styles.selected]}>
             <Text
               weight={isSelected ? 'black' : 'regular'}
               tone={isSelected ? 'primary' : 'secondary'}>
@@ -52,8 +61,7 @@ export function WeekdayPicker({
 }
 
 const styles = StyleSheet.create({
-  // Seven touch targets with this gap fit a card on a 390-point screen.
-  row: {gap: 3},
+  row: {gap: GAP},
   day: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -11,7 +11,7 @@ import {getAspectRatio} from 'components/TableDiagram/projection';
 import {TablePath} from 'components/TableDiagram/TablePath';
 import {getPolyline} from 'domain/physics/trajectory';
 import {clampToRange} from 'domain/table/numbers';
-import {useContentWidth} from 'theme/contentWidth';
+import {useContentWidth} from 'theme/windowSize';
 import {useTextScale} from 'theme/textScale';
 import {colors, spacing} from 'theme/tokens';
 import {ChanceTile} from './ChanceTile';

@@ -17,6 +17,8 @@ import type {BallColors} from 'domain/table/ballColors';
 import type {TableView} from 'domain/table/tableView';
 import {useSolve} from 'hooks/useSolve';
 import type {StackSceneProps} from 'navigation/routes';
+import {useIsTextLarge} from 'theme/textScale';
+import {useIsWindowShort} from 'theme/windowSize';
 
 export interface SolutionViewModel {
   request: SolveRequest;
@@ -61,11 +63,15 @@ export function useSolutionViewModel({
     : firstRoute;
   const resetSelection = (): void =>
     navigation.setParams({solutionIndex: undefined});
+  const view = useAppSelector(selectEditorView);
+  const isWindowShort = useIsWindowShort();
+  const isTextLarge = useIsTextLarge();
 
   return {
     request,
     ballColors: useAppSelector(selectEditorBallColors),
-    view: useAppSelector(selectEditorView),
+    // Below a headline in large text, a short window has no room for a vertical table.
+    view: isWindowShort && isTextLarge ? {...view, isVertical: false} : view,
     result,
     solution,
     kissWarning: result && solution && findKissWarning(result, solution),

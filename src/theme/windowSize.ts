@@ -2,6 +2,13 @@ import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sizes, spacing} from './tokens';
 
+const MIN_REGULAR_HEIGHT = 640;
+
+/** Returns true on the smallest phones, where a screen must economise on height. */
+export function useIsWindowShort(): boolean {
+  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+}
+
 /** Returns the width of a screen's content. Measuring it would cost a second frame. */
 export function useContentWidth(): number {
   const {left, right} = useSafeAreaInsets();

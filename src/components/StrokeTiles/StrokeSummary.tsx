@@ -1,0 +1,22 @@
+import type {ReactElement} from 'react';
+import {Text} from 'components/Text';
+import type {StrokeSetting} from 'domain/systems/strokeSetting';
+import {useStrokeText} from 'i18n/useStrokeText';
+import {useTranslation} from 'i18n/useTranslation';
+import {LIMITED_TEXT_SCALE} from 'theme/typography';
+
+/** The tip and speed as text, for a screenful that has no room for the tiles. */
+export function StrokeSummary({
+  setting,
+}: {
+  setting: StrokeSetting;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {listTipParts, formatSpeed} = useStrokeText();
+  return (
+    <Text weight="extraBold" align="center" maxScale={LIMITED_TEXT_SCALE}>
+      {`${t('shot.tip.title')}: ${listTipParts(setting).join(', ')}\n`}
+      {`${t('shot.speed.title')}: ${formatSpeed(setting.speedLevel)}`}
+    </Text>
+  );
+}
