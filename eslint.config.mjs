@@ -15,6 +15,7 @@ function restrictImports(files, forbiddenPatterns) {
       'no-restricted-imports': [
         'error',
         {
+          paths: [{name: 'react-i18next', message: 'Use i18n/useTranslation.'}],
           patterns: [
             {regex: '(^|/)dev/', message: 'src/ must not import dev/.'},
             {regex: '^(\\.\\./){2}', message: 'Import from the src/ root.'},

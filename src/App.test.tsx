@@ -16,6 +16,7 @@ import {App} from './App';
 
 const {t} = createI18n('en');
 const WINDOW = {width: 390, height: 844, scale: 3, fontScale: 1};
+const TOAST_TIMEOUT_MS = 6000;
 const LAYOUT = {x: 0, y: 0, width: 358, height: 520};
 
 let services: ReturnType<typeof createMemoryServices>;
@@ -66,7 +67,9 @@ beforeEach(async () => {
   await settleScreen();
 });
 
-afterEach(() => {
+afterEach(async () => {
+  // A toast that has not timed out would reappear in the next test.
+  await advanceTime(TOAST_TIMEOUT_MS);
   expect(consoleError).not.toHaveBeenCalled();
 });
 
@@ -196,6 +199,28 @@ test('a new device language applies on foregrounding, and keeps an unsaved form'
   expect(screen.getByLabelText(turkishLabel)).toHaveDisplayValue('15');
 });
 
+test('a toast moves above a sheet that opens', async () => {
+  await pressControls(t('common.tabs.Solve'));
+  act(() => showToast('error', 'Sync failed'));
+
+  await pressControls(t('solve.examples'));
+
+  const modal = within(screen.UNSAFE_getByType(Modal));
+  expect(modal.getByText('Sync failed')).toBeOnTheScreen();
+});
+
+test('the hidden Solve tab announces nothing when the language changes', async () => {
+  await pressControls(t('settings.title'), t('settings.language'));
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await pressControls('Türkçe');
+
+  expect(
+    screen.getByText(createI18n('tr').t('settings.title')),
+  ).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+});
+
 describe('a toast shown while a sheet is open', () => {
   beforeEach(async () => {
     await pressControls(t('common.tabs.Solve'), t('solve.examples'));
@@ -214,7 +239,7 @@ describe('a toast shown while a sheet is open', () => {
   });
 
   test('does not return once it has timed out', async () => {
-    await advanceTime(6000);
+    await advanceTime(TOAST_TIMEOUT_MS);
     await pressControls(t('common.close'));
 
     expect(screen.queryByText('Sync failed')).toBeNull();

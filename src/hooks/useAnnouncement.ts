@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
@@ -12,13 +13,14 @@ export function useAnnouncement(message: string | null): void {
   }, [message]);
 }
 
-/** Like `useAnnouncement`, but skips the message of the first render. */
+/** Like `useAnnouncement`, but skips the first render and an unfocused screen. */
 export function useChangeAnnouncement(message: string): void {
+  const navigation = useNavigation();
   const previousMessageRef = useRef(message);
   useEffect(() => {
-    if (message !== previousMessageRef.current) {
-      previousMessageRef.current = message;
+    if (message !== previousMessageRef.current && navigation.isFocused()) {
       AccessibilityInfo.announceForAccessibility(message);
     }
-  }, [message]);
+    previousMessageRef.current = message;
+  }, [message, navigation]);
 }

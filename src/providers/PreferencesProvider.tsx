@@ -5,6 +5,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+// eslint-disable-next-line no-restricted-imports -- This is the one call that the app shares.
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {useAppSelector} from 'data/hooks';

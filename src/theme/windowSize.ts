@@ -4,7 +4,7 @@ import {sizes, spacing} from './tokens';
 
 const MIN_REGULAR_HEIGHT = 640;
 
-/** Returns true on the smallest phones, where a screen must economise on height. */
+/** Returns true if the window height is below `MIN_REGULAR_HEIGHT`. */
 export function useIsWindowShort(): boolean {
   return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
 }

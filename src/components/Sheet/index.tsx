@@ -13,7 +13,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from 'components/IconButton';
 import {Row, Stack} from 'components/Stack';
 import {Text} from 'components/Text';
-import {ModalToastHost} from 'components/Toast';
+import {ToastHost} from 'components/Toast';
 import {useFocusedInputScroll} from 'hooks/useFocusedInputScroll';
 import {useTranslation} from 'i18n/useTranslation';
 import {colors, radii, sizes, spacing} from 'theme/tokens';
@@ -86,7 +86,7 @@ export function Sheet({
             ) : null}
           </View>
         </KeyboardAvoidingView>
-        <ModalToastHost />
+        <ToastHost />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -5,7 +5,7 @@ import {useStrokeText} from 'i18n/useStrokeText';
 import {useTranslation} from 'i18n/useTranslation';
 import {LIMITED_TEXT_SCALE} from 'theme/typography';
 
-/** The tip and speed as text, for a screenful that has no room for the tiles. */
+/** The tip and speed as text, for a window too short to show the tiles without scrolling. */
 export function StrokeSummary({
   setting,
 }: {

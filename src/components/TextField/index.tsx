@@ -1,6 +1,11 @@
 import {useState, type ReactElement} from 'react';
 import {useField} from 'react-final-form';
-import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+} from 'react-native';
 import {Field, type FieldProps} from 'components/Field';
 import {useTranslation} from 'i18n/useTranslation';
 import {useFontProps} from 'theme/textScale';
@@ -28,6 +33,11 @@ export function TextField({
         // The iOS number pads have no return key.
         inputAccessoryViewButtonLabel={t('common.done')}
         cursorColor={colors.text}
+        // iOS also draws the caret in this colour, and Android draws it opaque behind white text.
+        selectionColor={Platform.select({
+          ios: colors.text,
+          default: colors.fieldBorder,
+        })}
         placeholderTextColor={colors.textSecondary}
         allowFontScaling={allowFontScaling}
         {...inputProps}

@@ -9,6 +9,7 @@ import {Icon, type IconName} from 'components/Icon';
 import {Row} from 'components/Stack';
 import {Text} from 'components/Text';
 import {colors, radii, sizes, spacing} from 'theme/tokens';
+import {useIsLastHost} from './useIsLastHost';
 
 type ToastType = 'success' | 'info' | 'error';
 
@@ -50,30 +51,25 @@ const TOAST_CONFIG: Record<ToastType, ToastConfig[string]> = {
   error: createRenderer('alert-circle', colors.warning),
 };
 
-/** Positions toasts below the header, so that its buttons stay reachable. */
-export function ToastHost(): ReactElement {
+/**
+ * Shows toasts below the header, so that its buttons stay reachable. A modal
+ * covers the app's host and needs its own. Only the last host is active,
+ * because the library would choose the one that rendered last.
+ */
+export function ToastHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
-  return (
+  const isLastHost = useIsLastHost();
+  useEffect(() => {
+    if (isLastHost && activeToast) {
+      Toast.show(activeToast);
+    }
+  }, [isLastHost]);
+  return isLastHost ? (
     <Toast
       config={TOAST_CONFIG}
       topOffset={insets.top + sizes.button + spacing.md}
     />
-  );
-}
-
-function showActiveToast(): void {
-  if (activeToast) {
-    Toast.show(activeToast);
-  }
-}
-
-/**
- * The host inside a modal, which covers the app's own. When the modal closes,
- * its toast moves to the host below.
- */
-export function ModalToastHost(): ReactElement {
-  useEffect(() => showActiveToast, []);
-  return <ToastHost />;
+  ) : null;
 }
 
 const styles = StyleSheet.create({

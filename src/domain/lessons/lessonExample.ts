@@ -36,6 +36,6 @@ function getLessonPlan(systemId: SystemId): ShotPlan {
 }
 
 /** Plays a system's example on the standard table, where its formula needs no offset. */
-export function solveLessonExample(systemId: SystemId): PlayedPlan {
+export function playLessonExample(systemId: SystemId): PlayedPlan {
   return playStandardPlan(EXAMPLE_LAYOUTS[systemId], getLessonPlan(systemId));
 }

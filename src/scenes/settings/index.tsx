@@ -17,7 +17,6 @@ export function SettingsScene(): ReactElement {
       <AccountSection />
       <GeneralSection />
       <ReminderSection />
-
       <AccessibilitySection />
       <Card>
         <ListRow

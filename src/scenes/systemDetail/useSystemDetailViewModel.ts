@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {selectEditorBallColors} from 'data/editor/selectors';
 import {loadLayout, updateSetup} from 'data/editor/slice';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
-import {solveLessonExample} from 'domain/lessons/lessonExample';
+import {playLessonExample} from 'domain/lessons/lessonExample';
 import {EXAMPLE_LAYOUTS} from 'domain/solver/examples';
 import type {PlayedPlan} from 'domain/solver/types';
 import type {SystemId} from 'domain/systems/systemIds';
@@ -23,7 +23,7 @@ export function useSystemDetailViewModel(
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const balls = EXAMPLE_LAYOUTS[systemId];
-  const solution = useMemo(() => solveLessonExample(systemId), [systemId]);
+  const solution = useMemo(() => playLessonExample(systemId), [systemId]);
   return {
     balls,
     ballColors: useAppSelector(selectEditorBallColors),
