@@ -93,6 +93,19 @@ test.describe('the game form', () => {
   });
 });
 
+test('a failed save moves the focus to the first invalid field', async ({
+  app,
+}) => {
+  await app.launch();
+  await app.openTab('History');
+  await app.press(app.t('games.log'));
+  await app.fill(app.t('games.points'), '20');
+
+  await app.press(app.t('common.save'));
+
+  await expect(app.getControl('textbox', app.t('games.innings'))).toBeFocused();
+});
+
 test.describe('History', () => {
   const position = {...POSITION, note: 'League final'};
 

@@ -56,14 +56,15 @@ export const test = base.extend<AppOptions & Fixtures>({
     use(async (name, options) => {
       await page.evaluate(async () => {
         await new Promise(requestAnimationFrame);
+        // Deferred content and measured layouts render after the first frame.
+        await new Promise(resolve =>
+          requestIdleCallback(resolve, {timeout: 2000}),
+        );
+        await new Promise(requestAnimationFrame);
         await document.fonts.ready;
         const finiteAnimations = document
           .getAnimations()
-          .filter(({effect}) => effect?.getTiming().iterations !== Infinity)
-          // An animation on a covered screen is suspended.
-          .filter(({effect}) =>
-            (effect as KeyframeEffect).target?.checkVisibility(),
-          );
+          .filter(({effect}) => effect?.getTiming().iterations !== Infinity);
         await Promise.allSettled(
           finiteAnimations.map(({finished}) => finished),
         );

@@ -1,9 +1,19 @@
 import {useIsFocused} from '@react-navigation/native';
-import type {ReactElement} from 'react';
-import {Deferred} from 'components/Deferred';
+import {useDeferredValue, useState, type ReactElement} from 'react';
 
-function PreloadedScene({children}: {children: ReactElement}): ReactElement {
-  return <Deferred isUrgent={useIsFocused()}>{children}</Deferred>;
+/** Mounts `children` in a low-priority render, or at once on focus. They then stay mounted. */
+function PreloadedScene({
+  children,
+}: {
+  children: ReactElement;
+}): ReactElement | null {
+  const isPreloaded = useDeferredValue(true, false);
+  const isFocused = useIsFocused();
+  const [wasFocused, setWasFocused] = useState(isFocused);
+  if (isFocused && !wasFocused) {
+    setWasFocused(true);
+  }
+  return isPreloaded || wasFocused ? children : null;
 }
 
 /** Makes a tab navigator mount its other tabs in the background, so that a tap only shows one. */

@@ -4,6 +4,7 @@ import {Icon, type IconName} from 'components/Icon';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {colors, radii, spacing} from 'theme/tokens';
+import {useIsWindowShort} from 'theme/windowSize';
 
 interface Props {
   icon: IconName;
@@ -19,11 +20,15 @@ export function EmptyState({
   message,
   children,
 }: Props): ReactElement {
+  // The action must not need scrolling.
+  const hasRoomForIcon = !useIsWindowShort();
   return (
     <Stack justify="center" style={styles.container}>
-      <View style={styles.iconRing}>
-        <Icon name={icon} size={40} color={colors.accentText} />
-      </View>
+      {hasRoomForIcon && (
+        <View style={styles.iconRing}>
+          <Icon name={icon} size={40} color={colors.accentText} />
+        </View>
+      )}
       <Text variant="title" role="heading" align="center">
         {title}
       </Text>

@@ -40,8 +40,15 @@ export function FormScreen({
   const [isDeleting, setIsDeleting] = useState(false);
 
   function submitOnce(): void {
-    if (!form.getState().submitSucceeded) {
-      form.submit();
+    const {submitSucceeded, errors} = form.getState();
+    if (submitSucceeded) {
+      return;
+    }
+    form.submit();
+    // The focus scrolls the field into view.
+    const invalidName = form.getRegisteredFields().find(name => errors?.[name]);
+    if (invalidName !== undefined) {
+      form.focus(invalidName);
     }
   }
 

@@ -7,6 +7,7 @@ import {Text} from 'components/Text';
 import type {Shot} from 'domain/solver/types';
 import type {RailNumber} from 'domain/systems/railNumbers';
 import type {BallLayout} from 'domain/table/coordinates';
+import {LIMITED_TEXT_SCALE} from 'theme/typography';
 
 interface Props {
   balls: BallLayout;
@@ -29,7 +30,11 @@ export function PlayableShot({
     <Stack gap="xs">
       <Row>
         <Stack gap="none" isFlexible>
-          <Text variant="label" weight="extraBold" role="heading">
+          <Text
+            variant="label"
+            weight="extraBold"
+            role="heading"
+            maxScale={LIMITED_TEXT_SCALE}>
             {title}
           </Text>
           <Text tone="secondary">{description}</Text>

@@ -17,7 +17,8 @@ import {ToastHost} from 'components/Toast';
 import {useFocusedInputScroll} from 'hooks/useFocusedInputScroll';
 import {useTranslation} from 'i18n/useTranslation';
 import {colors, radii, sizes, spacing} from 'theme/tokens';
-import {LIMITED_TEXT_SCALE} from 'theme/typography';
+
+const MAX_TITLE_SCALE = 1.6;
 
 interface Props {
   title: string;
@@ -62,7 +63,7 @@ export function Sheet({
               <Text
                 variant="title"
                 role="heading"
-                maxScale={LIMITED_TEXT_SCALE}
+                maxScale={MAX_TITLE_SCALE}
                 style={styles.fill}>
                 {title}
               </Text>

@@ -7,7 +7,7 @@ import {TablePath} from 'components/TableDiagram/TablePath';
 import type {Shot} from 'domain/solver/types';
 import {listRailLabels, type RailNumber} from 'domain/systems/railNumbers';
 import {DEFAULT_BALL_COLORS, type BallColors} from 'domain/table/ballColors';
-import type {BallLayout} from 'domain/table/coordinates';
+import type {BallLayout, Point} from 'domain/table/coordinates';
 import {HORIZONTAL_VIEW} from 'domain/table/tableView';
 import {usePathText} from 'i18n/usePathText';
 import {useContentWidth} from 'theme/windowSize';
@@ -26,12 +26,15 @@ interface Props extends Omit<
   shot?: Shot | null;
   /** A formula's markers. The aim marker always shows the aim of `shot`. */
   markers?: readonly RailNumber[];
+  /** Where the aim's number is drawn. Defaults to the aim point. */
+  aimTagPoint?: Point;
   playback?: Playback;
 }
 
 function listShotMarkers(
   shot: Shot | null | undefined,
   markers: readonly RailNumber[],
+  aimTagPoint: Point | undefined,
 ): readonly RailNumber[] {
   if (!shot?.aimPoint) {
     return markers;
@@ -41,7 +44,7 @@ function listShotMarkers(
     {
       role: 'aim',
       value: shot.displayedAim,
-      point: shot.aimPoint,
+      point: aimTagPoint ?? shot.aimPoint,
       isFactor: false,
     },
   ];
@@ -53,6 +56,7 @@ export function ShotDiagram({
   ballColors = DEFAULT_BALL_COLORS,
   shot,
   markers = [],
+  aimTagPoint,
   playback,
   view = HORIZONTAL_VIEW,
   width,
@@ -65,6 +69,13 @@ export function ShotDiagram({
   const movingBalls = shot && playback?.isPlaying && (
     <MovingBalls shot={shot} ballColors={ballColors} time={playback.time} />
   );
+  const numbers = {
+    labels:
+      aim && aim.systemId !== 'ballFirst'
+        ? listRailLabels(aim.systemId, aim.orientation)
+        : [],
+    markers: listShotMarkers(shot, markers, aimTagPoint),
+  };
   const startMarker = markers.find(({role}) => role === 'start');
   return (
     <TableDiagram
@@ -87,16 +98,11 @@ export function ShotDiagram({
           points={[startMarker?.point ?? balls[0], balls[0], shot.aimPoint]}
         />
       )}
-      <SystemNumbers
-        labels={
-          aim && aim.systemId !== 'ballFirst'
-            ? listRailLabels(aim.systemId, aim.orientation)
-            : []
-        }
-        markers={listShotMarkers(shot, markers)}
-      />
+      <SystemNumbers {...numbers} />
       {children}
-      {shot && <ShotPaths shot={shot} ballColors={ballColors} />}
+      {shot && (
+        <ShotPaths shot={shot} numbers={numbers} ballColors={ballColors} />
+      )}
       {!movingBalls && <Balls balls={balls} ballColors={ballColors} />}
     </TableDiagram>
   );

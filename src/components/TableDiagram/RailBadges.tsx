@@ -21,7 +21,7 @@ const INWARD_DIRECTIONS_RAD: Record<Rail, number> = {
 
 interface Props {
   rails: readonly CushionEvent[];
-  /** The centres of balls and marks that the badges must not cover. */
+  /** The centres of balls, marks and numbers that the badges must not cover. */
   obstacles: readonly Point[];
 }
 

@@ -9,11 +9,14 @@ import {KissMark} from './KissMark';
 import {projectPoint} from './projection';
 import {useProjection} from './ProjectionContext';
 import {RailBadges} from './RailBadges';
+import {listVisibleLabels, type SystemNumbersProps} from './SystemNumbers';
 import {TablePath} from './TablePath';
 
 interface Props {
   shot: Shot;
   ballColors?: BallColors;
+  /** The diagram's numbers, which the rail badges avoid. */
+  numbers?: SystemNumbersProps;
   /** Draws the cue ball's path alone. */
   isSimplified?: boolean;
 }
@@ -22,6 +25,7 @@ interface Props {
 export function ShotPaths({
   shot: {recording, endTime, rails, kiss},
   ballColors = DEFAULT_BALL_COLORS,
+  numbers = {},
   isSimplified,
 }: Props): ReactElement {
   const projection = useProjection();
@@ -69,6 +73,7 @@ export function ShotPaths({
         obstacles={[
           ...restingBalls,
           ...contacts,
+          ...listVisibleLabels(numbers, projection).map(({point}) => point),
           ...(kiss ? [kiss.point] : []),
         ]}
       />

@@ -6,6 +6,7 @@ import {
   interpolatePoint,
   type Point,
 } from 'domain/table/coordinates';
+import {TABLE_LENGTH, TABLE_WIDTH} from 'domain/table/dimensions';
 import {clampToRange} from 'domain/table/numbers';
 import {clampToTable} from 'domain/table/placement';
 import {formatRailNumber} from 'i18n/railNumber';
@@ -21,7 +22,7 @@ export const ROLE_COLORS: Record<RailNumber['role'], string> = {
   arrival: colors.info,
 };
 
-interface Props {
+export interface SystemNumbersProps {
   /** The system's numbering. */
   labels?: readonly RailNumber[];
   /** The numbers of one shot, drawn as filled tags. */
@@ -74,28 +75,46 @@ function getLabelPoint({role, point}: RailNumber): Point {
     : point;
 }
 
-/** A system's numbers on the rails. A label gives way to a marker that would cover it. */
+/** Returns the labels that no marker would cover, each at its drawn point. */
+export function listVisibleLabels(
+  {labels = [], markers = []}: SystemNumbersProps,
+  {scale}: Projection,
+): RailNumber[] {
+  const clearance = (2.2 * getNumberFontSize(scale)) / scale;
+  return labels
+    .filter(label =>
+      markers.every(({point}) => getDistance(point, label.point) > clearance),
+    )
+    .map(label => ({...label, point: getLabelPoint(label)}));
+}
+
+/** Returns the two diamonds beside a label in a corner, where one would read as a minus sign. */
+function listCornerDiamonds({x, y}: Point): Point[] {
+  const nose = {
+    x: clampToRange(x, {min: 0, max: TABLE_LENGTH}),
+    y: clampToRange(y, {min: 0, max: TABLE_WIDTH}),
+  };
+  return nose.x !== x && nose.y !== y
+    ? [
+        {x: nose.x, y},
+        {x, y: nose.y},
+      ]
+    : [];
+}
+
+/** A system's numbers on the rails. */
 export function SystemNumbers({
   labels = [],
   markers = [],
-}: Props): ReactElement {
+}: SystemNumbersProps): ReactElement {
   const projection = useProjection();
   const palette = useDiagramPalette();
   const formatter = useFormatter();
   const fontSize = getNumberFontSize(projection.scale);
-  const clearance = (2.2 * fontSize) / projection.scale;
-  const labelTags = labels
-    .filter(label =>
-      markers.every(({point}) => getDistance(point, label.point) > clearance),
-    )
-    .map(label =>
-      layOutTag(
-        projection,
-        {role: label.role, point: getLabelPoint(label)},
-        formatRailNumber(formatter, label, 0),
-        0,
-      ),
-    );
+  const labelTags = listVisibleLabels({labels, markers}, projection).map(
+    label =>
+      layOutTag(projection, label, formatRailNumber(formatter, label, 0), 0),
+  );
   const markerTags = markers.map(marker =>
     layOutTag(
       projection,
@@ -104,12 +123,18 @@ export function SystemNumbers({
       MARKER_PADDING,
     ),
   );
-  const railTags = labelTags.filter(({role}) => role !== 'arrival');
+  const masks = [
+    ...labelTags.filter(({role}) => role !== 'arrival'),
+    ...labels
+      .filter(({role}) => role === 'start')
+      .flatMap(({point}) => listCornerDiamonds(point))
+      .map(point => layOutTag(projection, {point, role: 'start'}, '', 0)),
+  ];
   return (
     <>
       {/* One shape covers all the diamonds under labels: each element is a native view. */}
-      {railTags.length > 0 && (
-        <Path d={railTags.map(getPillPathData).join('')} fill={palette.frame} />
+      {masks.length > 0 && (
+        <Path d={masks.map(getPillPathData).join('')} fill={palette.frame} />
       )}
       {labelTags.map(({centre, text, role}, index) => (
         <DiagramText

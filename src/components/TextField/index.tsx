@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useEffect, useRef, useState, type ReactElement, type Ref} from 'react';
 import {useField} from 'react-final-form';
 import {
   Platform,
@@ -11,7 +11,8 @@ import {useTranslation} from 'i18n/useTranslation';
 import {useFontProps} from 'theme/textScale';
 import {colors, radii, sizes, spacing} from 'theme/tokens';
 
-type Props = FieldProps & Omit<TextInputProps, 'style'>;
+type Props = FieldProps &
+  Omit<TextInputProps, 'style'> & {ref?: Ref<TextInput>};
 
 export function TextField({
   label,
@@ -67,9 +68,18 @@ export function FormTextField({
   ...fieldProps
 }: Props & {name: string}): ReactElement {
   const {input, meta} = useField<string>(name);
+  const inputRef = useRef<TextInput>(null);
+  const isActive = meta.active;
+  // The form can make a field active, such as the first invalid one.
+  useEffect(() => {
+    if (isActive) {
+      inputRef.current?.focus();
+    }
+  }, [isActive]);
   return (
     <TextField
       {...fieldProps}
+      ref={inputRef}
       value={input.value}
       onChangeText={input.onChange}
       onFocus={() => input.onFocus()}

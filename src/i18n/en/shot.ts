@@ -36,8 +36,8 @@ export const shot = {
       down: 'Move the tip down',
       right: 'Move the tip right',
     },
-    hour: '{{hour}} o’clock',
-    halfHour: '{{hour}}:30 o’clock',
+    hour: 'at {{hour}} o’clock',
+    halfHour: 'at {{hour}}:30',
   },
   speed: {
     title: 'Speed',

@@ -11,18 +11,20 @@ export const systems = {
       'aim = half ball on the first ball’s mirror image behind two rails',
   },
   arithmetic: {
-    corner5: 'start {{start}} − arrival {{arrival}}',
-    plus: 'arrival {{arrival}} − start {{start}}',
-    reverse: '(start {{start}} + second rail {{arrival}} − {{constant}}) × 2/3',
-    crossTable: 'start {{start}} − ({{start}} − arrival {{arrival}}) ÷ 3',
-    endRail: 'start {{start}} × arrival {{arrival}}{{divisor}}',
+    corner5: 'start\u00a0{{start}} − arrival\u00a0{{arrival}}',
+    plus: 'arrival\u00a0{{arrival}} − start\u00a0{{start}}',
+    reverse:
+      '(start\u00a0{{start}} + second rail\u00a0{{arrival}} − {{constant}}) × 2/3',
+    crossTable:
+      'start\u00a0{{start}} − ({{start}} − arrival\u00a0{{arrival}}) ÷ 3',
+    endRail: 'start\u00a0{{start}} × arrival\u00a0{{arrival}}{{divisor}}',
   },
   withOffset: '{{equation}}, table offset {{offset}}',
   range: 'Range',
   ranges: {
     ballFirst:
       'Thickness {{thickness}}. The 30° rule holds from 1/4 to 3/4 ball.',
-    railFirst: 'Start {{start}}, arrival {{arrival}}, aim {{aim}}.',
+    railFirst: 'Start\u00a0{{start}}, arrival\u00a0{{arrival}}, aim {{aim}}.',
     ticky:
       'First ball {{gap}} ball widths off the cushion, approach angle {{angle}}.',
     umbrella:

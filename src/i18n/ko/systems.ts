@@ -13,17 +13,19 @@ export const systems: Translation<typeof source> = {
     umbrella: '조준 = 쿠션 둘에 비친 1목적구의 반두께',
   },
   arithmetic: {
-    corner5: '출발 {{start}} − 도착 {{arrival}}',
-    plus: '도착 {{arrival}} − 출발 {{start}}',
-    reverse: '(출발 {{start}} + 2쿠션 {{arrival}} − {{constant}}) × 2/3',
-    crossTable: '출발 {{start}} − ({{start}} − 도착 {{arrival}}) ÷ 3',
-    endRail: '출발 {{start}} × 도착 {{arrival}}{{divisor}}',
+    corner5: '출발\u00a0{{start}} − 도착\u00a0{{arrival}}',
+    plus: '도착\u00a0{{arrival}} − 출발\u00a0{{start}}',
+    reverse:
+      '(출발\u00a0{{start}} + 둘째 쿠션\u00a0{{arrival}} − {{constant}}) × 2/3',
+    crossTable: '출발\u00a0{{start}} − ({{start}} − 도착\u00a0{{arrival}}) ÷ 3',
+    endRail: '출발\u00a0{{start}} × 도착\u00a0{{arrival}}{{divisor}}',
   },
   withOffset: '{{equation}}, 당구대 보정 {{offset}}',
   range: '적용 범위',
   ranges: {
     ballFirst: '두께 {{thickness}}. 30° 법칙은 1/4~3/4 두께에서 맞아요.',
-    railFirst: '출발값 {{start}}, 도착값 {{arrival}}, 조준값 {{aim}}.',
+    railFirst:
+      '출발값\u00a0{{start}}, 도착값\u00a0{{arrival}}, 조준값 {{aim}}.',
     ticky: '1목적구와 쿠션 사이가 공 {{gap}}개, 입사각 {{angle}}.',
     umbrella: '입사각 {{angle}}, 1쿠션은 코너에서 {{distance}}포인트 이상.',
   },

@@ -57,8 +57,8 @@ export const practice: Translation<typeof source> = {
   },
   filters: {
     level: 'Seviye',
-    allLevels: 'Tüm seviyeler',
-    allSystems: 'Tüm sistemler',
+    allLevels: 'Her seviye',
+    allSystems: 'Her sistem',
     emptyTitle: 'Bu seviyede alıştırma yok',
     emptyMessage:
       'Seviyeler sayı şansına göre belirlenir; bu sistem her pozisyonda zordur.',

@@ -16,7 +16,7 @@ export const progress: Translation<typeof source> = {
     },
     goalLine: 'Hedef {{target}}',
     description:
-      '{{firstDate}} tarihinde {{first}}, {{lastDate}} tarihinde {{last}}.',
+      '{{firstDate}} tarihinde {{first}} iken {{lastDate}} tarihinde {{last}}.',
     singlePoint: 'Gidişatı görmek için başka bir gün de maç kaydedin.',
     noGamesInPeriod:
       'Bu dönemde maç yok. Daha uzun bir dönem seçin veya maç kaydedin.',

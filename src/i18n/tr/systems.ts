@@ -6,7 +6,7 @@ export const systems: Translation<typeof source> = {
     ballFirst: 'kalınlık = 1 − sin(kesme açısı)',
     corner5: 'hedef = çıkış − varış',
     plus: 'hedef = varış − çıkış',
-    reverse: 'hedef = (çıkış + 2. bant − {{constant}}) × 2/3',
+    reverse: 'hedef = (çıkış + ikinci bant − {{constant}}) × 2/3',
     crossTable: 'hedef = çıkış − (çıkış − varış) ÷ 3',
     endRail: 'hedef = çıkış × varış{{divisor}}',
     ticky: 'hedef = ilk topun bir bant arkasındaki ayna görüntüsüne yarım top',
@@ -14,18 +14,20 @@ export const systems: Translation<typeof source> = {
       'hedef = ilk topun iki bant arkasındaki ayna görüntüsüne yarım top',
   },
   arithmetic: {
-    corner5: 'çıkış {{start}} − varış {{arrival}}',
-    plus: 'varış {{arrival}} − çıkış {{start}}',
-    reverse: '(çıkış {{start}} + ikinci bant {{arrival}} − {{constant}}) × 2/3',
-    crossTable: 'çıkış {{start}} − ({{start}} − varış {{arrival}}) ÷ 3',
-    endRail: 'çıkış {{start}} × varış {{arrival}}{{divisor}}',
+    corner5: 'çıkış\u00a0{{start}} − varış\u00a0{{arrival}}',
+    plus: 'varış\u00a0{{arrival}} − çıkış\u00a0{{start}}',
+    reverse:
+      '(çıkış\u00a0{{start}} + ikinci bant\u00a0{{arrival}} − {{constant}}) × 2/3',
+    crossTable:
+      'çıkış\u00a0{{start}} − ({{start}} − varış\u00a0{{arrival}}) ÷ 3',
+    endRail: 'çıkış\u00a0{{start}} × varış\u00a0{{arrival}}{{divisor}}',
   },
   withOffset: '{{equation}}, masa düzeltmesi {{offset}}',
   range: 'Geçerli aralık',
   ranges: {
     ballFirst:
       'Kalınlık {{thickness}}. 30° kuralı 1/4 ile 3/4 top arasında geçerlidir.',
-    railFirst: 'Çıkış {{start}}, varış {{arrival}}, hedef {{aim}}.',
+    railFirst: 'Çıkış\u00a0{{start}}, varış\u00a0{{arrival}}, hedef {{aim}}.',
     ticky: 'İlk top banttan {{gap}} top açıkta, geliş açısı {{angle}}.',
     umbrella:
       'Geliş açısı {{angle}}, ilk bant köşeden en az {{distance}} elmas uzakta.',

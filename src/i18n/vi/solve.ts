@@ -36,9 +36,9 @@ export const solve: Translation<typeof source> = {
   stroke: {
     title: 'Ép phê, lực và độ dày',
     hint: 'Mục nào bạn tắt, Railsight sẽ tự chọn.',
-    spin: 'Tự chọn ép phê',
-    speed: 'Tự chọn lực',
-    thickness: 'Tự chọn độ dày',
+    spin: 'Tôi chọn ép phê',
+    speed: 'Tôi chọn lực',
+    thickness: 'Tôi chọn độ dày',
     thicknessHint: 'Cho cú đánh bi trước',
   },
   more: {

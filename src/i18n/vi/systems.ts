@@ -6,7 +6,7 @@ export const systems: Translation<typeof source> = {
     ballFirst: 'độ dày = 1 − sin(góc cắt)',
     corner5: 'điểm\u00a0ngắm = điểm\u00a0đầu − điểm\u00a0về',
     plus: 'điểm\u00a0ngắm = điểm\u00a0về − điểm\u00a0đầu',
-    reverse: 'điểm\u00a0ngắm = (điểm\u00a0đầu + băng 2 − {{constant}}) × 2/3',
+    reverse: 'điểm\u00a0ngắm = (điểm\u00a0đầu + băng hai − {{constant}}) × 2/3',
     crossTable:
       'điểm\u00a0ngắm = điểm\u00a0đầu − (điểm\u00a0đầu − điểm\u00a0về) ÷ 3',
     endRail: 'điểm\u00a0ngắm = điểm\u00a0đầu × điểm\u00a0về{{divisor}}',
@@ -14,17 +14,19 @@ export const systems: Translation<typeof source> = {
     umbrella: 'điểm ngắm = nửa bi vào ảnh gương của bi 1 qua hai băng',
   },
   arithmetic: {
-    corner5: 'đầu {{start}} − về {{arrival}}',
-    plus: 'về {{arrival}} − đầu {{start}}',
-    reverse: '(đầu {{start}} + băng hai {{arrival}} − {{constant}}) × 2/3',
-    crossTable: 'đầu {{start}} − ({{start}} − về {{arrival}}) ÷ 3',
-    endRail: 'đầu {{start}} × về {{arrival}}{{divisor}}',
+    corner5: 'đầu\u00a0{{start}} − về\u00a0{{arrival}}',
+    plus: 'về\u00a0{{arrival}} − đầu\u00a0{{start}}',
+    reverse:
+      '(đầu\u00a0{{start}} + băng hai\u00a0{{arrival}} − {{constant}}) × 2/3',
+    crossTable: 'đầu\u00a0{{start}} − ({{start}} − về\u00a0{{arrival}}) ÷ 3',
+    endRail: 'đầu\u00a0{{start}} × về\u00a0{{arrival}}{{divisor}}',
   },
   withOffset: '{{equation}}, số bù của bàn {{offset}}',
   range: 'Phạm vi',
   ranges: {
     ballFirst: 'Độ dày {{thickness}}. Quy tắc 30° đúng từ 1/4 đến 3/4 bi.',
-    railFirst: 'Điểm đầu {{start}}, điểm về {{arrival}}, điểm ngắm {{aim}}.',
+    railFirst:
+      'Điểm đầu\u00a0{{start}}, điểm về\u00a0{{arrival}}, điểm ngắm {{aim}}.',
     ticky: 'Bi 1 cách băng {{gap}} thân bi, góc vào {{angle}}.',
     umbrella: 'Góc vào {{angle}}, băng 1 cách góc ít nhất {{distance}} nút.',
   },

@@ -46,8 +46,14 @@ export function CompareRow({
     margin: formatMargin(solution),
   };
   const name = t(`common.systems.${systemId}`);
+  const getLabel = (column: keyof typeof values): string =>
+    t(
+      column === 'aim' && systemId === 'ballFirst'
+        ? 'shot.thickness'
+        : `solution.compare.${column}`,
+    );
   const details = NUMBER_COLUMNS.filter(column => values[column] !== null).map(
-    column => `${t(`solution.compare.${column}`)}\u00a0${values[column]}`,
+    column => `${getLabel(column)}\u00a0${values[column]}`,
   );
   const tone =
     status === 'scores' || status === 'kiss' ? 'primary' : 'secondary';

@@ -11,6 +11,7 @@ import {
 import {NO_VALUE} from 'i18n/formatter';
 import {useFormatter} from 'i18n/useFormatter';
 import {useTranslation} from 'i18n/useTranslation';
+import {useIsTextLarge} from 'theme/textScale';
 import {styles} from './styles';
 
 function AccuracyRow({system}: {system: SystemStatistics}): ReactElement {
@@ -18,6 +19,7 @@ function AccuracyRow({system}: {system: SystemStatistics}): ReactElement {
   const {formatNumber, formatPercent} = useFormatter();
   const {accuracy, attemptCount, madeCount, systemId} = system;
   const name = t(`common.systems.${systemId}`);
+  const isTextLarge = useIsTextLarge();
   const percent = accuracy === null ? NO_VALUE : formatPercent(accuracy);
   const tally = t('history.madeCount', {
     madeCount: formatNumber(madeCount),
@@ -34,7 +36,12 @@ function AccuracyRow({system}: {system: SystemStatistics}): ReactElement {
       ].join(', ')}
       gap="xxs">
       <Row>
-        <Row isWrapping isFlexible gap="none" justify="space-between">
+        <Row
+          isWrapping
+          isFlexible
+          gap="none"
+          justify="space-between"
+          style={isTextLarge ? styles.stackedLabels : styles.labels}>
           <Text weight="bold" style={styles.shrinkingText}>
             {name}
           </Text>

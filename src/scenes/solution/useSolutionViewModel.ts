@@ -6,7 +6,7 @@ import {
 import {NO_CONSTRAINTS, swapBallOrder, updateSetup} from 'data/editor/slice';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {listSolutions} from 'domain/solver/listSolutions';
-import {findKissAlternative, sortSolutions} from 'domain/solver/ranking';
+import {findKissAlternative} from 'domain/solver/ranking';
 import type {
   KissWarning,
   Solution,
@@ -75,12 +75,16 @@ export function useSolutionViewModel({
     result,
     solution,
     kissWarning: result && solution && findKissWarning(result, solution),
-    otherSolutions: sortSolutions(solutions).filter(
-      other =>
-        other.status === 'scores' &&
-        other !== solution &&
-        other !== result?.swappedSolution,
-    ),
+    otherSolutions: solutions
+      .filter(
+        other =>
+          other.status === 'scores' &&
+          other !== solution &&
+          other !== result?.swappedSolution,
+      )
+      .sort(
+        (first, second) => second.successProbability - first.successProbability,
+      ),
     hasConstraint: Boolean(
       request.spin ?? request.speedLevel ?? request.thicknessEighths,
     ),

@@ -8,7 +8,13 @@ import {ROLE_COLORS} from 'components/TableDiagram/SystemNumbers';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n/useTranslation';
 import {radii, spacing} from 'theme/tokens';
-import {IMAGE_COLOR, MirrorImage, MirrorImageSpacer} from './MirrorImage';
+import {useContentWidth} from 'theme/windowSize';
+import {
+  getAimTagPoint,
+  IMAGE_COLOR,
+  MirrorImage,
+  MirrorImageSpacer,
+} from './MirrorImage';
 import type {SystemDetailViewModel} from './useSystemDetailViewModel';
 
 function LegendItem({
@@ -37,6 +43,7 @@ export function ExampleDiagram({
   const {balls, ballColors, solution} = model;
   const {systemId, reading, markers, shot} = solution;
   const playback = usePlayback(shot);
+  const width = useContentWidth();
   const image = reading?.kind === 'mirror' ? reading.image : null;
   return (
     <Stack gap="xs">
@@ -47,6 +54,11 @@ export function ExampleDiagram({
           ballColors={ballColors}
           shot={shot}
           markers={markers}
+          aimTagPoint={
+            image && shot.aimPoint
+              ? getAimTagPoint(shot.aimPoint, image, width)
+              : undefined
+          }
           playback={playback}
           overlay={
             image && (

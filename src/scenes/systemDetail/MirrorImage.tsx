@@ -23,6 +23,19 @@ function getOverhang(image: Point): number {
   return Math.max(0, image.y + BALL_DIAMETER - TABLE_WIDTH - FRAME_WIDTH);
 }
 
+/** Returns the point for the aim's tag, moved along the rail if it would cover `image`. */
+export function getAimTagPoint(
+  aimPoint: Point,
+  image: Point,
+  diagramWidth: number,
+): Point {
+  const scale = diagramWidth / (TABLE_LENGTH + 2 * FRAME_WIDTH);
+  const clearance = TAG_CLEARANCE / scale + BALL_DIAMETER;
+  return getDistance(aimPoint, image) < clearance
+    ? {x: image.x + Math.sign(aimPoint.x - image.x) * clearance, y: aimPoint.y}
+    : aimPoint;
+}
+
 /** Reserves the room for a MirrorImage above a diagram of the same width. */
 export function MirrorImageSpacer({
   image,
