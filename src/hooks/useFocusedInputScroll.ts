@@ -1,7 +1,8 @@
 import {useEffect, type RefObject} from 'react';
 import {Keyboard, TextInput, type ScrollView} from 'react-native';
+import {useTextScale} from 'theme/textScale';
 
-/** Points below an input that hold its hint or error. */
+/** Points below an input that hold its hint or error, at normal text size. */
 const MESSAGE_HEIGHT = 48;
 
 /**
@@ -11,6 +12,7 @@ const MESSAGE_HEIGHT = 48;
 export function useFocusedInputScroll(
   scrollRef: RefObject<ScrollView | null>,
 ): void {
+  const messageHeight = MESSAGE_HEIGHT * useTextScale();
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
       const viewport = scrollRef.current?.getNativeScrollRef();
@@ -21,7 +23,7 @@ export function useFocusedInputScroll(
       const inputBounds = input.getBoundingClientRect();
       const viewportBounds = viewport.getBoundingClientRect();
       const distance = Math.min(
-        inputBounds.bottom + MESSAGE_HEIGHT - viewportBounds.bottom,
+        inputBounds.bottom + messageHeight - viewportBounds.bottom,
         inputBounds.top - viewportBounds.top,
       );
       if (distance > 0) {
@@ -29,5 +31,5 @@ export function useFocusedInputScroll(
       }
     });
     return () => subscription.remove();
-  }, [scrollRef]);
+  }, [scrollRef, messageHeight]);
 }

@@ -10,6 +10,7 @@ import {
   type FontWeight,
   type TextVariant,
 } from './typography';
+import {useIsTablet} from './windowSize';
 
 /** The system font scale times the app's text size setting. */
 export const TextScaleContext = createContext(1);
@@ -18,9 +19,10 @@ export function useTextScale(): number {
   return Math.min(MAX_TEXT_SCALE, useContext(TextScaleContext));
 }
 
-/** Returns true when rows should stack or drop their decoration to fit the text. */
+/** Returns true when rows should stack or drop their decoration to fit the text. A tablet's rows never need to. */
 export function useIsTextLarge(): boolean {
-  return useTextScale() > LIMITED_TEXT_SCALE;
+  const isTablet = useIsTablet();
+  return useTextScale() > LIMITED_TEXT_SCALE && !isTablet;
 }
 
 interface FontProps {

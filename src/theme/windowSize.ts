@@ -3,6 +3,12 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sizes, spacing} from './tokens';
 
 const MIN_REGULAR_HEIGHT = 640;
+const MIN_TABLET_SIZE = 600;
+
+export function useIsTablet(): boolean {
+  const {width, height} = useWindowDimensions();
+  return Math.min(width, height) >= MIN_TABLET_SIZE;
+}
 
 /** Returns true if the window height is below `MIN_REGULAR_HEIGHT`. */
 export function useIsWindowShort(): boolean {

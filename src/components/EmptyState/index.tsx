@@ -3,8 +3,12 @@ import {StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from 'components/Icon';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
+import {useTextScale} from 'theme/textScale';
 import {colors, radii, spacing} from 'theme/tokens';
-import {useIsWindowShort} from 'theme/windowSize';
+import {useIsTablet, useIsWindowShort} from 'theme/windowSize';
+
+/** In points at normal text size. */
+const MAX_WIDTH = 340;
 
 interface Props {
   icon: IconName;
@@ -20,10 +24,18 @@ export function EmptyState({
   message,
   children,
 }: Props): ReactElement {
+  const maxWidth = MAX_WIDTH * useTextScale();
+  const isTablet = useIsTablet();
   // The action must not need scrolling.
   const hasRoomForIcon = !useIsWindowShort();
   return (
-    <Stack justify="center" style={styles.container}>
+    <Stack
+      justify="center"
+      style={[
+        styles.container,
+        {maxWidth},
+        isTablet && styles.tabletContainer,
+      ]}>
       {hasRoomForIcon && (
         <View style={styles.iconRing}>
           <Icon name={icon} size={40} color={colors.accentText} />
@@ -46,10 +58,10 @@ const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: 340,
     alignSelf: 'center',
     paddingVertical: spacing.md,
   },
+  tabletContainer: {paddingVertical: 4 * spacing.xl},
   iconRing: {
     alignSelf: 'center',
     padding: spacing.lg,

@@ -1,9 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Card} from 'components/Card';
 import {Text, type Tone} from 'components/Text';
 import {spacing} from 'theme/tokens';
 import {LIMITED_TEXT_SCALE} from 'theme/typography';
+import {useIsTablet} from 'theme/windowSize';
 
 interface Props {
   title: string;
@@ -15,13 +16,11 @@ interface Props {
   note?: string | null;
 }
 
-const MIN_TABLET_SIZE = 600;
 const TABLET_PICTURE_SCALE = 1.7;
 
 /** Returns the factor for a tile's picture, which is larger on a tablet. */
 export function useTileScale(): number {
-  const {width, height} = useWindowDimensions();
-  return Math.min(width, height) >= MIN_TABLET_SIZE ? TABLET_PICTURE_SCALE : 1;
+  return useIsTablet() ? TABLET_PICTURE_SCALE : 1;
 }
 
 /** The large number of a tile. */

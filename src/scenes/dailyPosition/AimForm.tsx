@@ -1,4 +1,4 @@
-import {useRef, type ReactElement} from 'react';
+import {useEffect, useRef, type ReactElement} from 'react';
 import type {ScrollView} from 'react-native';
 import {Button} from 'components/Button';
 import {IconButton} from 'components/IconButton';
@@ -10,7 +10,6 @@ import {showToast} from 'components/Toast';
 import {STANDARD_TABLE} from 'domain/calibration/resolveTable';
 import {CUT_ANGLE_TOLERANCE_DEG, DIAMOND_TOLERANCE} from 'domain/daily/answer';
 import type {Puzzle} from 'domain/daily/puzzle';
-import type {SystemId} from 'domain/systems/systemIds';
 import type {Aim} from 'domain/systems/types';
 import {useFormatter} from 'i18n/useFormatter';
 import {usePracticeText} from 'i18n/usePracticeText';
@@ -35,15 +34,16 @@ export function AimForm({puzzle, onSubmit}: Props): ReactElement {
   const {draft, shot} = model;
   const scrollRef = useRef<ScrollView>(null);
 
-  function chooseSystem(systemId: SystemId): void {
-    model.chooseSystem(systemId);
-    // The choice can leave the diagram scrolled out of view.
-    scrollRef.current?.scrollTo({y: 0, animated: false});
-  }
+  // The choice of a system can leave the diagram scrolled out of view.
+  useEffect(() => {
+    if (draft?.systemId) {
+      scrollRef.current?.scrollTo({y: 0, animated: false});
+    }
+  }, [draft?.systemId]);
 
   function showHint(): void {
     const {systemId} = puzzle.answers[0];
-    chooseSystem(systemId);
+    model.chooseSystem(systemId);
     showToast(
       'info',
       t('daily.hint', {system: t(`common.systems.${systemId}`)}),
@@ -92,7 +92,10 @@ export function AimForm({puzzle, onSubmit}: Props): ReactElement {
       />
       {draft && shot ? (
         <>
-          <SystemPicker systemId={draft.systemId} onChoose={chooseSystem} />
+          <SystemPicker
+            systemId={draft.systemId}
+            onChoose={model.chooseSystem}
+          />
           <DirectionPicker draft={draft} onChoose={model.chooseGroup} />
           <StrokeTiles shot={shot} table={STANDARD_TABLE} />
           <Text tone="secondary">
@@ -104,7 +107,7 @@ export function AimForm({puzzle, onSubmit}: Props): ReactElement {
           </Text>
         </>
       ) : (
-        <SystemGrid onChoose={chooseSystem} />
+        <SystemGrid onChoose={model.chooseSystem} />
       )}
     </Screen>
   );

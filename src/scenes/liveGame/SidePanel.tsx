@@ -7,6 +7,7 @@ import {useFormatter} from 'i18n/useFormatter';
 import {useTranslation} from 'i18n/useTranslation';
 import {colors, sizes} from 'theme/tokens';
 import {LIMITED_TEXT_SCALE} from 'theme/typography';
+import {useIsTablet} from 'theme/windowSize';
 import {styles} from './styles';
 
 /** Fractions of the screen width at which two and three digits fit a panel. */
@@ -17,6 +18,10 @@ const RESERVED_HEIGHT = 300;
 const MAX_FONT_HEIGHT_RATIO = 0.24;
 /** Points up to this size get no extra space below them. */
 const COMPACT_FONT_SIZE = 70;
+const TEXT_VARIANTS = {
+  phone: {primary: 'label', secondary: 'body', caption: 'caption'},
+  tablet: {primary: 'heading', secondary: 'title', caption: 'title'},
+} as const;
 
 interface Props {
   name: string;
@@ -38,6 +43,7 @@ export function SidePanel({
   const {t} = useTranslation();
   const {formatAverage} = useFormatter();
   const {width, height} = useWindowDimensions();
+  const variants = TEXT_VARIANTS[useIsTablet() ? 'tablet' : 'phone'];
   const isActive = currentRun !== null;
   const textProps = {
     tone: isActive ? 'inverse' : 'primary',
@@ -79,13 +85,17 @@ export function SidePanel({
       ]}>
       <Text
         {...textProps}
-        variant="label"
+        variant={variants.primary}
         weight="black"
         align="center"
         numberOfLines={2}>
         {name}
       </Text>
-      <Text {...textProps} weight="bold" align="center">
+      <Text
+        {...textProps}
+        variant={variants.secondary}
+        weight="bold"
+        align="center">
         {status}
       </Text>
       {/* Anchored at the bottom, so that a wrapped name does not shift the points. */}
@@ -107,16 +117,27 @@ export function SidePanel({
           }}>
           {score.points}
         </Text>
-        <Text {...textProps} weight="bold" align="center">
+        <Text
+          {...textProps}
+          variant={variants.secondary}
+          weight="bold"
+          align="center">
           {targetText || ' '}
         </Text>
       </Stack>
       {statistics.map(([label, value]) => (
         <Row key={label} gap="xxs" justify="space-between">
-          <Text {...textProps} variant="caption" style={styles.statisticLabel}>
+          <Text
+            {...textProps}
+            variant={variants.caption}
+            style={styles.statisticLabel}>
             {label}
           </Text>
-          <Text {...textProps} variant="label" weight="black" maxScale={1}>
+          <Text
+            {...textProps}
+            variant={variants.primary}
+            weight="black"
+            maxScale={1}>
             {value}
           </Text>
         </Row>

@@ -52,11 +52,6 @@ export function StepScreen({
 }
 
 const styles = StyleSheet.create({
-  content: {
-    width: '100%',
-    maxWidth: 440,
-    alignSelf: 'center',
-    paddingTop: spacing.xs,
-  },
+  content: {paddingTop: spacing.xs},
   message: {alignSelf: 'stretch'},
 });

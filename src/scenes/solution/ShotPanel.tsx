@@ -11,7 +11,7 @@ import {getAspectRatio} from 'components/TableDiagram/projection';
 import {TablePath} from 'components/TableDiagram/TablePath';
 import {getPolyline} from 'domain/physics/trajectory';
 import {clampToRange} from 'domain/table/numbers';
-import {useContentWidth} from 'theme/windowSize';
+import {useContentWidth, useIsTablet} from 'theme/windowSize';
 import {useTextScale} from 'theme/textScale';
 import {colors, spacing} from 'theme/tokens';
 import {ChanceTile} from './ChanceTile';
@@ -21,7 +21,7 @@ import type {SolutionViewModel} from './useSolutionViewModel';
 /** The header, headline and footer, which share the first screenful with the table. */
 const RESERVED_HEIGHT = 290;
 const MIN_TABLE_WIDTH = 186;
-/** From this text scale, the tiles go below the table. */
+/** From this text scale, a phone's tiles go below the table. */
 const STACKED_TEXT_SCALE = 1.2;
 
 /** The diagram with the make chance, tip, speed and playback beside it. */
@@ -35,7 +35,8 @@ export function ShotPanel({
   const playback = usePlayback(shot);
   const insets = useSafeAreaInsets();
   const {height} = useWindowDimensions();
-  const isStacked = useTextScale() >= STACKED_TEXT_SCALE;
+  const isTablet = useIsTablet();
+  const isStacked = useTextScale() >= STACKED_TEXT_SCALE && !isTablet;
   const contentWidth = useContentWidth();
   const tableWidth = clampToRange(
     (height - insets.top - insets.bottom - RESERVED_HEIGHT) *

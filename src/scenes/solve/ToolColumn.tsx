@@ -12,8 +12,12 @@ import {BALL_INDICES} from 'domain/table/coordinates';
 import {BALL_ROLES, usePathText} from 'i18n/usePathText';
 import {useTranslation} from 'i18n/useTranslation';
 import {sizes} from 'theme/tokens';
+import {LIMITED_TEXT_SCALE} from 'theme/typography';
+import {useIsTablet} from 'theme/windowSize';
 import {styles} from './styles';
 import type {SolveViewModel} from './useSolveViewModel';
+
+const TABLET_PICTURE_SIZE = 40;
 
 interface ToolProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -27,16 +31,17 @@ function Tool({
   picture,
   ...touchableProps
 }: ToolProps): ReactElement {
+  const isTablet = useIsTablet();
   return (
     <Touchable
       {...touchableProps}
       style={[styles.tool, isActive && styles.activeTool]}>
       {picture}
       <Text
-        variant="caption"
+        variant={isTablet ? 'label' : 'caption'}
         weight="bold"
         tone={isActive ? 'gold' : 'secondary'}
-        maxScale={1}
+        maxScale={isTablet ? LIMITED_TEXT_SCALE : 1}
         numberOfLines={1}>
         {label}
       </Text>
@@ -54,9 +59,13 @@ export function ToolColumn({
   const {placement, ballColors, setup} = viewModel;
   const {describeBall} = usePathText(placement.view, ballColors);
   const {isHighContrast} = useAppSelector(selectSettings);
-  const radius = sizes.icon / 2;
+  const isTablet = useIsTablet();
+  const size = isTablet ? TABLET_PICTURE_SIZE : sizes.icon;
+  const radius = size / 2;
   return (
-    <ScrollView style={styles.tools} contentContainerStyle={styles.toolList}>
+    <ScrollView
+      style={[styles.tools, isTablet && styles.tabletTools]}
+      contentContainerStyle={styles.toolList}>
       {BALL_INDICES.map(ballIndex => (
         <Tool
           key={ballIndex}
@@ -67,7 +76,7 @@ export function ToolColumn({
           isActive={ballIndex === placement.selectedIndex}
           onPress={() => placement.selectBall(ballIndex)}
           picture={
-            <Svg width={sizes.icon} height={sizes.icon}>
+            <Svg width={size} height={size}>
               <BallShape
                 centre={{x: radius, y: radius}}
                 radius={radius - 2}
@@ -85,7 +94,7 @@ export function ToolColumn({
         label={t('solve.tools.nudge')}
         isActive={viewModel.isNudging}
         onPress={viewModel.toggleNudging}
-        picture={<Icon name="cursor-move" />}
+        picture={<Icon name="cursor-move" size={size} />}
       />
       <Tool
         accessibilityLabel={t('solve.stroke.title')}
@@ -100,7 +109,7 @@ export function ToolColumn({
           <TipPicture
             tip={setup.spin ?? {sideTips: 0, verticalTips: 0}}
             color={ballColors[0]}
-            size={sizes.icon}
+            size={size}
           />
         }
       />
@@ -109,7 +118,7 @@ export function ToolColumn({
         label={t('solve.tools.more')}
         isActive={false}
         onPress={() => viewModel.openSheet('more')}
-        picture={<Icon name="dots-horizontal" />}
+        picture={<Icon name="dots-horizontal" size={size} />}
       />
     </ScrollView>
   );

@@ -9,6 +9,7 @@ export const styles = StyleSheet.create({
   // The measured area takes its size from the screen, not from the table.
   editor: {...StyleSheet.absoluteFill, justifyContent: 'center'},
   tools: {flex: 1, maxWidth: 104},
+  tabletTools: {maxWidth: 200},
   toolList: {flexGrow: 1, gap: spacing.xxs},
   tool: {
     ...control,
