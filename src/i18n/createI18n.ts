@@ -17,6 +17,8 @@ export function createI18n(language: Language): i18n {
       vi: {translation: vi},
     },
     initAsync: false,
+    // With one namespace, a key need not be searched for a prefix.
+    nsSeparator: false,
     // React Native renders strings as text, so HTML escaping would corrupt them.
     interpolation: {escapeValue: false},
   });

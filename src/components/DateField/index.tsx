@@ -77,7 +77,9 @@ export function FormDateField({
   name,
   ...fieldProps
 }: Omit<Props, 'mode' | 'value' | 'onChange'> & {name: string}): ReactElement {
-  const {input, meta} = useField<string>(name);
+  const {input, meta} = useField<string>(name, {
+    subscription: {value: true, error: true},
+  });
   return (
     <DateField
       {...fieldProps}

@@ -13,7 +13,7 @@ const SUGGESTION_COUNT = 3;
 /** The `opponent` field of the enclosing `Form`, with earlier opponents as suggestions. */
 export function OpponentField(): ReactElement {
   const {t} = useTranslation();
-  const {input} = useField<string>('opponent');
+  const {input} = useField<string>('opponent', {subscription: {value: true}});
   const names = useAppSelector(selectOpponents);
   const foldedNames = useMemo(() => names.map(foldText), [names]);
   const query = foldText(input.value.trim());

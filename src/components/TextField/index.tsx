@@ -67,7 +67,9 @@ export function FormTextField({
   name,
   ...fieldProps
 }: Props & {name: string}): ReactElement {
-  const {input, meta} = useField<string>(name);
+  const {input, meta} = useField<string>(name, {
+    subscription: {value: true, active: true, touched: true, error: true},
+  });
   const inputRef = useRef<TextInput>(null);
   const isActive = meta.active;
   // The form can make a field active, such as the first invalid one.

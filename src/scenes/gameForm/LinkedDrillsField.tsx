@@ -21,7 +21,9 @@ export function LinkedDrillsField({
   gameDate: string;
 }): ReactElement {
   const {t} = useTranslation();
-  const {input} = useField<string[]>('linkedDrillIds');
+  const {input} = useField<string[]>('linkedDrillIds', {
+    subscription: {value: true},
+  });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const results = useAppSelector(state => selectEntities(state, 'drillResult'));
   const recentIds = useMemo(

@@ -24,7 +24,7 @@ import {
   type GameValues,
 } from './gameValues';
 
-interface GameFormViewModel {
+export interface GameFormViewModel {
   initialValues: GameValues;
   maxDate: string;
   deletion: Deletion | undefined;
