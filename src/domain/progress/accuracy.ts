@@ -68,17 +68,19 @@ export function getSystemStatistics(
   records: readonly AttemptRecord[],
 ): StatisticsBySystem {
   const statistics = createStatistics();
-  records.forEach(record => {
+  // On Hermes an indexed loop is faster than `forEach` and `for...of`.
+  for (let index = 0; index < records.length; index++) {
+    const record = records[index];
     const system = statistics[record.systemId];
     addToTally(system, record);
     if ('missTypes' in record) {
-      record.missTypes.forEach(missType => {
+      for (const missType of record.missTypes) {
         system.missCounts[missType] += 1;
-      });
+      }
     } else if (!record.made && record.missType !== null) {
       system.missCounts[record.missType] += 1;
     }
-  });
+  }
   updateAccuracies(statistics);
   return statistics;
 }

@@ -17,7 +17,9 @@ export function createAttemptIndex(
   records: readonly AttemptRecord[],
 ): AttemptIndex {
   const index: AttemptIndex = {};
-  records.forEach(record => {
+  // On Hermes an indexed loop is faster than `forEach` and `for...of`.
+  for (let offset = 0; offset < records.length; offset++) {
+    const record = records[offset];
     const buckets = (index[record.systemId] ??= new Map());
     const month = getMonth(record.date);
     let bucket = buckets.get(month);
@@ -27,7 +29,7 @@ export function createAttemptIndex(
     }
     addToTally(bucket, record);
     bucket.records.push(record);
-  });
+  }
   return index;
 }
 
