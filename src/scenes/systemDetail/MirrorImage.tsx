@@ -1,7 +1,11 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, G, Line} from 'react-native-svg';
-import {FRAME_WIDTH, projectPoint} from 'components/TableDiagram/projection';
+import {
+  createProjection,
+  FRAME_WIDTH,
+  projectPoint,
+} from 'components/TableDiagram/projection';
 import {useProjection} from 'components/TableDiagram/ProjectionContext';
 import {
   getDistance,
@@ -13,6 +17,7 @@ import {
   TABLE_LENGTH,
   TABLE_WIDTH,
 } from 'domain/table/dimensions';
+import {HORIZONTAL_VIEW} from 'domain/table/tableView';
 import {colors} from 'theme/tokens';
 
 export const IMAGE_COLOR = colors.success;
@@ -29,7 +34,7 @@ export function getAimTagPoint(
   image: Point,
   diagramWidth: number,
 ): Point {
-  const scale = diagramWidth / (TABLE_LENGTH + 2 * FRAME_WIDTH);
+  const {scale} = createProjection(HORIZONTAL_VIEW, diagramWidth, false);
   const clearance = TAG_CLEARANCE / scale + BALL_DIAMETER;
   return getDistance(aimPoint, image) < clearance
     ? {x: image.x + Math.sign(aimPoint.x - image.x) * clearance, y: aimPoint.y}
