@@ -96,7 +96,7 @@ test('a system’s start number follows a ball before it is dropped', async ({
 }) => {
   await openExample(app, 'corner5');
   await chooseSystem(app, 'corner5');
-  await expect(app.getText(/^start\s5\.0 /)).toBeVisible();
+  await expect(app.getText(/^start\u00a05\.0 /)).toBeVisible();
   await holdDrag(app, EXAMPLE_LAYOUTS.corner5[0], {x: 2.2, y: 0.1});
-  await expect(app.getText(/^start\s4\.\d /)).toBeVisible();
+  await expect(app.getText(/^start\u00a04\.\d /)).toBeVisible();
 });
